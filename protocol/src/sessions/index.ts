@@ -1,0 +1,3 @@
+export type * from './agentAdapter';
+export type * from './agentUpdate';
+export type * from './sessionStore';
