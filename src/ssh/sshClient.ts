@@ -1,3 +1,8 @@
+export const CONNECT_TIMEOUT_MS = 10_000;
+
+/** A connection from which no byte arrives for this long is closed. */
+export const LIVENESS_TIMEOUT_MS = 14_000;
+
 /** A private key in the form that signing needs. Only `publicKey` may leave the keychain. */
 export interface SshKeyPair {
   /** Unencrypted PEM. */
@@ -18,10 +23,15 @@ export interface SshConnectOptions {
   address: string;
   port: number;
   username: string;
+  /**
+   * The `keyType` that came with the pinned fingerprint. It is requested first, so the pin still
+   * matches after the server gains a host key of another type.
+   */
+  pinnedHostKeyType?: string;
   /** Called only after `verifyHostKey` has accepted the key. */
   loadCredential(): Promise<SshCredential>;
   /** `fingerprint` has the form `SHA256:…`. False fails with `host_key_rejected`. The timeout is suspended meanwhile. */
-  verifyHostKey(fingerprint: string): Promise<boolean>;
+  verifyHostKey(fingerprint: string, keyType: string): Promise<boolean>;
   /** Answers keyboard-interactive prompts other than the password; `undefined` cancels. The timeout is suspended meanwhile. */
   answerPrompts(request: SshPromptRequest): Promise<string[] | undefined>;
   /** Receives the server's login banner, such as the sign-in link of Tailscale SSH. */
@@ -57,13 +67,13 @@ export interface SshConnection {
   downloadFile(path: string): Promise<Uint8Array>;
   /** Resolves to whether any byte arrives from the server within `timeoutMs` of a probe. */
   checkAlive(timeoutMs: number): Promise<boolean>;
-  /** Resolves when the connection has ended for any reason, including 15 s without a byte from the server. */
+  /** Resolves when the connection has ended for any reason, including `LIVENESS_TIMEOUT_MS` of silence. */
   closed: Promise<void>;
   close(): void;
 }
 
 export interface SshClient {
-  /** Rejects with an `SshError`; with `timeout` after 10 s. */
+  /** Rejects with an `SshError`; with `timeout` after `CONNECT_TIMEOUT_MS`. */
   connect(options: SshConnectOptions): Promise<SshConnection>;
   /** Decrypts and normalizes a key as users paste it. Rejects with an `SshError` whose code starts with `key_`. */
   parsePrivateKey(text: string, passphrase: string): Promise<SshKeyPair>;
