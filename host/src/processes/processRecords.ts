@@ -1,0 +1,53 @@
+import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { uptime } from 'node:os';
+import { join } from 'node:path';
+import { parseJsonLine } from '@porthole/protocol';
+import { z } from 'zod';
+import { type ProcessTree, terminateProcessTree } from './processTree';
+
+const processRecordSchema = z.object({
+  pid: z.number(),
+  startTime: z.number(),
+  environmentEntry: z.string().optional(),
+});
+
+function getRecordDirectory(stateDirectory: string): string {
+  return join(stateDirectory, 'processes');
+}
+
+function getRecordPath(stateDirectory: string, tree: ProcessTree): string {
+  return join(getRecordDirectory(stateDirectory), `${tree.pid}-${tree.startTime}.json`);
+}
+
+export async function writeProcessRecord(stateDirectory: string, tree: ProcessTree): Promise<void> {
+  await mkdir(getRecordDirectory(stateDirectory), { recursive: true });
+  await writeFile(getRecordPath(stateDirectory, tree), JSON.stringify(tree));
+}
+
+export async function removeProcessRecord(
+  stateDirectory: string,
+  tree: ProcessTree,
+): Promise<void> {
+  await rm(getRecordPath(stateDirectory, tree), { force: true });
+}
+
+async function terminateRecordedProcess(recordPath: string): Promise<void> {
+  const [{ mtimeMs }, text] = await Promise.all([stat(recordPath), readFile(recordPath, 'utf8')]);
+  const tree = processRecordSchema.safeParse(parseJsonLine(text)).data;
+  // Linux counts start times from the boot, so a record of an earlier boot could match any process.
+  const isFromCurrentBoot = mtimeMs > Date.now() - uptime() * 1000;
+  if (tree && isFromCurrentBoot) await terminateProcessTree(tree);
+  await rm(recordPath, { force: true });
+}
+
+/** Ends every recorded process tree. Only the daemon that holds the lock may call it. */
+export async function terminateRecordedProcesses(stateDirectory: string): Promise<void> {
+  const directory = getRecordDirectory(stateDirectory);
+  await mkdir(directory, { recursive: true });
+  const names = await readdir(directory);
+  const results = await Promise.allSettled(
+    names.map(name => terminateRecordedProcess(join(directory, name))),
+  );
+  const failure = results.find(result => result.status === 'rejected');
+  if (failure) throw failure.reason;
+}
