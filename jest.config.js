@@ -1,0 +1,38 @@
+/** Packages that publish only ES modules, Flow or JSX. */
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'standard-navigation',
+  'strip-ansi',
+  'ansi-regex',
+  'lowlight',
+  'devlop',
+  'diff',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    roots: ['<rootDir>/src'],
+    testMatch,
+    resolver: '<rootDir>/dev/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  };
+}
+
+module.exports = {
+  // The first test of a cold run also pays for transforming React Native.
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', ['**/*.test.{ts,tsx}']),
+    createProject('android', ['**/*.test.tsx']),
+  ],
+};
