@@ -6,7 +6,8 @@ import type { ModelReply } from './modelScript';
 export type ToolReply = Exclude<ModelReply, { type: 'text' | 'pausedText' | 'providerError' }>;
 
 /** One HTTP response of the mock model. A function computes it from the request. */
-export type ModelResponse = FixtureResponse | ((request: ChatCompletionRequest) => FixtureResponse);
+export type ModelResponse =
+  FixtureResponse | ((request: ChatCompletionRequest, rawBody: string) => FixtureResponse);
 
 export interface AgentHome {
   homeDirectory: string;

@@ -1,6 +1,6 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { ChatCompletionRequest, FixtureResponse } from '@copilotkit/aimock';
+import type { FixtureResponse } from '@copilotkit/aimock';
 import { z } from 'zod';
 import type { AgentFixture, ModelResponse, ToolReply } from './agentFixture';
 
@@ -17,8 +17,8 @@ function callTool(name: string, ...inputs: object[]): FixtureResponse {
 }
 
 /** In plan mode, Claude Code tells the model which file to write the plan to. */
-function findPlanFilePath(request: ChatCompletionRequest): string | undefined {
-  return PLAN_FILE_PATTERN.exec(JSON.stringify(request.messages))?.[0];
+function findPlanFilePath(rawBody: string): string | undefined {
+  return PLAN_FILE_PATTERN.exec(rawBody)?.[0];
 }
 
 function translateReply(reply: ToolReply): ModelResponse[] {
@@ -48,7 +48,8 @@ function translateReply(reply: ToolReply): ModelResponse[] {
     }
     case 'proposePlan':
       return [
-        request => callTool('Write', { file_path: findPlanFilePath(request), content: reply.plan }),
+        (_request, rawBody) =>
+          callTool('Write', { file_path: findPlanFilePath(rawBody), content: reply.plan }),
         callTool('ExitPlanMode', {}),
       ];
     case 'keepTasks':
@@ -88,6 +89,7 @@ export const claudeFixture: AgentFixture = {
     return {
       ANTHROPIC_BASE_URL: modelUrl,
       CLAUDE_CODE_DISABLE_NONESSENTIAL_TRAFFIC: '1',
+      CLAUDE_CODE_ENABLE_TODO_TOOLS: '1',
       CLAUDE_CODE_MAX_RETRIES: '1',
       ...(isSignedIn && { ANTHROPIC_API_KEY: MOCK_API_KEY }),
     };

@@ -98,7 +98,9 @@ export async function startMockModel(
     const [next] = responses;
     if (!next) return { content: DEFAULT_REPLY_TEXT };
     if (next.replyType !== 'providerError') responses.shift();
-    return typeof next.response === 'function' ? next.response(request) : next.response;
+    return typeof next.response === 'function'
+      ? next.response(request, sent?.raw ?? '')
+      : next.response;
   }
 
   server.addFixtures([
