@@ -1,3 +1,10 @@
 export type * from './agentAdapter';
 export type * from './agentUpdate';
 export type * from './sessionStore';
+export { countDiffLines } from './diffLineCounts';
+export { MemorySessionStore } from './memorySessionStore';
+export type { SessionAlert } from './sessionAlert';
+export { type ComputerHandlers, createSessionHandlers } from './sessionHandlers';
+export { SessionManager, type SessionManagerOptions } from './sessionManager';
+export { createStoredSession } from './storedSession';
+export { createSearchExcerpt } from './searchExcerpt';

@@ -25,6 +25,10 @@ export interface StoredSession {
   /** True once the first prompt or a rename has set the title. */
   hasTitle: boolean;
   hasUnreadTurn: boolean;
+  /** True when the running or last turn began with a message from a client. */
+  isTurnFromClient?: boolean;
+  /** The mode that the user chose through a client, as opposed to one that an agent reported. */
+  chosenPermissionMode?: string;
   /** A deleted session keeps this row and nothing else, so that discovery does not add it again. */
   isDeleted: boolean;
   pendingRequests: PendingRequest[];

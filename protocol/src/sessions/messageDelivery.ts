@@ -1,0 +1,128 @@
+import { getErrorMessage, HostError } from '../errors';
+import type { MethodParams } from '../methods';
+import type { AgentSession } from './agentAdapter';
+import { type AgentConnection, AgentStartAbortedError } from './agentConnection';
+import { parseBuiltInCommand } from './parseBuiltInCommand';
+import {
+  appendMessageStatus,
+  enqueueMessage,
+  findNextMessage,
+  removeQueuedMessage,
+  setQueuePaused,
+  settleDeliveryAttempt,
+} from './queueRules';
+import type { SessionLog } from './sessionLog';
+import type { QueuedMessage } from './sessionStore';
+import type { SessionTransaction } from './sessionTransaction';
+import { getSourceKey } from './storageKeys';
+import { beginTurn, failTurn } from './turnRules';
+
+const TERMINAL_OWNS_SESSION_MESSAGE =
+  'This chat is open in a terminal on the computer. Continue it on this phone first.';
+
+export function assertAcceptsPrompts({ session }: SessionLog): void {
+  if (session.record.terminal?.acceptsPrompts === false) {
+    throw new HostError('terminal_owns_session', TERMINAL_OWNS_SESSION_MESSAGE);
+  }
+}
+
+/** Records the attempt to deliver the next message, and returns that message. */
+function beginDelivery(transaction: SessionTransaction): QueuedMessage | undefined {
+  const message = findNextMessage(transaction.session);
+  if (!message) return undefined;
+  removeQueuedMessage(transaction, message.messageId);
+  transaction.updateSession({ attemptedMessageId: message.messageId });
+  beginTurn(transaction, true);
+  return message;
+}
+
+/** Hands a session's queued messages to its agent, one turn at a time and each at most once. */
+export class MessageDelivery {
+  private isConnecting = false;
+
+  constructor(
+    private readonly log: SessionLog,
+    private readonly connection: AgentConnection,
+  ) {}
+
+  /** Stores the message and returns its `seq`. An idle agent gets it after that same single disk write. */
+  enqueue(params: MethodParams<'sendMessage'>): number {
+    const { agent } = this.connection;
+    const { seq, message } = this.log.commit(transaction => ({
+      seq: enqueueMessage(transaction, params),
+      message: agent && beginDelivery(transaction),
+    }));
+    if (agent && message) void this.handToAgent(agent, message);
+    return seq;
+  }
+
+  withdraw(messageId: string): void {
+    if (!this.log.session.queue.some(message => message.messageId === messageId)) {
+      throw new HostError('message_not_queued', `messageId ${messageId} is not in the queue`);
+    }
+    this.log.commit(transaction => {
+      removeQueuedMessage(transaction, messageId);
+      appendMessageStatus(transaction, { messageId, status: 'withdrawn' });
+    });
+  }
+
+  setPaused(isPaused: boolean): void {
+    this.log.commit(transaction => setQueuePaused(transaction, isPaused));
+  }
+
+  deliverIfReady(): void {
+    if (findNextMessage(this.log.session)) void this.connectAndDeliver();
+  }
+
+  /** Connects the agent, even with nothing to deliver yet. A failure is shown in the chat. */
+  async connectAndDeliver(): Promise<void> {
+    if (this.isConnecting) return;
+    this.isConnecting = true;
+    try {
+      const agent = await this.connection.connect();
+      if (!findNextMessage(this.log.session)) return;
+      assertAcceptsPrompts(this.log);
+      const message = this.log.commit(beginDelivery);
+      if (message) void this.handToAgent(agent, message);
+    } catch (error) {
+      if (error instanceof AgentStartAbortedError) return;
+      this.log.commitOrDefer(transaction => failTurn(transaction, getErrorMessage(error)));
+    } finally {
+      this.isConnecting = false;
+    }
+  }
+
+  private async handToAgent(agent: AgentSession, { messageId, seq }: QueuedMessage): Promise<void> {
+    const isStillAttempted = (transaction: SessionTransaction) =>
+      transaction.session.attemptedMessageId === messageId;
+    try {
+      const sourceId = await this.startTurn(agent, messageId, seq);
+      this.log.commitOrDefer(transaction => {
+        if (sourceId !== undefined) transaction.setKey(getSourceKey(sourceId), seq);
+        if (isStillAttempted(transaction)) settleDeliveryAttempt(transaction, 'delivered');
+      });
+    } catch (error) {
+      this.log.commitOrDefer(transaction => {
+        if (!isStillAttempted(transaction)) return;
+        settleDeliveryAttempt(transaction, 'unconfirmed');
+        failTurn(transaction, getErrorMessage(error));
+      });
+    }
+  }
+
+  /** Resolves to the id under which the agent's history repeats the message, if it has one. */
+  private async startTurn(
+    agent: AgentSession,
+    messageId: string,
+    seq: number,
+  ): Promise<string | undefined> {
+    const { text, attachments = [] } = this.log.readMessage(seq);
+    const command = parseBuiltInCommand(text);
+    if (command?.name === 'compact' && attachments.length === 0) {
+      await agent.compactContext(command.argument);
+      return undefined;
+    }
+    const { sourceId } = await agent.sendPrompt({ messageId, text, attachments });
+    return sourceId;
+  }
+}

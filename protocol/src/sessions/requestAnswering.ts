@@ -1,0 +1,97 @@
+import { getErrorMessage, HostError } from '../errors';
+import type { PickerEvent } from '../events';
+import { assertWithinLimit, MAX_MESSAGE_TEXT_BYTES } from '../limits';
+import type { MethodParams } from '../methods';
+import { getUtf8ByteCount } from '../utf8';
+import type { AgentConnection } from './agentConnection';
+import { assertAcceptsPrompts } from './messageDelivery';
+import { assertValidAnswer, closeRequest } from './requestRules';
+import type { SessionLog } from './sessionLog';
+import type { SessionSettings } from './sessionSettings';
+import type { PendingRequest } from './sessionStore';
+
+type AnswerParams = MethodParams<'answerRequest'>;
+
+/** Answers a session's pending requests, each exactly once. */
+export class RequestAnswering {
+  /** Requests whose answer is being applied and is not stored yet. */
+  private readonly claimedSeqs = new Set<number>();
+
+  constructor(
+    private readonly log: SessionLog,
+    private readonly connection: AgentConnection,
+    private readonly settings: SessionSettings,
+  ) {}
+
+  /** Resolves to the `seq` of the answer event. */
+  async answer(params: AnswerParams): Promise<number> {
+    const { requestSeq } = params;
+    assertWithinLimit(
+      'answer text bytes',
+      getUtf8ByteCount(params.text ?? ''),
+      MAX_MESSAGE_TEXT_BYTES,
+    );
+    if (this.claimedSeqs.has(requestSeq)) throw createNotPendingError(requestSeq);
+    this.getPendingRequest(requestSeq);
+
+    const request = this.log.readRequest(requestSeq);
+    if (request.kind !== 'picker' && request.isTerminalOnly) {
+      throw new HostError('terminal_owns_session', 'Answer this on the computer.');
+    }
+    assertValidAnswer(request, params);
+
+    this.claimedSeqs.add(requestSeq);
+    try {
+      return await (request.kind === 'picker'
+        ? this.answerPicker(request, params)
+        : this.answerAgent(params));
+    } finally {
+      this.claimedSeqs.delete(requestSeq);
+    }
+  }
+
+  private getPendingRequest(requestSeq: number): PendingRequest {
+    const request = this.log.session.pendingRequests.find(({ seq }) => seq === requestSeq);
+    if (!request) throw createNotPendingError(requestSeq);
+    return request;
+  }
+
+  private async answerAgent({
+    requestSeq,
+    selectedChoiceNumbers,
+    text,
+  }: AnswerParams): Promise<number> {
+    // After a restart, reconciliation decides whether the request is still pending.
+    const agent = this.connection.agent ?? (await this.connection.synchronize());
+    const { requestId } = this.getPendingRequest(requestSeq);
+    if (!agent || requestId === undefined) throw createNotPendingError(requestSeq);
+
+    const answer = { selectedChoiceNumbers, text };
+    const seq = this.log.commit(transaction => closeRequest(transaction, requestSeq, answer));
+    agent.answerRequest(requestId, answer).catch((error: unknown) => {
+      const message = `Your answer didn’t reach the agent: ${getErrorMessage(error)}`;
+      this.log.commitOrDefer(transaction => transaction.appendNotice('error', message));
+    });
+    return seq;
+  }
+
+  private async answerPicker(
+    picker: PickerEvent,
+    { selectedChoiceNumbers, scope = 'session' }: AnswerParams,
+  ): Promise<number> {
+    const value = picker.choices.find(choice => choice.n === selectedChoiceNumbers[0])?.value;
+    if (value === undefined)
+      return this.log.commit(transaction => closeRequest(transaction, picker.seq));
+
+    assertAcceptsPrompts(this.log);
+    await this.settings.apply(picker.setting, value, scope);
+    this.getPendingRequest(picker.seq);
+    return this.log.commit(transaction =>
+      closeRequest(transaction, picker.seq, { selectedChoiceNumbers }),
+    );
+  }
+}
+
+function createNotPendingError(requestSeq: number): HostError {
+  return new HostError('request_not_pending', `requestSeq ${requestSeq} is not pending`);
+}

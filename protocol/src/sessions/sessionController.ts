@@ -1,0 +1,222 @@
+import { BUILT_IN_COMMANDS, type SlashCommand } from '../agents';
+import { getErrorMessage, HostError } from '../errors';
+import {
+  assertWithinLimit,
+  MAX_ATTACHMENT_COUNT,
+  MAX_MESSAGE_TEXT_BYTES,
+  MAX_TITLE_LENGTH,
+} from '../limits';
+import type { MethodParams, MethodResult } from '../methods';
+import { getUtf8ByteCount } from '../utf8';
+import { AgentConnection, type AgentConnectionDependencies } from './agentConnection';
+import { assertAcceptsPrompts, MessageDelivery } from './messageDelivery';
+import { type BuiltInCommand, parseBuiltInCommand } from './parseBuiltInCommand';
+import {
+  appendMessageStatus,
+  appendUserMessage,
+  setQueuePaused,
+  settleDeliveryAttempt,
+} from './queueRules';
+import { RequestAnswering } from './requestAnswering';
+import { SessionLog, type SessionLogDependencies } from './sessionLog';
+import { SessionSettings } from './sessionSettings';
+import type { StoredSession } from './sessionStore';
+import { isTurnRunning } from './sessionTransaction';
+
+export interface SessionDependencies extends SessionLogDependencies, AgentConnectionDependencies {
+  agentIdleTimeoutMs: number;
+}
+
+/** The operations on one session. */
+export class SessionController {
+  readonly log: SessionLog;
+  readonly connection: AgentConnection;
+  readonly delivery: MessageDelivery;
+  readonly answering: RequestAnswering;
+  private readonly settings: SessionSettings;
+  private idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly dependencies: SessionDependencies,
+    session: StoredSession,
+  ) {
+    this.log = new SessionLog(dependencies, session);
+    this.connection = new AgentConnection(dependencies, this.log);
+    this.delivery = new MessageDelivery(this.log, this.connection);
+    this.settings = new SessionSettings(this.log, this.connection);
+    this.answering = new RequestAnswering(this.log, this.connection, this.settings);
+    this.log.onChange = () => {
+      this.delivery.deliverIfReady();
+      this.restartIdleTimer();
+    };
+    this.connection.onConnect = () => this.restartIdleTimer();
+  }
+
+  private get isBusy(): boolean {
+    const { state } = this.log.session.record;
+    return state === 'working' || state === 'needs_input';
+  }
+
+  /** Pauses the queue before it returns, then closes the work that did not outlive the previous daemon. */
+  async recoverAfterRestart(): Promise<void> {
+    const hasOpenWork = this.isBusy || this.log.session.record.terminal !== undefined;
+    this.log.commitOrDefer(transaction => {
+      settleDeliveryAttempt(transaction, 'unconfirmed');
+      setQueuePaused(transaction, true);
+    });
+    if (hasOpenWork) await this.connection.synchronize();
+  }
+
+  sendMessage(params: MethodParams<'sendMessage'>): number {
+    const { messageId, text, attachments = [] } = params;
+    const existingSeq = this.log.findMessageSeq(messageId);
+    if (existingSeq !== undefined) return existingSeq;
+
+    assertWithinLimit('message text bytes', getUtf8ByteCount(text), MAX_MESSAGE_TEXT_BYTES);
+    assertWithinLimit('attachment count', attachments.length, MAX_ATTACHMENT_COUNT);
+    if (text.trim() === '' && attachments.length === 0) {
+      throw new HostError(
+        'invalid_request',
+        'text must not be blank when there are no attachments',
+      );
+    }
+    assertAcceptsPrompts(this.log);
+
+    // `/compact` is a turn, so it waits in the queue; the other commands run beside a turn.
+    const command = attachments.length === 0 ? parseBuiltInCommand(text) : undefined;
+    if (!command || command.name === 'compact') return this.delivery.enqueue(params);
+
+    const seq = this.log.commit(transaction => {
+      const messageSeq = appendUserMessage(transaction, params);
+      appendMessageStatus(transaction, { messageId, status: 'delivered' });
+      return messageSeq;
+    });
+    this.runCommand(command, messageId).catch((error: unknown) => {
+      this.log.commitOrDefer(transaction =>
+        transaction.appendNotice('error', getErrorMessage(error)),
+      );
+    });
+    return seq;
+  }
+
+  async interrupt(): Promise<void> {
+    assertAcceptsPrompts(this.log);
+    this.delivery.setPaused(true);
+    if (!isTurnRunning(this.log.session)) return;
+    const agent = await this.connection.synchronize();
+    await agent?.interruptTurn();
+  }
+
+  async forceQuit(): Promise<void> {
+    // A full disk must not keep a runaway agent alive, so these writes may wait.
+    this.log.commitOrDefer(transaction => setQueuePaused(transaction, true));
+    this.connection.abortPendingStart();
+    await this.connection.synchronize().catch(this.dependencies.reportError);
+    await this.connection.terminate();
+    this.log.commitOrDefer(transaction =>
+      transaction.appendNotice('info', 'The agent was force quit'),
+    );
+  }
+
+  async takeOver(): Promise<void> {
+    await this.connection.synchronize();
+    if (!this.log.session.record.terminal) return;
+    this.assertNotBusy();
+    await this.connection.terminate();
+    await this.connection.synchronize();
+    this.log.commit(transaction =>
+      transaction.appendNotice('info', 'Moved from the terminal to the app'),
+    );
+  }
+
+  async release(): Promise<MethodResult<'releaseSession'>> {
+    await this.connection.synchronize();
+    const { agentSessionId, record } = this.log.session;
+    if (record.terminal)
+      throw new HostError('terminal_owns_session', 'This chat is already open in a terminal.');
+    if (agentSessionId === undefined)
+      throw new HostError('invalid_request', 'This chat has no conversation to resume yet.');
+    this.assertNotBusy();
+
+    await this.connection.release();
+    const adapter = await this.connection.loadAdapter();
+    return { ...(await adapter.getResumeCommand(agentSessionId)), cwd: record.cwd };
+  }
+
+  rename(title: string): void {
+    assertWithinLimit('title length', title.length, MAX_TITLE_LENGTH);
+    this.log.commit(transaction => {
+      transaction.updateRecord({ title });
+      transaction.updateSession({ hasTitle: true });
+    });
+  }
+
+  markRead(): void {
+    this.log.commit(transaction => transaction.updateSession({ hasUnreadTurn: false }));
+  }
+
+  async listCommands(): Promise<SlashCommand[]> {
+    const agent = await this.connection.connect();
+    const agentCommands = await agent.listCommands();
+    const isBuiltIn = (command: SlashCommand) =>
+      BUILT_IN_COMMANDS.some(({ name }) => name === command.name);
+    return [...BUILT_IN_COMMANDS, ...agentCommands.filter(command => !isBuiltIn(command))];
+  }
+
+  /** Stops storing and lets go of the agent. With `shouldTerminate`, its work ends too. */
+  async close(shouldTerminate: boolean): Promise<void> {
+    this.log.close();
+    clearTimeout(this.idleTimer);
+    this.connection.abortPendingStart();
+    await (shouldTerminate ? this.connection.terminate() : this.connection.disconnect());
+    clearTimeout(this.idleTimer);
+  }
+
+  private assertNotBusy(): void {
+    if (this.isBusy)
+      throw new HostError(
+        'session_busy',
+        'The agent is in the middle of a turn. Wait for it to end.',
+      );
+  }
+
+  private async runCommand({ name, argument }: BuiltInCommand, messageId: string): Promise<void> {
+    if (name === 'model' || name === 'effort')
+      return this.settings.runCommand(name, argument, messageId);
+    if (name === 'permissions')
+      return this.settings.runCommand('permissionMode', argument, messageId);
+
+    const agent = await this.connection.connect();
+    const contextUsage = await agent.getContextUsage();
+    const { usedTokenCount, maxTokenCount } = contextUsage;
+    const percent = maxTokenCount > 0 ? Math.round((usedTokenCount / maxTokenCount) * 100) : 0;
+    const text = `Context: ${usedTokenCount.toLocaleString('en-US')} of ${maxTokenCount.toLocaleString('en-US')} tokens (${percent}%)`;
+    this.log.commit(transaction => {
+      transaction.appendEvent({
+        role: 'system',
+        kind: 'text',
+        severity: 'info',
+        text,
+        contextUsage,
+      });
+      transaction.updateRecord({ contextUsagePercent: percent });
+    });
+  }
+
+  private restartIdleTimer(): void {
+    clearTimeout(this.idleTimer);
+    if (!this.isAgentIdle()) return;
+    this.idleTimer = setTimeout(() => {
+      this.disconnectIdleAgent().catch(this.dependencies.reportError);
+    }, this.dependencies.agentIdleTimeoutMs);
+  }
+
+  private isAgentIdle(): boolean {
+    return this.connection.agent !== undefined && !this.isBusy && !this.log.session.record.terminal;
+  }
+
+  private async disconnectIdleAgent(): Promise<void> {
+    if (await this.connection.agent?.hasRunningChildren()) return this.restartIdleTimer();
+    await this.connection.disconnect(() => this.isAgentIdle());
+  }
+}
