@@ -1,0 +1,26 @@
+import Svg, { Circle, Path } from 'react-native-svg';
+import { useTheme } from '../theme';
+
+export function PortholeMark({ size }: { size: number }) {
+  const { colors } = useTheme();
+  return (
+    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
+      <Circle
+        cx={50}
+        cy={50}
+        r={46}
+        fill={colors.surface}
+        stroke={colors.primary}
+        strokeWidth={8}
+      />
+      <Path
+        d="M33 39 46 50 33 61M53 62H68"
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={5.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

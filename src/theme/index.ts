@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './layout';
+export * from './metrics';
+export * from './theme';
+export * from './typography';
