@@ -20,10 +20,13 @@ import {
 
 export interface RpcServerOptions {
   version: string;
-  handlers: RequestHandlers;
+  /** A method without a handler is answered with `unknown_method`. */
+  handlers: Partial<RequestHandlers>;
   writeText(text: string): void;
   /** Called with each failure that is not a `HostError`. */
   reportError(error: unknown): void;
+  /** Called with the number of requests that have no response yet. */
+  onPendingRequestCountChange?(count: number): void;
 }
 
 const APPLICATION_ERROR_CODE = -32000;
@@ -50,7 +53,11 @@ function createErrorResponse(id: JSONRPCID, error: unknown): JSONRPCErrorRespons
   return createJSONRPCErrorResponse(id, jsonRpcCode, message, { code, ...details });
 }
 
-function callHandler(handlers: RequestHandlers, method: MethodName, params: unknown): unknown {
+function callHandler(
+  handlers: Partial<RequestHandlers>,
+  method: MethodName,
+  params: unknown,
+): unknown {
   const parsed = METHODS[method].params.safeParse(params ?? {});
   if (!parsed.success) {
     throw new HostError(
@@ -73,7 +80,9 @@ export function startRpcServer({
   handlers,
   writeText,
   reportError,
+  onPendingRequestCountChange,
 }: RpcServerOptions): (chunk: string) => void {
+  let pendingRequestCount = 0;
   const server = new JSONRPCServer({
     errorListener: (_message, error) => {
       if (!(error instanceof HostError)) reportError(error);
@@ -81,7 +90,7 @@ export function startRpcServer({
   });
   server.mapErrorToJSONRPCErrorResponse = createErrorResponse;
   for (const method of METHOD_NAMES) {
-    server.addMethod(method, params => callHandler(handlers, method, params));
+    if (handlers[method]) server.addMethod(method, params => callHandler(handlers, method, params));
   }
 
   function writeError(id: JSONRPCID, error: HostError): void {
@@ -104,8 +113,10 @@ export function startRpcServer({
         new HostError('unknown_method', `method ${request.method} does not exist`),
       );
     }
+    onPendingRequestCountChange?.(++pendingRequestCount);
     const response = await server.receive(request);
     if (response) writeText(formatJsonLine(response));
+    onPendingRequestCountChange?.(--pendingRequestCount);
   }
 
   writeText(formatHandshake(version));

@@ -4,12 +4,14 @@ import { getErrorMessage } from '@porthole/protocol';
 import type { AgentContext } from '../agents/agentContext';
 import { removeProcessRecord, writeProcessRecord } from './processRecords';
 import { type ProcessInfo, processTable } from './processTable';
-import { listDescendants, type ProcessTree, terminateProcessTree } from './processTree';
+import {
+  listDescendants,
+  PROCESS_TREE_VARIABLE,
+  type ProcessTree,
+  terminateProcessTree,
+} from './processTree';
 
-/** Descendants inherit this variable, which identifies them after `setsid` or reparenting. */
-export const PROCESS_TREE_VARIABLE = 'PORTHOLE_PROCESS_TREE';
-
-export interface AgentProcessOptions {
+export interface AgentProcessOptions extends Pick<ProcessTree, 'sharedProcessArgument'> {
   executablePath: string;
   args: string[];
   cwd: string;
@@ -31,7 +33,13 @@ export interface AgentProcess {
  */
 export function spawnAgentProcess(
   context: Pick<AgentContext, 'environment' | 'stateDirectory' | 'logMessage'>,
-  { executablePath, args, cwd, environment = context.environment }: AgentProcessOptions,
+  {
+    executablePath,
+    args,
+    cwd,
+    environment = context.environment,
+    sharedProcessArgument,
+  }: AgentProcessOptions,
 ): AgentProcess {
   const treeId = randomUUID();
   const child = spawn(executablePath, args, {
@@ -49,7 +57,12 @@ export function spawnAgentProcess(
     const root = await processTable.findProcess(child.pid);
     if (!root) return undefined;
     const environmentEntry = `${PROCESS_TREE_VARIABLE}=${treeId}`;
-    const tree = { pid: root.pid, startTime: root.startTime, environmentEntry };
+    const tree = {
+      pid: root.pid,
+      startTime: root.startTime,
+      environmentEntry,
+      sharedProcessArgument,
+    };
     await writeProcessRecord(context.stateDirectory, tree).catch(logFailure);
     return tree;
   }

@@ -34,13 +34,20 @@ function readProcess(pid: number): ProcessInfo | undefined {
   }
 }
 
-async function hasEnvironmentEntry(pid: number, entry: string): Promise<boolean> {
-  try {
-    return (await readFile(`/proc/${pid}/environ`)).includes(entry);
-  } catch (error) {
-    if (hasSystemErrorCode(error, ...UNREADABLE_PROCESS_CODES)) return false;
-    throw error;
+async function filterByFileContent(
+  pids: number[],
+  fileName: string,
+  text: string,
+): Promise<number[]> {
+  const matchingPids: number[] = [];
+  for (const pid of pids) {
+    try {
+      if ((await readFile(`/proc/${pid}/${fileName}`)).includes(text)) matchingPids.push(pid);
+    } catch (error) {
+      if (!hasSystemErrorCode(error, ...UNREADABLE_PROCESS_CODES)) throw error;
+    }
   }
+  return matchingPids;
 }
 
 export const linuxProcessTable: ProcessTable = {
@@ -53,8 +60,6 @@ export const linuxProcessTable: ProcessTable = {
     return readProcess(pid);
   },
 
-  async filterByEnvironment(pids, entry) {
-    const matches = await Promise.all(pids.map(pid => hasEnvironmentEntry(pid, entry)));
-    return pids.filter((_pid, index) => matches[index]);
-  },
+  filterByEnvironment: (pids, entry) => filterByFileContent(pids, 'environ', entry),
+  filterByArgument: (pids, argument) => filterByFileContent(pids, 'cmdline', argument),
 };

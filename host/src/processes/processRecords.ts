@@ -9,6 +9,7 @@ const processRecordSchema = z.object({
   pid: z.number(),
   startTime: z.number(),
   environmentEntry: z.string().optional(),
+  sharedProcessArgument: z.string().optional(),
 });
 
 function getRecordDirectory(stateDirectory: string): string {

@@ -21,6 +21,8 @@ export interface ProcessTable {
   findProcess(pid: number): Promise<ProcessInfo | undefined>;
   /** Returns those of `pids` that started with `entry`, a `NAME=value` pair, in their environment. */
   filterByEnvironment(pids: number[], entry: string): Promise<number[]>;
+  /** Returns those of `pids` whose command line contains `argument`. */
+  filterByArgument(pids: number[], argument: string): Promise<number[]>;
 }
 
 export const processTable = process.platform === 'linux' ? linuxProcessTable : psProcessTable;

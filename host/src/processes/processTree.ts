@@ -7,6 +7,9 @@ import {
   processTable,
 } from './processTable';
 
+/** Descendants inherit this variable, which identifies them after `setsid` or reparenting. */
+export const PROCESS_TREE_VARIABLE = 'PORTHOLE_PROCESS_TREE';
+
 const SIGTERM_TIMEOUT_MS = 2000;
 const SIGKILL_TIMEOUT_MS = 5000;
 const POLL_INTERVAL_MS = 25;
@@ -14,6 +17,8 @@ const POLL_INTERVAL_MS = 25;
 export interface ProcessTree extends ProcessIdentity {
   /** A `NAME=value` pair that only this tree has. It identifies descendants that were reparented. */
   environmentEntry?: string;
+  /** Marks a server that other trees use too. It and its descendants do not belong to this tree. */
+  sharedProcessArgument?: string;
 }
 
 async function findPidsByEnvironment(
@@ -29,23 +34,37 @@ async function findPidsByEnvironment(
   );
 }
 
+/** Returns `rootPids` with their children and the process groups they lead, recursively. */
+function collectSubtreePids(rootPids: number[], processes: ProcessInfo[]): Set<number> {
+  const pids = new Set(rootPids);
+  // A Set's iterator also visits the entries that are added during the loop.
+  for (const pid of pids) {
+    for (const info of processes) {
+      if (info.parentPid === pid || info.processGroupId === pid) pids.add(info.pid);
+    }
+  }
+  return pids;
+}
+
+async function findSharedPids(tree: ProcessTree, memberPids: Set<number>): Promise<number[]> {
+  if (!tree.sharedProcessArgument) return [];
+  const descendantPids = [...memberPids].filter(pid => pid !== tree.pid);
+  return processTable.filterByArgument(descendantPids, tree.sharedProcessArgument);
+}
+
 /** `knownMembers` keeps a process in the tree after its parent has exited. */
 async function listMembers(
   tree: ProcessTree,
   knownMembers: ProcessIdentity[],
 ): Promise<ProcessInfo[]> {
   const processes = (await processTable.listProcesses()).filter(info => info.pid !== process.pid);
-  const memberPids = new Set(await findPidsByEnvironment(tree, processes));
-  for (const info of processes) {
-    if (knownMembers.some(member => isSameProcess(member, info))) memberPids.add(info.pid);
-  }
-  // A Set's iterator also visits the entries that are added during the loop.
-  for (const pid of memberPids) {
-    for (const info of processes) {
-      if (info.parentPid === pid || info.processGroupId === pid) memberPids.add(info.pid);
-    }
-  }
-  return processes.filter(info => memberPids.has(info.pid));
+  const knownPids = processes
+    .filter(info => knownMembers.some(member => isSameProcess(member, info)))
+    .map(info => info.pid);
+  const markedPids = await findPidsByEnvironment(tree, processes);
+  const memberPids = collectSubtreePids([...knownPids, ...markedPids], processes);
+  const sharedPids = collectSubtreePids(await findSharedPids(tree, memberPids), processes);
+  return processes.filter(info => memberPids.has(info.pid) && !sharedPids.has(info.pid));
 }
 
 /** Lists the running processes of `tree` other than its root. */

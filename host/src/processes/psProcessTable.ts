@@ -36,6 +36,16 @@ function parseRow(row: string): ProcessInfo | undefined {
   };
 }
 
+async function filterByCommandColumn(
+  pids: number[],
+  text: string,
+  extraArgs: string[],
+): Promise<number[]> {
+  if (pids.length === 0) return [];
+  const rows = await runPs([...extraArgs, '-p', pids.join(','), '-o', 'pid=', '-o', 'command=']);
+  return rows.filter(row => row.includes(text)).map(row => Number.parseInt(row, 10));
+}
+
 /** The process table of macOS, which has no `/proc`. */
 export const psProcessTable: ProcessTable = {
   async listProcesses() {
@@ -48,9 +58,7 @@ export const psProcessTable: ProcessTable = {
     return parseRow(row);
   },
 
-  async filterByEnvironment(pids, entry) {
-    if (pids.length === 0) return [];
-    const rows = await runPs(['-E', '-p', pids.join(','), '-o', 'pid=', '-o', 'command=']);
-    return rows.filter(row => row.includes(entry)).map(row => Number.parseInt(row, 10));
-  },
+  // With -E, the command column ends with the environment.
+  filterByEnvironment: (pids, entry) => filterByCommandColumn(pids, entry, ['-E']),
+  filterByArgument: (pids, argument) => filterByCommandColumn(pids, argument, []),
 };

@@ -1,0 +1,38 @@
+import type { CreateAdapter } from '../agents/adapterLoader';
+import { getInstallation } from '../installation';
+import { hasSystemErrorCode } from '../systemErrors';
+import { runConnect } from './connectCommand';
+import { EXIT_FAILURE } from './exitCodes';
+import { printError } from './output';
+
+export interface CliOptions {
+  /** The built entry file, which the launcher and the daemon's process run. */
+  entryPath: string;
+  createAdapter: CreateAdapter;
+}
+
+/** The commands that programs run are dispatched here, before the argument parser and schemas load. */
+async function runCommand({ entryPath, createAdapter }: CliOptions): Promise<void> {
+  const installation = getInstallation(entryPath);
+  switch (process.argv.slice(2).join(' ')) {
+    case 'connect':
+      return runConnect(installation);
+    case 'shell-environment':
+      return (await import('./shellEnvironmentCommand')).printShellEnvironment();
+    default:
+      return (await import('./program')).runProgram(installation, createAdapter);
+  }
+}
+
+export async function runCli(options: CliOptions): Promise<void> {
+  // EPIPE means that the reader has gone, as after `porthole list | head -1`.
+  process.stdout.on('error', error =>
+    process.exit(hasSystemErrorCode(error, 'EPIPE') ? 0 : EXIT_FAILURE),
+  );
+  try {
+    await runCommand(options);
+  } catch (error) {
+    printError(error);
+    process.exitCode = EXIT_FAILURE;
+  }
+}

@@ -1,0 +1,71 @@
+import Database from 'better-sqlite3';
+
+/** Entry N takes a database from format version N to N + 1. A released entry is never edited. */
+const MIGRATIONS = [
+  `
+  CREATE TABLE sessions (id TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT;
+
+  CREATE TABLE events (
+    id INTEGER PRIMARY KEY,
+    session_id TEXT NOT NULL,
+    seq INTEGER NOT NULL,
+    json TEXT NOT NULL,
+    UNIQUE (session_id, seq)
+  ) STRICT;
+
+  CREATE TABLE event_keys (
+    session_id TEXT NOT NULL,
+    key TEXT NOT NULL,
+    seq INTEGER NOT NULL,
+    PRIMARY KEY (session_id, key)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TABLE details (
+    session_id TEXT NOT NULL,
+    key TEXT NOT NULL,
+    json TEXT NOT NULL,
+    PRIMARY KEY (session_id, key)
+  ) STRICT;
+
+  CREATE TABLE trusted_directories (path TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+
+  -- The text of user and agent messages; rowid is events.id.
+  CREATE VIRTUAL TABLE message_index USING fts5(text, tokenize = 'trigram', columnsize = 0);
+  `,
+];
+
+function readFormatVersion(database: Database.Database): number {
+  const formatVersion = Number(database.pragma('user_version', { simple: true }));
+  if (formatVersion > MIGRATIONS.length) {
+    throw new Error(
+      `${database.name} has format version ${formatVersion}, and this Porthole reads up to ` +
+        `${MIGRATIONS.length}. Update Porthole on this computer.`,
+    );
+  }
+  return formatVersion;
+}
+
+function migrateDatabase(database: Database.Database, formatVersion: number): void {
+  for (const migration of MIGRATIONS.slice(formatVersion)) database.exec(migration);
+  database.pragma(`user_version = ${MIGRATIONS.length}`);
+}
+
+/** Opens or creates the database at `path`. One of a newer format is refused before anything is written. */
+export function openDatabase(path: string): Database.Database {
+  const database = new Database(path);
+  try {
+    const formatVersion = readFormatVersion(database);
+    database.pragma('journal_mode = WAL');
+    database.pragma('synchronous = FULL');
+    database.pragma('fullfsync = ON');
+    // Deleted content is overwritten, not just unlinked.
+    database.pragma('secure_delete = ON');
+    if (formatVersion < MIGRATIONS.length) {
+      database.transaction(migrateDatabase)(database, formatVersion);
+    }
+    return database;
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,118 @@
+import type { SessionEvent } from '@porthole/protocol';
+import type { SessionChange, SessionStore, StoredSession } from '@porthole/protocol/sessions';
+import type Database from 'better-sqlite3';
+import { runWriteTransaction } from './writeTransaction';
+
+function prepareStatements(database: Database.Database) {
+  const prepareEventRange = (direction: 'ASC' | 'DESC') =>
+    database
+      .prepare<[string, number, number], string>(
+        `SELECT json FROM events WHERE session_id = ? AND seq > ? AND seq < ? ORDER BY seq ${direction}`,
+      )
+      .pluck();
+
+  return {
+    selectSessions: database
+      .prepare<[], string>('SELECT json FROM sessions ORDER BY rowid')
+      .pluck(),
+    selectEvents: { ascending: prepareEventRange('ASC'), descending: prepareEventRange('DESC') },
+    selectSeq: database
+      .prepare<[string, string], number>(
+        'SELECT seq FROM event_keys WHERE session_id = ? AND key = ?',
+      )
+      .pluck(),
+    selectDetail: database
+      .prepare<[string, string], string>(
+        'SELECT json FROM details WHERE session_id = ? AND key = ?',
+      )
+      .pluck(),
+    selectTrustedDirectory: database.prepare('SELECT 1 FROM trusted_directories WHERE path = ?'),
+    upsertSession: database.prepare(
+      'INSERT INTO sessions (id, json) VALUES (?, ?) ON CONFLICT DO UPDATE SET json = excluded.json',
+    ),
+    insertEvent: database.prepare('INSERT INTO events (session_id, seq, json) VALUES (?, ?, ?)'),
+    insertMessage: database.prepare('INSERT INTO message_index (rowid, text) VALUES (?, ?)'),
+    replaceKey: database.prepare('REPLACE INTO event_keys (session_id, key, seq) VALUES (?, ?, ?)'),
+    replaceDetail: database.prepare(
+      'REPLACE INTO details (session_id, key, json) VALUES (?, ?, ?)',
+    ),
+    replaceTrustedDirectory: database.prepare('REPLACE INTO trusted_directories (path) VALUES (?)'),
+    deleteContent: [
+      'DELETE FROM message_index WHERE rowid IN (SELECT id FROM events WHERE session_id = ?)',
+      'DELETE FROM events WHERE session_id = ?',
+      'DELETE FROM event_keys WHERE session_id = ?',
+      'DELETE FROM details WHERE session_id = ?',
+    ].map(sql => database.prepare(sql)),
+  };
+}
+
+export function createSqliteSessionStore(database: Database.Database): SessionStore {
+  const statements = prepareStatements(database);
+
+  function writeSession(session: StoredSession): void {
+    statements.upsertSession.run(session.record.id, JSON.stringify(session));
+  }
+
+  function writeEvent(sessionId: string, event: SessionEvent): void {
+    const { lastInsertRowid } = statements.insertEvent.run(
+      sessionId,
+      event.seq,
+      JSON.stringify(event),
+    );
+    if (event.kind === 'text' && event.role !== 'system') {
+      statements.insertMessage.run(lastInsertRowid, event.text);
+    }
+  }
+
+  function writeChange({ session, events, keys, details }: SessionChange): void {
+    const sessionId = session.record.id;
+    writeSession(session);
+    for (const event of events) writeEvent(sessionId, event);
+    for (const [key, seq] of keys) statements.replaceKey.run(sessionId, key, seq);
+    for (const [key, detail] of details) {
+      statements.replaceDetail.run(sessionId, key, JSON.stringify(detail));
+    }
+  }
+
+  return {
+    listSessions() {
+      return statements.selectSessions.all().map(json => JSON.parse(json));
+    },
+
+    commitChange(change) {
+      runWriteTransaction(database, () => writeChange(change));
+    },
+
+    deleteSessionContent(session) {
+      runWriteTransaction(database, () => {
+        writeSession(session);
+        for (const statement of statements.deleteContent) statement.run(session.record.id);
+      });
+      // The write-ahead log still holds the deleted pages.
+      database.pragma('wal_checkpoint(TRUNCATE)');
+    },
+
+    *iterateEvents(sessionId, { afterSeq, beforeSeq, order }) {
+      for (const json of statements.selectEvents[order].iterate(sessionId, afterSeq, beforeSeq)) {
+        yield JSON.parse(json);
+      }
+    },
+
+    findSeqByKey(sessionId, key) {
+      return statements.selectSeq.get(sessionId, key);
+    },
+
+    findDetail(sessionId, key) {
+      const json = statements.selectDetail.get(sessionId, key);
+      return json === undefined ? undefined : JSON.parse(json);
+    },
+
+    isDirectoryTrusted(directory) {
+      return statements.selectTrustedDirectory.get(directory) !== undefined;
+    },
+
+    trustDirectory(directory) {
+      runWriteTransaction(database, () => statements.replaceTrustedDirectory.run(directory));
+    },
+  };
+}
