@@ -1,4 +1,5 @@
 import { PROTOCOL_VERSION } from '@porthole/protocol';
+import { createDemoHost } from '../../src/demo/demoHost';
 import {
   CONNECT_TIMEOUT_MS,
   type SshClient,
@@ -38,8 +39,8 @@ export interface FakeSshClient extends SshClient {
 }
 
 export interface FakeSshClientOptions {
-  /** Called once for each address, at its first login. */
-  createHost(address: string): FakeSshHost;
+  /** Called once for each address, at its first login. By default each plays the Demo host's chats. */
+  createHost?(address: string): FakeSshHost;
 }
 
 function waitForTimeout(signal: AbortSignal): Promise<never> {
@@ -59,7 +60,9 @@ function assertNotAborted(signal: AbortSignal): void {
 }
 
 /** An `SshClient` without a network, for tests and the preview. It runs in Node and in a browser. */
-export function createFakeSshClient({ createHost }: FakeSshClientOptions): FakeSshClient {
+export function createFakeSshClient({
+  createHost = () => createDemoHost(),
+}: FakeSshClientOptions = {}): FakeSshClient {
   const faults = { ...NO_FAULTS };
   const record: FakeSshRecord = {
     connectAttemptCount: 0,

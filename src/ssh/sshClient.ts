@@ -5,7 +5,7 @@ export const LIVENESS_TIMEOUT_MS = 14_000;
 
 /** A private key in the form that signing needs. Only `publicKey` may leave the keychain. */
 export interface SshKeyPair {
-  /** Unencrypted PEM. */
+  /** Unencrypted PEM: PKCS#1 for RSA, SEC1 for ECDSA, OpenSSH for Ed25519. */
   privateKey: string;
   /** An `authorized_keys` line: the key type and its base64 data. */
   publicKey: string;
