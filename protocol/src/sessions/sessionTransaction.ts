@@ -25,6 +25,11 @@ export function hasDeliverableMessage(session: StoredSession): boolean {
   return session.queue.some(message => !message.isPaused);
 }
 
+function createPreview(plainText: string): string {
+  const [firstParagraph = ''] = plainText.trim().split('\n\n', 1);
+  return summarizeText(firstParagraph, MAX_PREVIEW_LENGTH);
+}
+
 function deriveState(session: StoredSession): SessionState {
   if (hasPendingAgentRequest(session)) return 'needs_input';
   if (isTurnRunning(session) || hasDeliverableMessage(session)) return 'working';
@@ -73,7 +78,7 @@ export class SessionTransaction {
 
     this.updateRecord({ seq });
     const plainText = getEventPlainText(event);
-    if (plainText) this.updateRecord({ preview: summarizeText(plainText, MAX_PREVIEW_LENGTH) });
+    if (plainText) this.updateRecord({ preview: createPreview(plainText) });
     if (plainText || event.kind === 'tool_run') this.updateRecord({ updatedAt: createdAt });
     return seq;
   }
