@@ -7,4 +7,5 @@ export type { SessionAlert } from './sessionAlert';
 export { type ComputerHandlers, createSessionHandlers } from './sessionHandlers';
 export { SessionManager, type SessionManagerOptions } from './sessionManager';
 export { createStoredSession } from './storedSession';
+export { summarizeText } from './textLimits';
 export { createSearchExcerpt } from './searchExcerpt';

@@ -1,0 +1,117 @@
+import { expect, test, vi } from 'vitest';
+import { startTestHost } from './testing/testHost';
+
+async function openPicker(command: string) {
+  const saveDefaultSetting = vi.fn();
+  const chat = await startTestHost({ adapter: { saveDefaultSetting } }).createIdleChat();
+  await chat.send(command);
+  const picker = await vi.waitUntil(() => chat.readEvents().find(event => event.kind === 'picker'));
+  return { chat, picker, saveDefaultSetting };
+}
+
+test('/model opens a picker that marks the current model', async () => {
+  const { picker } = await openPicker('/model');
+
+  expect(picker).toMatchObject({
+    messageId: '/model',
+    choices: [
+      { value: 'large', isCurrent: true },
+      { value: 'small', isCurrent: false },
+    ],
+  });
+});
+
+test('a picker does not make the session need input', async () => {
+  const { chat } = await openPicker('/effort');
+
+  expect(chat.getSession().state).toBe('idle');
+});
+
+test('a choice for this session changes the agent and leaves its default', async () => {
+  const { chat, picker, saveDefaultSetting } = await openPicker('/model');
+
+  await chat.answer(picker.seq, [2], { scope: 'session' });
+
+  expect(chat.agent.settings).toEqual({ model: 'small' });
+  expect(chat.getSession()).toMatchObject({ model: 'small', modelLabel: 'Small', effort: '' });
+  expect(saveDefaultSetting).not.toHaveBeenCalled();
+});
+
+test('Make default also sets the agent’s own default', async () => {
+  const { chat, picker, saveDefaultSetting } = await openPicker('/effort');
+
+  await chat.answer(picker.seq, [1], { scope: 'default' });
+
+  expect(saveDefaultSetting).toHaveBeenCalledWith('effort', 'low');
+});
+
+test('a permission mode cannot become the default', async () => {
+  const { chat, picker } = await openPicker('/permissions');
+
+  await expect(chat.answer(picker.seq, [2], { scope: 'default' })).rejects.toMatchObject({
+    code: 'invalid_request',
+  });
+});
+
+test('a mode that skips approvals shows in the session record', async () => {
+  const { chat, picker } = await openPicker('/permissions');
+
+  await chat.answer(picker.seq, [2]);
+
+  expect(chat.getSession()).toMatchObject({
+    permissionModeLabel: 'Never ask',
+    skipsApprovals: true,
+  });
+});
+
+test('an argument sets the value without a picker, whatever its case', async () => {
+  const chat = await startTestHost().createIdleChat();
+
+  await chat.send('/Model SMALL ');
+
+  await expect.poll(() => chat.getSession().model).toBe('small');
+});
+
+test('an unknown argument lists the choices', async () => {
+  const chat = await startTestHost().createIdleChat();
+
+  await chat.send('/model huge');
+
+  await expect
+    .poll(() => chat.readTexts('system'))
+    .toEqual(['“huge” isn’t one of the choices: Large, Small.']);
+});
+
+test('/context reports the usage while a turn runs', async () => {
+  const chat = await startTestHost().createWorkingChat();
+
+  await chat.send('/context');
+
+  await expect
+    .poll(() => chat.readTexts('system'))
+    .toEqual(['Context: 50,000 of 200,000 tokens (25%)']);
+});
+
+test('/compact compacts instead of prompting', async () => {
+  const chat = await startTestHost().createIdleChat();
+
+  await chat.send('/compact');
+
+  expect(chat.agent).toMatchObject({ compactionCount: 1, prompts: [] });
+});
+
+test('lists the built-in commands once, then the agent’s own', async () => {
+  const { createIdleChat, handlers } = startTestHost();
+  const { sessionId } = await createIdleChat();
+
+  const { commands } = await handlers.listCommands({ sessionId });
+
+  expect(commands.map(({ name }) => name)).toEqual([
+    'model',
+    'effort',
+    'compact',
+    'context',
+    'permissions',
+    'review',
+  ]);
+});
