@@ -1,0 +1,63 @@
+import { existsSync } from 'node:fs';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { parseJsonLine } from '@porthole/protocol';
+import { hasSystemErrorCode } from '../../systemErrors';
+import type { AgentContext } from '../agentContext';
+
+export type HomeContext = Pick<AgentContext, 'environment' | 'homeDirectory'>;
+
+/** Returns a path inside Claude Code's configuration directory, by default `~/.claude`. */
+export function getConfigPath(context: HomeContext, ...segments: string[]): string {
+  const { CLAUDE_CONFIG_DIR } = context.environment;
+  return join(CLAUDE_CONFIG_DIR ?? join(context.homeDirectory, '.claude'), ...segments);
+}
+
+/** Returns the paths of the entries of `directory`; none when it is missing or is a file. */
+export async function listEntryPaths(directory: string): Promise<string[]> {
+  try {
+    return (await readdir(directory)).map(name => join(directory, name));
+  } catch (error) {
+    if (hasSystemErrorCode(error, 'ENOENT', 'ENOTDIR')) return [];
+    throw error;
+  }
+}
+
+export async function readOptionalFile(path: string): Promise<string | undefined> {
+  try {
+    return await readFile(path, 'utf8');
+  } catch (error) {
+    if (hasSystemErrorCode(error, 'ENOENT')) return undefined;
+    throw error;
+  }
+}
+
+/** Returns `undefined` for a file that is missing or is not JSON, such as a half-written one. */
+export async function readJsonFile(path: string): Promise<unknown> {
+  return parseJsonLine((await readOptionalFile(path)) ?? '');
+}
+
+/** Returns the path at which a session started in `cwd` creates its transcript. */
+export function getTranscriptPath(
+  context: HomeContext,
+  cwd: string,
+  agentSessionId: string,
+): string {
+  const projectName = cwd.replace(/[^a-zA-Z0-9]/g, '-');
+  return getConfigPath(context, 'projects', projectName, `${agentSessionId}.jsonl`);
+}
+
+/** Also searches the other projects, because a session can move and long names are shortened. */
+export async function findTranscript(
+  context: HomeContext,
+  cwd: string,
+  agentSessionId: string,
+): Promise<string | undefined> {
+  const expectedPath = getTranscriptPath(context, cwd, agentSessionId);
+  if (existsSync(expectedPath)) return expectedPath;
+
+  const projectDirectories = await listEntryPaths(getConfigPath(context, 'projects'));
+  return projectDirectories
+    .map(directory => join(directory, `${agentSessionId}.jsonl`))
+    .find(path => existsSync(path));
+}

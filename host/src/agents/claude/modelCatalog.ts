@@ -1,0 +1,43 @@
+import type { ModelInfo } from '@anthropic-ai/claude-agent-sdk/core';
+import type { Model } from '@porthole/protocol';
+import { z } from 'zod';
+import type { AgentContext } from '../agentContext';
+import { getConfigPath, readJsonFile } from './claudeFiles';
+import { convertModelRows } from './modelNames';
+import { runConfigQuery } from './sdk/claudeProcess';
+
+const CACHE_MS = 10 * 60_000;
+
+const defaultModelSchema = z.object({ model: z.string() });
+
+/** The models that Claude Code offers. Each session start refreshes them, so listing rarely needs a process. */
+export class ModelCatalog {
+  private cache: { rows: Promise<ModelInfo[]>; deadline: number } | undefined;
+
+  constructor(private readonly context: AgentContext) {}
+
+  storeRows(rows: ModelInfo[]): void {
+    this.cache = { rows: Promise.resolve(rows), deadline: Date.now() + CACHE_MS };
+  }
+
+  async listModels(): Promise<Model[]> {
+    const settings = await readJsonFile(getConfigPath(this.context, 'settings.json'));
+    const defaultName =
+      this.context.environment.ANTHROPIC_MODEL ??
+      defaultModelSchema.safeParse(settings).data?.model;
+    return convertModelRows(await this.getRows(), defaultName);
+  }
+
+  private async getRows(): Promise<ModelInfo[]> {
+    if (!this.cache || Date.now() > this.cache.deadline) {
+      const rows = runConfigQuery(this.context, query => query.supportedModels());
+      this.cache = { rows, deadline: Date.now() + CACHE_MS };
+    }
+    try {
+      return await this.cache.rows;
+    } catch (error) {
+      this.cache = undefined;
+      throw error;
+    }
+  }
+}

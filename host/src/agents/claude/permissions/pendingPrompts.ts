@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import type { PermissionResult } from '@anthropic-ai/claude-agent-sdk/core';
+import { HostError } from '@porthole/protocol';
+import type { AgentUpdate, EmitUpdates, RequestAnswer } from '@porthole/protocol/sessions';
+import { createApprovalPrompt } from './approvalPrompt';
+import type { PermissionAsk } from './permissionPrompt';
+import { createQuestionPrompt } from './questionPrompt';
+
+/** The abort reason for an ask that the terminal answered. Any other reason cancels its requests. */
+export const ANSWERED_IN_TERMINAL = Symbol('answered in terminal');
+
+export function createUnsupportedNotice(subject: string): AgentUpdate {
+  const text = `Claude Code asked for something that Porthole can’t show (${subject}), so it was declined.`;
+  return { type: 'notice', severity: 'error', text };
+}
+
+/** Shows the asks of one session as requests, and collects their answers. */
+export class PendingPrompts {
+  private readonly resolvers = new Map<string, (answer: RequestAnswer | undefined) => void>();
+
+  constructor(
+    private readonly emitUpdates: EmitUpdates,
+    /** True when a background subagent can keep asking after the turn has ended. */
+    private readonly outlivesTurn = false,
+  ) {}
+
+  /** Resolves once every request of `ask` is answered; to `undefined` when it is aborted or cannot be shown. */
+  async requestDecision(
+    ask: PermissionAsk,
+    signal: AbortSignal,
+  ): Promise<PermissionResult | undefined> {
+    const prompt =
+      ask.name === 'AskUserQuestion' ? createQuestionPrompt(ask) : await createApprovalPrompt(ask);
+    if (!prompt || signal.aborted) return undefined;
+
+    const entries = prompt.requests.map(request => ({ requestId: randomUUID(), request }));
+    const pendingAnswers = entries.map(({ requestId }) => this.waitForAnswer(requestId, signal));
+    this.emitUpdates(
+      entries.map(entry => ({ type: 'request', ...entry, outlivesTurn: this.outlivesTurn })),
+    );
+
+    const answers = await Promise.all(pendingAnswers);
+    return answers.every(answer => answer !== undefined) ? prompt.createResult(answers) : undefined;
+  }
+
+  answerRequest(requestId: string, answer: RequestAnswer): void {
+    const resolve = this.resolvers.get(requestId);
+    if (!resolve)
+      throw new HostError('request_not_pending', 'Claude Code is no longer waiting for it.');
+    this.resolvers.delete(requestId);
+    resolve(answer);
+  }
+
+  private waitForAnswer(
+    requestId: string,
+    signal: AbortSignal,
+  ): Promise<RequestAnswer | undefined> {
+    return new Promise(resolve => {
+      this.resolvers.set(requestId, resolve);
+      signal.addEventListener('abort', () => {
+        if (!this.resolvers.delete(requestId)) return;
+        const answer =
+          signal.reason === ANSWERED_IN_TERMINAL ? { selectedChoiceNumbers: [] } : undefined;
+        this.emitUpdates([{ type: 'requestClosed', requestId, answer }]);
+        resolve(undefined);
+      });
+    });
+  }
+}

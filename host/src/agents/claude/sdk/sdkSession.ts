@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import type { ModelInfo, SDKMessage, SDKUserMessage } from '@anthropic-ai/claude-agent-sdk/core';
+import {
+  type ContextUsage,
+  getErrorMessage,
+  type SettingName,
+  type SlashCommand,
+} from '@porthole/protocol';
+import type {
+  AgentPrompt,
+  AgentSession,
+  EmitUpdates,
+  RequestAnswer,
+} from '@porthole/protocol/sessions';
+import type { AgentContext } from '../../agentContext';
+import type { ConversationTranslator } from '../conversation/conversationTranslator';
+import { findModelRow, formatModelId, getModelLabel } from '../modelNames';
+import type { PendingPrompts } from '../permissions/pendingPrompts';
+import { parsePermissionMode } from '../permissions/permissionModes';
+import type { ClaudeProcess } from './claudeProcess';
+import { parseEffortLevel } from './effortLevels';
+import { createPromptContent } from './promptContent';
+import { translateSdkMessage } from './streamTranslator';
+
+export interface SdkSessionParts {
+  context: AgentContext;
+  claudeProcess: ClaudeProcess;
+  modelRows: ModelInfo[];
+  conversation: ConversationTranslator;
+  prompts: PendingPrompts;
+  emitUpdates: EmitUpdates;
+}
+
+/** A session in a `claude` process that the daemon owns. */
+export class SdkSession implements AgentSession {
+  private isClosing = false;
+  private backgroundTaskCount = 0;
+  private reportedModelId: string | undefined;
+
+  constructor(private readonly parts: SdkSessionParts) {
+    void this.readMessages();
+  }
+
+  private get query() {
+    return this.parts.claudeProcess.query;
+  }
+
+  async sendPrompt(prompt: AgentPrompt): Promise<{ sourceId: string }> {
+    return { sourceId: this.sendContent(await createPromptContent(prompt)) };
+  }
+
+  async compactContext(instructions: string): Promise<void> {
+    this.sendContent(`/compact ${instructions}`.trim());
+  }
+
+  async answerRequest(requestId: string, answer: RequestAnswer): Promise<void> {
+    this.parts.prompts.answerRequest(requestId, answer);
+  }
+
+  async applySetting(setting: SettingName, value: string): Promise<void> {
+    if (setting === 'model') await this.query.setModel(value);
+    else if (setting === 'effort')
+      await this.query.applyFlagSettings({ effortLevel: parseEffortLevel(value) });
+    else await this.query.setPermissionMode(parsePermissionMode(value));
+  }
+
+  async listCommands(): Promise<SlashCommand[]> {
+    const commands = await this.query.supportedCommands();
+    return commands
+      .filter(({ name }) => !name.startsWith('_'))
+      .map(({ name, description, argumentHint }) => ({
+        name,
+        description,
+        argumentHint: argumentHint || undefined,
+      }));
+  }
+
+  async getContextUsage(): Promise<ContextUsage> {
+    const { totalTokens, maxTokens, categories } = await this.query.getContextUsage();
+    return {
+      usedTokenCount: totalTokens,
+      maxTokenCount: maxTokens,
+      categories: categories
+        .filter(({ kind }) => kind === 'used')
+        .map(({ name, tokens }) => ({ label: name, tokenCount: tokens })),
+    };
+  }
+
+  async interruptTurn(): Promise<void> {
+    await this.query.interrupt();
+  }
+
+  /** MCP servers are children too, so the process table cannot tell whether a command runs. */
+  async hasRunningChildren(): Promise<boolean> {
+    return this.backgroundTaskCount > 0;
+  }
+
+  closeSession(): Promise<void> {
+    return this.terminateSession();
+  }
+
+  terminateSession(): Promise<void> {
+    this.isClosing = true;
+    return this.parts.claudeProcess.terminate();
+  }
+
+  /** Emits the model in use. `name` is an alias or a full model id. */
+  reportModel(name: string): void {
+    const row = findModelRow(this.parts.modelRows, name);
+    const modelId = row?.resolvedModel ?? name;
+    if (modelId === this.reportedModelId) return;
+    this.reportedModelId = modelId;
+    const modelLabel = row ? getModelLabel(row) : formatModelId(name);
+    this.parts.emitUpdates([{ type: 'settings', model: row?.value ?? name, modelLabel }]);
+  }
+
+  /** Returns the `uuid` under which the transcript stores the message. */
+  private sendContent(content: SDKUserMessage['message']['content']): string {
+    const uuid = randomUUID();
+    const message = { role: 'user', content } as const;
+    this.parts.claudeProcess.sendMessage({ type: 'user', uuid, message, parent_tool_use_id: null });
+    return uuid;
+  }
+
+  private async readMessages(): Promise<void> {
+    const { claudeProcess, emitUpdates } = this.parts;
+    let exitError: unknown;
+    try {
+      for await (const message of this.query) this.handleMessage(message);
+    } catch (error) {
+      exitError = error;
+    }
+    if (this.isClosing) return;
+
+    await claudeProcess.terminate();
+    const text = `${claudeProcess.describeExit(exitError)}\nSend a message to continue.`;
+    emitUpdates([{ type: 'notice', severity: 'error', text }, { type: 'closed' }]);
+  }
+
+  private handleMessage(message: SDKMessage): void {
+    const updates = translateSdkMessage(message, this.parts.conversation);
+    if (updates.length > 0) this.parts.emitUpdates(updates);
+
+    if (message.type === 'result') void this.reportContextUsage();
+    if (message.type !== 'system') return;
+    if (message.subtype === 'init') this.reportModel(message.model);
+    if (message.subtype === 'background_tasks_changed')
+      this.backgroundTaskCount = message.tasks.length;
+  }
+
+  private async reportContextUsage(): Promise<void> {
+    try {
+      const { percentage } = await this.query.getContextUsage({ detail: 'summary' });
+      this.parts.emitUpdates([{ type: 'contextUsage', percent: percentage }]);
+    } catch (error) {
+      if (!this.isClosing)
+        this.parts.context.logMessage(`claude getContextUsage: ${getErrorMessage(error)}`);
+    }
+  }
+}

@@ -1,0 +1,93 @@
+import type { HookCallback, Query } from '@anthropic-ai/claude-agent-sdk/core';
+import type { AgentSession, AgentSessionOptions } from '@porthole/protocol/sessions';
+import type { AgentContext } from '../../agentContext';
+import { findTranscript } from '../claudeFiles';
+import { ConversationTranslator } from '../conversation/conversationTranslator';
+import { loadTaskList, TaskList } from '../conversation/taskList';
+import type { ModelCatalog } from '../modelCatalog';
+import { findModelRow } from '../modelNames';
+import { PendingPrompts } from '../permissions/pendingPrompts';
+import { parsePermissionMode } from '../permissions/permissionModes';
+import { createStartError, startClaudeProcess } from './claudeProcess';
+import { parseEffortLevel } from './effortLevels';
+import { createRequestCallbacks } from './requestCallbacks';
+import { SdkSession } from './sdkSession';
+
+/** Claude Code deletes old transcripts, and refuses to resume a session that has none. */
+async function findResumableId(
+  context: AgentContext,
+  options: AgentSessionOptions,
+): Promise<string | undefined> {
+  const { cwd, agentSessionId, emitUpdates } = options;
+  if (agentSessionId === undefined) return undefined;
+  if (await findTranscript(context, cwd, agentSessionId)) return agentSessionId;
+
+  const text =
+    'Claude Code no longer has this conversation, so it continues without the earlier messages.';
+  emitUpdates([{ type: 'notice', severity: 'info', text }]);
+  return undefined;
+}
+
+/** Returns the name of the model in use, after dropping a `requestedModel` that is not offered. */
+async function settleModel(query: Query, requestedModel: string | undefined): Promise<string> {
+  if (requestedModel !== undefined) {
+    if (findModelRow(await query.supportedModels(), requestedModel)) return requestedModel;
+    await query.setModel(undefined);
+  }
+  return (await query.getContextUsage({ detail: 'summary' })).model;
+}
+
+export async function startSdkSession(
+  context: AgentContext,
+  catalog: ModelCatalog,
+  options: AgentSessionOptions,
+): Promise<AgentSession> {
+  const { cwd, model, emitUpdates } = options;
+  const resumedId = await findResumableId(context, options);
+  const taskList = resumedId ? await loadTaskList(context, resumedId) : new TaskList();
+  const prompts = new PendingPrompts(emitUpdates, true);
+
+  // The SDK's messages do not carry the effort level in use; the input of a hook does.
+  const reportEffort: HookCallback = async input => {
+    emitUpdates([{ type: 'settings', effort: input.effort?.level ?? '' }]);
+    return {};
+  };
+
+  const claudeProcess = await startClaudeProcess(
+    context,
+    {
+      cwd,
+      model,
+      effort: parseEffortLevel(options.effort),
+      resume: resumedId,
+      // Without an explicit mode, Claude Code may start in one that approves by itself.
+      permissionMode: parsePermissionMode(options.permissionMode),
+      systemPrompt: { type: 'preset', preset: 'claude_code' },
+      includePartialMessages: true,
+      hooks: { Stop: [{ hooks: [reportEffort] }] },
+      ...createRequestCallbacks(options, prompts),
+    },
+    options.signal,
+  );
+
+  try {
+    const modelRows = await claudeProcess.query.supportedModels();
+    catalog.storeRows(modelRows);
+    const modelName = await settleModel(claudeProcess.query, model);
+
+    const conversation = new ConversationTranslator(cwd, taskList);
+    const session = new SdkSession({
+      context,
+      claudeProcess,
+      modelRows,
+      conversation,
+      prompts,
+      emitUpdates,
+    });
+    session.reportModel(modelName);
+    return session;
+  } catch (error) {
+    await claudeProcess.terminate();
+    throw createStartError(claudeProcess, error);
+  }
+}
