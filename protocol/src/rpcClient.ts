@@ -14,7 +14,7 @@ import {
 } from './methods';
 import { getUtf8ByteCount } from './utf8';
 
-type HostRequests = {
+export type HostRequests = {
   [Name in MethodName]: (params: MethodParams<Name>) => Promise<MethodResult<Name>>;
 };
 

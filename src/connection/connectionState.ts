@@ -1,16 +1,20 @@
+import { hasErrorCode } from '@porthole/protocol';
+import { SshError } from '../ssh/sshError';
+
 /** A failure that may pass by itself, so the connection is retried with backoff. */
-export interface TransientFailure {
-  status: 'disconnected' | 'unreachable';
+interface TransientFailure {
+  status: 'disconnected' | 'unreachable' | 'session_manager_failed';
+  /** With `session_manager_failed`: the last line that it wrote to stderr. */
+  errorOutput?: string;
   /** Milliseconds since the epoch; absent while the app is in the background. */
   nextRetryAt?: number;
 }
 
 /** A failure that needs the user. The connection is not retried automatically. */
-export type BlockingFailure =
+type BlockingFailure =
   | { status: 'authentication_failed' }
   | { status: 'needs_key_review' | 'key_changed'; presentedFingerprint: string }
   | { status: 'session_manager_missing' | 'node_missing' }
-  | { status: 'session_manager_failed'; errorOutput: string }
   | { status: 'protocol_mismatch'; hostProtocol: number };
 
 export type ConnectionFailure = TransientFailure | BlockingFailure;
@@ -24,7 +28,12 @@ export type ConnectionState =
 export const INITIAL_CONNECTION_STATE: ConnectionState = { status: 'connecting', isRetry: false };
 
 export function isTransientFailure(state: ConnectionState): state is TransientFailure {
-  return state.status === 'disconnected' || state.status === 'unreachable';
+  return ['disconnected', 'unreachable', 'session_manager_failed'].includes(state.status);
+}
+
+/** True when another attempt could get the phone banned or reach an impostor. Only the user retries. */
+export function isSignInBlocked(state: ConnectionState): boolean {
+  return ['authentication_failed', 'needs_key_review', 'key_changed'].includes(state.status);
 }
 
 /** False during a first attempt, so that chats do not flash "Disconnected" at each launch. */
@@ -41,4 +50,10 @@ export class ConnectionError extends Error {
     this.name = 'ConnectionError';
     this.failure = failure;
   }
+}
+
+/** True when a request failed only because its connection ended. */
+export function isConnectionLoss(error: unknown): boolean {
+  if (error instanceof SshError) return error.code === 'connection_lost';
+  return hasErrorCode(error, 'connection_closed') || hasErrorCode(error, 'protocol_mismatch');
 }

@@ -77,7 +77,7 @@ export function describeConnection(state: ConnectionState): ConnectionDescriptio
       return {
         label: 'Session manager failed',
         tone: 'danger',
-        message: `Run “porthole doctor” on the computer. ${state.errorOutput}`.trim(),
+        message: `Run “porthole doctor” on the computer. ${state.errorOutput ?? ''}`.trim(),
         nextStep: 'retry',
       };
     case 'protocol_mismatch':

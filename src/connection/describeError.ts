@@ -1,5 +1,6 @@
 import { getErrorMessage, HostError, type HostErrorCode } from '@porthole/protocol';
 import { SshError, type SshErrorCode } from '../ssh/sshError';
+import { StorageError, type StorageErrorCode } from '../storage/documents';
 import { ConnectionError } from './connectionState';
 import { describeConnection } from './describeConnection';
 
@@ -53,10 +54,19 @@ const HOST_ERROR_TEXTS: Record<HostErrorCode, string | ((error: HostError) => st
   protocol_mismatch: 'The app and the session manager are different versions. Update both.',
 };
 
+const STORAGE_ERROR_TEXTS: Record<StorageErrorCode, string> = {
+  write_failed: 'This could not be saved on your device. Free up some space and try again.',
+  read_failed: 'Saved data could not be read, so changes will not be kept. Restart the app.',
+  newer_format:
+    'Your data comes from a newer Porthole, so changes will not be kept. Update the app.',
+  invalid_data: 'Some saved data was damaged and has been set aside.',
+};
+
 /** Returns any error in the user's words. */
 export function describeError(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
   if (error instanceof SshError) return SSH_ERROR_TEXTS[error.code];
+  if (error instanceof StorageError) return STORAGE_ERROR_TEXTS[error.code];
   if (error instanceof ConnectionError) {
     const { label, message } = describeConnection(error.failure);
     return `${label}. ${message}`;

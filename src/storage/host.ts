@@ -12,6 +12,9 @@ export const hostSchema = z.object({
   /** The `authorized_keys` line of the stored private key. */
   publicKey: z.string().nullable(),
   pinnedFingerprint: z.string().nullable(),
+  pinnedHostKeyType: z.string().optional(),
+  /** The login banner of the last successful sign-in, which is not shown again. */
+  seenBanner: z.string().optional(),
   /** The fingerprints of the pairing link, kept until a key is pinned. */
   pairingFingerprints: z.array(z.string()),
   notificationsEnabled: z.boolean(),
@@ -21,6 +24,15 @@ export const hostSchema = z.object({
   createdAt: z.string(),
 });
 export type Host = z.infer<typeof hostSchema>;
+
+/** Identifies an account on a computer, whichever saved host refers to it. */
+export function getAccountKey({
+  username,
+  address,
+  port,
+}: Pick<Host, 'username' | 'address' | 'port'>): string {
+  return `${username}@${address}:${port}`;
+}
 
 export const DEMO_HOST: Host = {
   id: 'demo',

@@ -1,4 +1,4 @@
-import { agentKindSchema } from '@porthole/protocol';
+import { type AgentKind, agentKindSchema } from '@porthole/protocol';
 import { z } from 'zod';
 
 const agentDefaultsSchema = z.object({
@@ -33,4 +33,13 @@ export function createDefaultSettings(): Settings {
     notificationNoticeSeen: false,
     deviceId: crypto.randomUUID(),
   };
+}
+
+export function applyAgentDefaults(
+  settings: Settings,
+  agentKind: AgentKind,
+  changes: AgentDefaults,
+): Settings {
+  const defaults = { ...settings.agentDefaults[agentKind], ...changes };
+  return { ...settings, agentDefaults: { ...settings.agentDefaults, [agentKind]: defaults } };
 }

@@ -8,6 +8,7 @@ import type {
 import type { ChatReference } from '../chat/chat';
 import type { ConnectionTestReport } from '../connection/connectionTestReport';
 import type { HostFormValues } from '../connection/hostForm';
+import type { NotificationAccess } from '../notifications/pushRegistration';
 import type { AgentDefaults, Settings } from '../storage/settings';
 
 export interface SettingsActions {
@@ -20,8 +21,8 @@ export interface SettingsActions {
   setAgentDefaults(agentKind: AgentKind, changes: AgentDefaults): void;
   /** Empty text restores the build's address. Throws when the address is not allowed. */
   setRelayUrl(text: string): void;
-  /** Replaces the cached models of `agentKind` with those of a connected host that has the agent. */
-  refreshModels(agentKind: AgentKind): Promise<void>;
+  /** Asks the connected hosts again which models `agentKind` offers. */
+  refreshModels(agentKind: AgentKind): void;
   /** Deletes cached chats and messages. Drafts, unsent messages, pins and mutes stay. */
   clearCache(): Promise<void>;
 }
@@ -33,7 +34,7 @@ export interface HostActions {
   deleteHost(hostId: string): Promise<void>;
   /** Resolves to the value for the form's `publicKey`. The private half stays in memory until `saveHost`. */
   generateKey(): Promise<string>;
-  /** Reports a failure through `onReport` and never rejects. */
+  /** Reports a failed stage through `onReport`. Like `saveHost`, it rejects when the key is bad. */
   testConnection(options: {
     values: HostFormValues;
     hostId: string | undefined;
@@ -41,6 +42,8 @@ export interface HostActions {
     onReport(report: ConnectionTestReport): void;
   }): Promise<void>;
   reconnectHost(hostId: string): void;
+  /** Asks a connected host again which agents it has. */
+  refreshHostInfo(hostId: string): void;
   /** Opens the review for a host whose status is `needs_key_review` or `key_changed`. */
   reviewHostKey(hostId: string): void;
   answerHostKeyReview(isTrusted: boolean): void;
@@ -118,8 +121,6 @@ export interface ComposerActions {
   /** Resolves to a URI that `Image` can show: the local copy, or else the downloaded file. */
   loadAttachmentUri(hostId: string, remotePath: string): Promise<string>;
 }
-
-export type NotificationAccess = 'granted' | 'denied' | 'needs_relay_url';
 
 export interface NotificationActions {
   /** Asks for permission and registers the device. Rejects when the push service fails. */
