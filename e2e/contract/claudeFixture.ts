@@ -9,7 +9,7 @@ const PLAN_FILE_PATTERN = /\/[^\s"`]+\/plans\/[\w-]+\.md/;
 
 const settingsSchema = z.object({
   model: z.string().optional(),
-  effortLevel: z.string().optional(),
+  modelSettings: z.record(z.string(), z.object({ effortLevel: z.string() })).default({}),
 });
 
 function callTool(name: string, ...inputs: object[]): FixtureResponse {
@@ -77,7 +77,7 @@ export const claudeFixture: AgentFixture = {
   alternateModel: { value: 'sonnet', requestName: 'sonnet' },
   alternateEffort: 'low',
   planMode: 'plan',
-  unattendedMode: 'bypassPermissions',
+  unattendedMode: 'acceptEdits',
   supportsMultiSelect: true,
   translateReply,
 
@@ -97,8 +97,9 @@ export const claudeFixture: AgentFixture = {
 
   async readDefaultSettings({ homeDirectory }) {
     const text = await readFile(join(homeDirectory, '.claude/settings.json'), 'utf8');
-    const { model, effortLevel } = settingsSchema.parse(JSON.parse(text));
-    return { model, effort: effortLevel };
+    const { model, modelSettings } = settingsSchema.parse(JSON.parse(text));
+    const modelEntry = Object.entries(modelSettings).find(([id]) => id.includes(model ?? ''));
+    return { model, effort: modelEntry?.[1].effortLevel };
   },
 
   async writeProjectProgram(cwd, command) {

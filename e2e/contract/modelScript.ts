@@ -57,3 +57,13 @@ export function findLatestPrompt(prompts: string[], userTexts: string[]): string
     .sort((left, right) => conversation.lastIndexOf(left) - conversation.lastIndexOf(right))
     .at(-1);
 }
+
+/** A reply long enough for `pausedText`. */
+export const LONG_REPLY_TEXT =
+  'The login form posts to the old route, so the redirect never reaches the dashboard.';
+
+/** Returns the user text and tool results of the last request that continues `prompt`. */
+export function getReceivedText(model: ScriptedModel, prompt: string): string {
+  const request = model.listRequests(prompt).at(-1);
+  return [...(request?.userTexts ?? []), ...(request?.toolResults ?? [])].join('\n');
+}

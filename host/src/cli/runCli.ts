@@ -17,6 +17,10 @@ async function runCommand({ entryPath, createAdapter }: CliOptions): Promise<voi
   switch (process.argv.slice(2).join(' ')) {
     case 'connect':
       return runConnect(installation);
+    case 'claude-hook': {
+      const { runClaudeHook } = await import('../agents/claude/terminal/hookClient');
+      return runClaudeHook(installation.stateDirectory);
+    }
     case 'shell-environment':
       return (await import('./shellEnvironmentCommand')).printShellEnvironment();
     default:

@@ -1,0 +1,80 @@
+import { existsSync } from 'node:fs';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { describe, expect } from 'vitest';
+import { claudeFixture } from './claudeFixture';
+import { getReceivedText } from './modelScript';
+import { describeRealAgentContract } from './realAgentContract';
+
+const test = describeRealAgentContract(claudeFixture);
+
+describe('Claude Code', () => {
+  test('reports its default effort after a turn', async ({ host, chat }) => {
+    const session = await chat.runTurn('Say how hard you think');
+
+    expect(session.effort).toBe(host.model.listRequests('Say how hard you think').at(-1)?.effort);
+  });
+
+  test('stops asking for a command after “don’t ask again”', async ({ chat }) => {
+    const runScript = { type: 'runCommands' as const, commands: ['node --print 1'] };
+    await chat.startTurn('Run the script twice', [runScript, runScript]);
+
+    await chat.answerRequest(await chat.waitForRequest(), { selectedChoiceNumbers: [2] });
+    await chat.waitForTurnEnd();
+
+    expect(await chat.listRequests()).toHaveLength(1);
+    expect(existsSync(join(chat.directory, '.claude/settings.local.json'))).toBe(false);
+  });
+
+  test('lists and runs a command that the project defines', async ({ host }) => {
+    const cwd = await host.sandbox.createProjectDirectory();
+    await mkdir(join(cwd, '.claude/commands'), { recursive: true });
+    await writeFile(join(cwd, '.claude/commands/ship.md'), 'Release version $ARGUMENTS');
+    const chat = await host.createChat({ cwd, shouldTrustDirectory: true });
+    host.model.scriptTurn('Release version 2.0', []);
+
+    const { commands } = await host.client.listCommands({ sessionId: chat.sessionId });
+    await chat.sendMessage('/ship 2.0');
+    await chat.waitForTurnEnd();
+
+    expect(commands).toContainEqual(expect.objectContaining({ name: 'ship' }));
+    expect(host.model.listRequests('Release version 2.0')).toHaveLength(1);
+  });
+
+  test('reports a crash in the middle of a turn, and resumes on the next message', async ({
+    host,
+    chat,
+  }) => {
+    await chat.runTurn('Remember the colour ochre');
+    await chat.startTurn('Crash now', [
+      { type: 'runCommands', commands: ['sleep 1; kill -KILL $PPID'] },
+    ]);
+
+    await chat.approveRequest(await chat.waitForRequest());
+    const session = await chat.waitForTurnEnd();
+    await chat.runTurn('Which colour was it?');
+
+    expect(session.lastTurnOutcome).toBe('failed');
+    expect(await chat.getErrorText()).toContain('stopped unexpectedly');
+    expect(getReceivedText(host.model, 'Which colour was it?')).toContain(
+      'Remember the colour ochre',
+    );
+  });
+
+  test('keeps the new conversation after /clear and a restart', async ({ host, chat }) => {
+    await chat.runTurn('Discuss the old subject');
+    await chat.sendMessage('/clear');
+    await chat.waitForTurnEnd();
+    await chat.runTurn('Discuss the new subject');
+
+    await host.restartDaemon();
+    await chat.runTurn('Summarize the subject');
+
+    expect(getReceivedText(host.model, 'Summarize the subject')).toContain(
+      'Discuss the new subject',
+    );
+    expect(getReceivedText(host.model, 'Summarize the subject')).not.toContain(
+      'Discuss the old subject',
+    );
+  });
+});

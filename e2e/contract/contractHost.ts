@@ -1,0 +1,48 @@
+import type { HostClient, MethodParams } from '@porthole/protocol';
+import { test } from 'vitest';
+import type { AgentProfile } from './agentFixture';
+import type { ChatDriver } from './chatDriver';
+import type { ScriptedModel } from './modelScript';
+
+export type ChatOptions = Partial<Omit<MethodParams<'createSession'>, 'agent' | 'idempotencyKey'>>;
+
+/** A host with one agent under test. */
+export interface ContractHost {
+  profile: AgentProfile;
+  model: ScriptedModel;
+  readonly client: HostClient;
+  /** Starts a chat, by default in a new empty directory. */
+  createChat(options?: ChatOptions): Promise<ChatDriver>;
+  dispose(): Promise<void>;
+}
+
+async function deleteEverySession({ client }: ContractHost): Promise<void> {
+  const { sessions } = await client.listSessions({});
+  await Promise.all(sessions.map(({ id }) => client.deleteSession({ sessionId: id })));
+}
+
+/** Returns a `test` whose cases share one `host`, and get a new `chat` if they name it. */
+export function createContractTest<Host extends ContractHost>(startHost: () => Promise<Host>) {
+  return test.extend<{ sharedHost: Host; host: Host; chat: ChatDriver }>({
+    sharedHost: [
+      // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
+      async ({}, use) => {
+        const host = await startHost();
+        await use(host);
+        await host.dispose();
+      },
+      { scope: 'file' },
+    ],
+    async host({ sharedHost }, use) {
+      await use(sharedHost);
+      await deleteEverySession(sharedHost);
+    },
+    async chat({ host }, use) {
+      await use(await host.createChat());
+    },
+  });
+}
+
+export type ContractTest<Host extends ContractHost = ContractHost> = ReturnType<
+  typeof createContractTest<Host>
+>;
