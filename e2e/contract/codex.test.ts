@@ -1,0 +1,4 @@
+import { codexFixture } from './codexFixture';
+import { describeRealAgentContract } from './realAgentContract';
+
+describeRealAgentContract(codexFixture);

@@ -1,0 +1,4 @@
+import { codexDriver } from './codexDriver';
+import { describeTerminalSessions } from './terminalSuite';
+
+describeTerminalSessions(codexDriver);
