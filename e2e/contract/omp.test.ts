@@ -1,0 +1,4 @@
+import { ompFixture } from './ompFixture';
+import { describeRealAgentContract } from './realAgentContract';
+
+describeRealAgentContract(ompFixture);

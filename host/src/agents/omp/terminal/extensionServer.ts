@@ -1,0 +1,89 @@
+import { rmSync } from 'node:fs';
+import { createServer, type Socket } from 'node:net';
+import { createLineReader, HostError, parseJsonLine } from '@porthole/protocol';
+import { processTable } from '../../../processes/processTable';
+import { CommandChannel } from '../commandChannel';
+import type { ExtensionCommand } from '../portholeExtension';
+import { type ExtensionEvent, extensionEventSchema, helloSchema } from './extensionFrames';
+import type { TerminalProcess } from './terminalProcesses';
+
+const MAX_LINE_BYTES = 16 * 1024 * 1024;
+
+/** The extension in one terminal, for the one session that it introduced. */
+export interface ExtensionConnection {
+  terminal: TerminalProcess;
+  sendCommand(command: ExtensionCommand): Promise<unknown>;
+  /** Events are dropped while this is unset; the transcript and `get_state` cover them. */
+  onEvent?: (event: ExtensionEvent) => void;
+}
+
+interface ServerCallbacks {
+  onChange(): void;
+  onError(error: unknown): void;
+}
+
+/** Accepts the extensions' connections on a Unix socket that only the user can reach. */
+export class ExtensionServer {
+  private readonly server = createServer(socket => this.acceptSocket(socket));
+  private readonly connections = new Map<Socket, ExtensionConnection | undefined>();
+
+  constructor(
+    socketPath: string,
+    private readonly callbacks: ServerCallbacks,
+  ) {
+    // Only one daemon runs, so an existing socket is that of a daemon that was killed.
+    rmSync(socketPath, { force: true });
+    this.server.on('error', callbacks.onError).listen(socketPath).unref();
+  }
+
+  listConnections(): ExtensionConnection[] {
+    return [...this.connections.values()].filter(connection => connection !== undefined);
+  }
+
+  close(): void {
+    this.server.close();
+    for (const socket of this.connections.keys()) socket.destroy();
+  }
+
+  private acceptSocket(socket: Socket): void {
+    const channel = new CommandChannel(socket);
+    this.connections.set(socket, undefined);
+
+    const readLine = (line: string) => {
+      const frame = parseJsonLine(line);
+      const event = extensionEventSchema.safeParse(frame).data;
+      if (event) this.connections.get(socket)?.onEvent?.(event);
+      else if (!channel.receiveResponse(frame))
+        this.receiveHello(socket, channel, frame).catch(this.callbacks.onError);
+    };
+    const limit = { maxByteCount: MAX_LINE_BYTES, onLimitExceeded: () => socket.destroy() };
+    socket.setEncoding('utf8').on('data', createLineReader(readLine, limit));
+    socket.on('error', this.callbacks.onError);
+    socket.on('close', () => {
+      channel.close(new HostError('agent_failed', 'The connection to OMP’s terminal was lost.'));
+      this.connections.delete(socket);
+      this.callbacks.onChange();
+    });
+  }
+
+  private async receiveHello(
+    socket: Socket,
+    channel: CommandChannel,
+    frame: unknown,
+  ): Promise<void> {
+    const hello = helloSchema.safeParse(frame).data;
+    const identity = hello && (await processTable.findProcess(hello.pid));
+    if (!identity || socket.destroyed) return;
+
+    this.connections.set(socket, {
+      terminal: {
+        identity,
+        agentSessionId: hello.sessionId,
+        transcriptPath: hello.sessionFile,
+        cwd: hello.cwd,
+      },
+      sendCommand: command => channel.sendCommand(command),
+    });
+    this.callbacks.onChange();
+  }
+}

@@ -1,0 +1,84 @@
+import { basename, join } from 'node:path';
+import type { DiscoveredSession } from '@porthole/protocol/sessions';
+import { z } from 'zod';
+import { readTranscript } from '../../transcriptReader';
+import { getContentText, isTypedByUser, ompMessageSchema } from '../conversation/ompMessages';
+import { listNamesIfExists, statIfExists } from '../optionalFiles';
+
+/** A transcript is named `<time>_<session id>.jsonl`. */
+const FILE_NAME_PATTERN = /^[^_]+_(.+)\.jsonl$/;
+/** The first prompt follows the header and one copy of the system prompt. */
+const MAX_SUMMARY_BYTES = 512 * 1024;
+
+const summaryRecordSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('title'), title: z.string() }),
+  z.object({ type: z.literal('session'), cwd: z.string(), title: z.string().optional() }),
+  z.object({ type: z.literal('message'), message: ompMessageSchema }),
+]);
+
+export function parseSessionId(transcriptPath: string): string | undefined {
+  return FILE_NAME_PATTERN.exec(basename(transcriptPath))?.[1];
+}
+
+async function listTranscriptPaths(sessionsDirectory: string): Promise<string[]> {
+  const directories = (await listNamesIfExists(sessionsDirectory)).map(name =>
+    join(sessionsDirectory, name),
+  );
+  const pathLists = await Promise.all(
+    directories.map(async directory =>
+      (await listNamesIfExists(directory)).map(name => join(directory, name)),
+    ),
+  );
+  return pathLists.flat().filter(path => parseSessionId(path) !== undefined);
+}
+
+export async function findTranscriptPath(
+  sessionsDirectory: string,
+  agentSessionId: string,
+): Promise<string | undefined> {
+  const paths = await listTranscriptPaths(sessionsDirectory);
+  return paths.find(path => parseSessionId(path) === agentSessionId);
+}
+
+/** Reads only the start of the transcript. The title is OMP's own, or else the first prompt. */
+export async function readTranscriptSummary(
+  path: string,
+): Promise<{ cwd?: string; title: string }> {
+  const summary: { cwd?: string; title: string } = { title: '' };
+  for await (const { records, endOffset } of readTranscript(path)) {
+    for (const value of records) {
+      const record = summaryRecordSchema.safeParse(value).data;
+      if (record?.type === 'session') summary.cwd = record.cwd;
+      if (record?.type !== 'message') summary.title ||= record?.title ?? '';
+      else if (isTypedByUser(record.message))
+        summary.title ||= getContentText(record.message.content);
+      if (summary.cwd && summary.title) return summary;
+    }
+    if (endOffset > MAX_SUMMARY_BYTES) break;
+  }
+  return summary;
+}
+
+/** Lists the newest sessions that have a prompt, and opens only as many transcripts as that takes. */
+export async function listRecentTranscripts(
+  sessionsDirectory: string,
+  limit: number,
+  excludedSessionIds: string[],
+): Promise<DiscoveredSession[]> {
+  const paths = await listTranscriptPaths(sessionsDirectory);
+  const files = await Promise.all(
+    paths.map(async path => ({ path, modifiedAt: (await statIfExists(path))?.mtimeMs ?? 0 })),
+  );
+  files.sort((first, second) => second.modifiedAt - first.modifiedAt);
+
+  const sessions: DiscoveredSession[] = [];
+  for (const { path, modifiedAt } of files) {
+    if (sessions.length >= limit) break;
+    const agentSessionId = parseSessionId(path);
+    if (agentSessionId === undefined || excludedSessionIds.includes(agentSessionId)) continue;
+    const { cwd, title } = await readTranscriptSummary(path);
+    if (cwd && title)
+      sessions.push({ agentSessionId, cwd, title, updatedAt: new Date(modifiedAt).toISOString() });
+  }
+  return sessions;
+}

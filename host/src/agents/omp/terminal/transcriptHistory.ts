@@ -1,0 +1,36 @@
+import type { ExistingSessionOptions } from '@porthole/protocol/sessions';
+import { readTranscript, type TranscriptRange } from '../../transcriptReader';
+import { statIfExists } from '../optionalFiles';
+import { TranscriptTranslator } from './transcriptTranslator';
+
+/** A transcript can reach 100 MB; a chat starts with at most this much of its end. */
+const MAX_HISTORY_BYTES = 4 * 1024 * 1024;
+
+/** Returns the part of the transcript that the chat lacks, and tells the user when its start is left out. */
+export async function selectHistoryRange(
+  path: string,
+  { historyCursor, emitUpdates }: ExistingSessionOptions,
+): Promise<TranscriptRange> {
+  const startOffset = Number(historyCursor ?? 0);
+  const byteCount = (await statIfExists(path))?.size ?? 0;
+  if (byteCount - startOffset > MAX_HISTORY_BYTES) {
+    const text = 'Earlier messages of this long session are only on the computer';
+    emitUpdates([{ type: 'notice', severity: 'info', text, sourceId: `omp:gap:${startOffset}` }]);
+  }
+  return { startOffset, maxTailBytes: MAX_HISTORY_BYTES };
+}
+
+/** Emits the unread part of a transcript that no process is writing. */
+export async function readTranscriptHistory(
+  path: string,
+  options: ExistingSessionOptions,
+): Promise<void> {
+  const translator = new TranscriptTranslator(options.cwd);
+  for await (const { records, endOffset } of readTranscript(
+    path,
+    await selectHistoryRange(path, options),
+  )) {
+    const updates = records.flatMap(record => translator.translateRecord(record));
+    options.emitUpdates([...updates, { type: 'historyCursor', cursor: String(endOffset) }]);
+  }
+}
