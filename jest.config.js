@@ -8,8 +8,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'strip-ansi',
   'ansi-regex',
-  'lowlight',
-  'devlop',
   'diff',
 ];
 

@@ -1,5 +1,5 @@
 import { HostError } from '@porthole/protocol';
-import { createDemoHost } from '../demo/demoHost';
+import { createDemoHost, type DemoHost } from '../demo/demoHost';
 import { createListenerSet } from '../platform/listenerSet';
 import type { PlatformServices } from '../platform/platformServices';
 import type { AppData } from '../storage/appData';
@@ -27,7 +27,7 @@ export function createConnectionPool({ services, data, prompts }: ConnectionPool
   const trustedFingerprints = new Map<string, string>();
   const linkOpenListeners = createListenerSet<{ hostId: string; link: HostLink }>();
   const stateListeners = createListenerSet<{ hostId: string; state: ConnectionState }>();
-  let demoHost: ReturnType<typeof createDemoHost> | undefined;
+  let demoHost: DemoHost | undefined;
 
   async function openSshLink(host: Host, signal: AbortSignal): Promise<HostLink> {
     let banner: string | undefined;
@@ -86,6 +86,12 @@ export function createConnectionPool({ services, data, prompts }: ConnectionPool
     connections.delete(hostId);
     trustedFingerprints.delete(hostId);
     removeEntry(states, hostId);
+    stateListeners.emitValue({ hostId, state: { status: 'disconnected' } });
+    if (hostId !== DEMO_HOST.id) return;
+    // Demo starts from its scenario again when it is restored.
+    void demoHost?.close();
+    demoHost = undefined;
+    removeEntry(data.sessions, hostId);
   }
 
   /** Does nothing unless the host's last attempt stopped at its key. */

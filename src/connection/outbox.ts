@@ -22,10 +22,11 @@ export function createOutbox({ data, pool, attachments }: OutboxOptions) {
   const listMessages = () => Object.values(data.outbox.getState());
 
   function updateAttachment(messageId: string, id: string, changes: Partial<PendingAttachment>) {
+    const message = data.outbox.getState()[messageId];
     updateEntry(data.outbox, messageId, {
-      attachments: data.outbox
-        .getState()
-        [messageId]?.attachments.map(other => (other.id === id ? { ...other, ...changes } : other)),
+      attachments: message?.attachments.map(other =>
+        other.id === id ? { ...other, ...changes } : other,
+      ),
     });
   }
 

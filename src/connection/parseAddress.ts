@@ -8,7 +8,7 @@ export interface ParsedAddress {
 /** The options of OpenSSH's `ssh` that take a value. */
 const VALUE_OPTION_PATTERN = /^-([BbcDEeFIiJLlmOoPpQRSWw])(.*)$/;
 const BRACKETED_ADDRESS_PATTERN = /^\[(.+)\](?::(.*))?$/;
-const ADDRESS_WITH_PORT_PATTERN = /^([^:]+):([^:]*)$/;
+const ADDRESS_WITH_PORT_PATTERN = /^([^:]+):([^:/]*)$/;
 
 function parseDestination(destination: string): ParsedAddress {
   const authority = destination.replace(/^ssh:\/\//i, '').replace(/\/$/, '');

@@ -25,6 +25,12 @@ export function createPushRegistration(options: PushRegistrationOptions) {
 
   const getRelayUrl = () => data.settings.getState().relayUrlOverride ?? services.defaultRelayUrl;
 
+  function getOrCreateDeviceId(): string {
+    const deviceId = data.settings.getState().deviceId ?? crypto.randomUUID();
+    data.settings.setState({ deviceId });
+    return deviceId;
+  }
+
   async function refreshPermission(): Promise<void> {
     permission.setState(await pushChannel.getPermission());
   }
@@ -42,7 +48,7 @@ export function createPushRegistration(options: PushRegistrationOptions) {
     updateEntry(data.hosts, hostId, { hasPushRegistration: true });
     await pool.requireLink(hostId).client.setNotificationConfig({
       ...token,
-      deviceId: data.settings.getState().deviceId,
+      deviceId: getOrCreateDeviceId(),
       hostId,
       relayUrl: getRelayUrl(),
       mutedSessionIds: listMutedSessionIds(hostId),
@@ -50,7 +56,7 @@ export function createPushRegistration(options: PushRegistrationOptions) {
   }
 
   async function removeRegistration(hostId: string): Promise<void> {
-    const { deviceId } = data.settings.getState();
+    const deviceId = getOrCreateDeviceId();
     await pool.requireLink(hostId).client.removeNotificationConfig({ deviceId });
     updateEntry(data.hosts, hostId, { hasPushRegistration: false });
   }

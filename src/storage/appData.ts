@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../platform/platformServices';
 import { DEMO_HOST, hostSchema } from './host';
 import { createMessageCache, messageIndexEntrySchema } from './messageCache';
 import { createPersistedStore } from './persistedStore';
-import { createDefaultSettings, settingsSchema } from './settings';
+import { DEFAULT_SETTINGS, settingsSchema } from './settings';
 import { draftSchema, outboxMessageSchema } from './unsentMessages';
 
 export const CACHE_WRITE_DELAY_MS = 1000;
@@ -24,7 +24,7 @@ export function createAppData(storage: KeyValueStorage, reportError: (error: unk
       storage,
       key: 'settings',
       schema: settingsSchema,
-      initialValue: createDefaultSettings(),
+      initialValue: DEFAULT_SETTINGS,
       reportError,
     }),
     /** By host id. Demo is not stored. */

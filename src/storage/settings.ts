@@ -17,23 +17,21 @@ export const settingsSchema = z.object({
   relayUrlOverride: z.string().nullable(),
   /** The user has read that notifications pass through the relay and Apple or Google. */
   notificationNoticeSeen: z.boolean(),
-  /** Identifies this installation in a host's notification configuration. */
-  deviceId: z.string(),
+  /** Identifies this installation in a host's notification configuration; created on first use. */
+  deviceId: z.string().nullable(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-export function createDefaultSettings(): Settings {
-  return {
-    appearance: 'system',
-    welcomeSeen: false,
-    isDemoVisible: false,
-    agentDefaults: {},
-    lastAgentKind: 'claude',
-    relayUrlOverride: null,
-    notificationNoticeSeen: false,
-    deviceId: crypto.randomUUID(),
-  };
-}
+export const DEFAULT_SETTINGS: Settings = {
+  appearance: 'system',
+  welcomeSeen: false,
+  isDemoVisible: false,
+  agentDefaults: {},
+  lastAgentKind: 'claude',
+  relayUrlOverride: null,
+  notificationNoticeSeen: false,
+  deviceId: null,
+};
 
 export function applyAgentDefaults(
   settings: Settings,
