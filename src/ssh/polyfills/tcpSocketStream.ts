@@ -17,6 +17,8 @@ export class TcpSocketStream extends Duplex {
     this.socket.on('connect', () => this.handleConnect());
     this.socket.on('data', chunk => this.push(chunk));
     this.socket.on('error', error => this.destroy(error));
+    // The library closes the native socket at `end`, so no write may follow that event either.
+    this.socket.on('end', () => this.handleClose());
     this.socket.on('close', () => this.handleClose());
     this.socket.connect({ host: address, port, connectTimeout: NATIVE_CONNECT_TIMEOUT_MS });
   }
