@@ -2,7 +2,7 @@ import type { AgentKind } from '@porthole/protocol';
 import type { AgentAdapter } from '@porthole/protocol/sessions';
 import type { Installation } from '../installation';
 import type { AgentContext } from './agentContext';
-import { loadLoginEnvironment } from './loginEnvironment';
+import { getOwnEnvironment, loadLoginEnvironment } from './loginEnvironment';
 
 /** The first call of `loadContext` runs the user's login shell, which can take seconds. */
 export type CreateAdapter = (
@@ -25,8 +25,8 @@ export function createContextLoader(
 ): () => Promise<AgentContext> {
   let context: Promise<AgentContext> | undefined;
   return () => {
-    context ??= loadLoginEnvironment(installation, logMessage).then(environment =>
-      createAgentContext(installation, environment, logMessage),
+    context ??= loadLoginEnvironment(installation, getOwnEnvironment(), logMessage).then(
+      environment => createAgentContext(installation, environment, logMessage),
     );
     return context;
   };

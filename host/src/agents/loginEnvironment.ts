@@ -5,8 +5,7 @@ import { text } from 'node:stream/consumers';
 import { getErrorMessage, parseJsonLine } from '@porthole/protocol';
 import { z } from 'zod';
 import type { Installation } from '../installation';
-import { processTable } from '../processes/processTable';
-import { terminateProcessTree } from '../processes/processTree';
+import { sendSignal } from '../processes/processTree';
 import type { AgentContext } from './agentContext';
 
 type Environment = AgentContext['environment'];
@@ -20,24 +19,28 @@ export function getOwnEnvironment(): Environment {
 }
 
 /** `shell-env` has no timeout, so it runs in a process that can be ended together with the shell. */
-async function readShellEnvironment({
-  entryPath,
-  homeDirectory,
-}: Installation): Promise<Environment> {
+async function readShellEnvironment(
+  { entryPath, homeDirectory }: Installation,
+  inheritedEnvironment: Environment,
+  signal: AbortSignal,
+): Promise<Environment> {
   const child = spawn(process.execPath, [entryPath, 'shell-environment'], {
     cwd: homeDirectory,
+    env: inheritedEnvironment,
     detached: true,
     stdio: ['ignore', 'pipe', 'ignore'],
   });
-  const exit = once(child, 'exit', { signal: AbortSignal.timeout(SHELL_TIMEOUT_MS) });
+  // The process leads its own group, and an interactive shell ignores SIGTERM.
+  const killProcessGroup = () => {
+    if (child.pid !== undefined) sendSignal(-child.pid, 'SIGKILL');
+  };
+  process.once('exit', killProcessGroup);
   try {
-    const [output] = await Promise.all([text(child.stdout), exit]);
+    const [output] = await Promise.all([text(child.stdout), once(child, 'exit', { signal })]);
     return environmentSchema.parse(parseJsonLine(output));
-  } catch (error) {
-    const isRunning = child.exitCode === null && child.signalCode === null;
-    const root = isRunning && child.pid && (await processTable.findProcess(child.pid));
-    if (root) await terminateProcessTree(root);
-    throw error;
+  } finally {
+    process.off('exit', killProcessGroup);
+    if (signal.aborted) killProcessGroup();
   }
 }
 
@@ -47,16 +50,18 @@ function mergeSearchPaths(...searchPaths: (string | undefined)[]): string {
   return [...new Set(directories)].filter(directory => directory !== '').join(delimiter);
 }
 
-/** Returns the environment of the user's interactive login shell, or the daemon's own if that fails. */
+/** Returns the environment of the user's interactive login shell, or `inheritedEnvironment` if that fails. */
 export async function loadLoginEnvironment(
   installation: Installation,
+  inheritedEnvironment: Environment,
   logMessage: (message: string) => void,
+  signal = AbortSignal.timeout(SHELL_TIMEOUT_MS),
 ): Promise<Environment> {
   try {
-    const environment = await readShellEnvironment(installation);
-    return { ...environment, PATH: mergeSearchPaths(environment.PATH, process.env.PATH) };
+    const environment = await readShellEnvironment(installation, inheritedEnvironment, signal);
+    return { ...environment, PATH: mergeSearchPaths(environment.PATH, inheritedEnvironment.PATH) };
   } catch (error) {
     logMessage(`the login shell gave no environment: ${getErrorMessage(error)}`);
-    return getOwnEnvironment();
+    return inheritedEnvironment;
   }
 }

@@ -1,5 +1,5 @@
 import { AGENT_KINDS } from '@porthole/protocol';
-import { Command, InvalidArgumentError, Option } from 'commander';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import type { CreateAdapter } from '../agents/adapterLoader';
 import { HOST_VERSION, type Installation } from '../installation';
 import { runConnect } from './connectCommand';
@@ -39,6 +39,13 @@ function addSetupCommands(program: Command, installation: Installation): void {
     .command('status')
     .description('show whether the session manager is running')
     .action(() => runStatus(installation));
+  program
+    .command('hooks')
+    .description('let the phone answer sessions started in a terminal')
+    .addArgument(
+      new Argument('<action>', "add or remove the agents' hooks").choices(['enable', 'disable']),
+    )
+    .action(async action => (await import('./hooksCommand')).runHooks(installation, action));
 }
 
 function addChatCommands(program: Command, installation: Installation): void {

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { hasErrorCode, type Session } from '@porthole/protocol';
 import type { Installation } from '../installation';
 import { isProcessRunning } from '../processes/processTable';
+import { sendSignal } from '../processes/processTree';
 import { type DaemonRecord, findDaemonRecord, getBuildId } from '../server/daemonRecord';
 import { withSocketClient } from './daemonClient';
 import { connectIfRunning } from './daemonSocket';
@@ -79,7 +80,7 @@ export async function terminateDaemon(
 ): Promise<void> {
   for (const signal of signals) {
     if (!(await isProcessRunning(daemon))) return;
-    process.kill(daemon.pid, signal);
+    sendSignal(daemon.pid, signal);
     const deadline = performance.now() + STOP_TIMEOUT_MS;
     while (performance.now() < deadline && (await isProcessRunning(daemon))) {
       await sleep(POLL_INTERVAL_MS);

@@ -11,11 +11,11 @@ function convertDirectoryError(error: unknown, path: string): unknown {
   if (hasSystemErrorCode(error, 'ENOENT', 'ENOTDIR', 'ELOOP', 'ENAMETOOLONG')) {
     return new HostError(
       'directory_not_found',
-      `The folder ${path} doesn't exist on this computer.`,
+      `The folder ${path} doesn’t exist on this computer.`,
     );
   }
   if (hasSystemErrorCode(error, 'EACCES', 'EPERM')) {
-    return new HostError('directory_not_readable', `You don't have permission to open ${path}.`);
+    return new HostError('directory_not_readable', `You don’t have permission to open ${path}.`);
   }
   return error;
 }

@@ -1,4 +1,5 @@
-import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { uptime } from 'node:os';
 import { join } from 'node:path';
 import { parseJsonLine } from '@porthole/protocol';
@@ -20,9 +21,10 @@ function getRecordPath(stateDirectory: string, tree: ProcessTree): string {
   return join(getRecordDirectory(stateDirectory), `${tree.pid}-${tree.startTime}.json`);
 }
 
+/** Writes synchronously, which keeps short the time in which a crash would lose the process. */
 export async function writeProcessRecord(stateDirectory: string, tree: ProcessTree): Promise<void> {
-  await mkdir(getRecordDirectory(stateDirectory), { recursive: true });
-  await writeFile(getRecordPath(stateDirectory, tree), JSON.stringify(tree));
+  mkdirSync(getRecordDirectory(stateDirectory), { recursive: true });
+  writeFileSync(getRecordPath(stateDirectory, tree), JSON.stringify(tree));
 }
 
 export async function removeProcessRecord(
@@ -33,7 +35,8 @@ export async function removeProcessRecord(
 }
 
 async function terminateRecordedProcess(recordPath: string): Promise<void> {
-  const [{ mtimeMs }, text] = await Promise.all([stat(recordPath), readFile(recordPath, 'utf8')]);
+  const { mtimeMs } = statSync(recordPath);
+  const text = readFileSync(recordPath, 'utf8');
   const tree = processRecordSchema.safeParse(parseJsonLine(text)).data;
   // Linux counts start times from the boot, so a record of an earlier boot could match any process.
   const isFromCurrentBoot = mtimeMs > Date.now() - uptime() * 1000;
@@ -44,8 +47,8 @@ async function terminateRecordedProcess(recordPath: string): Promise<void> {
 /** Ends every recorded process tree. Only the daemon that holds the lock may call it. */
 export async function terminateRecordedProcesses(stateDirectory: string): Promise<void> {
   const directory = getRecordDirectory(stateDirectory);
-  await mkdir(directory, { recursive: true });
-  const names = await readdir(directory);
+  if (!existsSync(directory)) return;
+  const names = readdirSync(directory);
   const results = await Promise.allSettled(
     names.map(name => terminateRecordedProcess(join(directory, name))),
   );

@@ -73,7 +73,7 @@ export async function listDescendants(tree: ProcessTree): Promise<ProcessInfo[]>
   return members.filter(member => !isSameProcess(member, tree));
 }
 
-function sendSignal(pid: number, signal: NodeJS.Signals): void {
+export function sendSignal(pid: number, signal: NodeJS.Signals): void {
   try {
     process.kill(pid, signal);
   } catch (error) {

@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { getErrorMessage } from '@porthole/protocol';
 import { SessionManager } from '@porthole/protocol/sessions';
@@ -7,6 +7,7 @@ import {
   createAdapterLoader,
   createContextLoader,
 } from '../agents/adapterLoader';
+import { watchPath } from '../agents/watchPath';
 import { resolveDirectory } from '../files/resolveDirectory';
 import { HOST_VERSION, type Installation } from '../installation';
 import { terminateRecordedProcesses } from '../processes/processRecords';
@@ -32,6 +33,17 @@ function inhibitSleepDuringTurns(manager: SessionManager, log: DaemonLog): void 
   });
 }
 
+/** Once its lock file is removed a daemon is unreachable, and no longer the only one. */
+function waitForStopRequest({ lockPath }: Installation, log: DaemonLog): Promise<void> {
+  return new Promise(resolve => {
+    process.on('SIGTERM', () => resolve()).on('SIGINT', () => resolve());
+    const stopIfUnlocked = () => {
+      if (!existsSync(lockPath)) resolve();
+    };
+    watchPath(lockPath, stopIfUnlocked, log.reportError);
+  });
+}
+
 /** Starts serving, and returns the function that shuts everything down. */
 async function startServices(
   installation: Installation,
@@ -45,7 +57,7 @@ async function startServices(
   const loadContext = createContextLoader(installation, log.logMessage);
   const orphanCleanup = terminateRecordedProcesses(stateDirectory).catch(log.reportError);
   const manager = new SessionManager({
-    store: createSqliteSessionStore(database),
+    store: createSqliteSessionStore(database, log.reportError),
     // An adapter would take an agent that a killed daemon left behind for a live session.
     loadAdapter: createAdapterLoader(kind =>
       orphanCleanup.then(() => createAdapter(kind, loadContext)),
@@ -86,7 +98,7 @@ export async function runDaemon(
   process.on('unhandledRejection', log.reportError);
   // The command that started the daemon closes this pipe once it has connected.
   process.stderr.on('error', log.reportError);
-  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const stopRequest = waitForStopRequest(installation, log);
 
   const stopServices = await startServices(installation, createAdapter, log).catch(error => {
     log.logMessage(`failed to start: ${getErrorMessage(error)}`);
@@ -94,7 +106,7 @@ export async function runDaemon(
   });
   log.logMessage(`started version ${HOST_VERSION} as pid ${process.pid}`);
 
-  await stopSignal;
+  await stopRequest;
   await stopServices();
   log.logMessage('stopped');
   releaseLock();

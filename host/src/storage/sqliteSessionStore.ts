@@ -1,6 +1,7 @@
 import type { SessionEvent } from '@porthole/protocol';
 import type { SessionChange, SessionStore, StoredSession } from '@porthole/protocol/sessions';
 import type Database from 'better-sqlite3';
+import { compactMessageIndex } from './indexCompaction';
 import { runWriteTransaction } from './writeTransaction';
 
 function prepareStatements(database: Database.Database) {
@@ -46,7 +47,10 @@ function prepareStatements(database: Database.Database) {
   };
 }
 
-export function createSqliteSessionStore(database: Database.Database): SessionStore {
+export function createSqliteSessionStore(
+  database: Database.Database,
+  reportError: (error: unknown) => void,
+): SessionStore {
   const statements = prepareStatements(database);
 
   function writeSession(session: StoredSession): void {
@@ -88,8 +92,7 @@ export function createSqliteSessionStore(database: Database.Database): SessionSt
         writeSession(session);
         for (const statement of statements.deleteContent) statement.run(session.record.id);
       });
-      // The write-ahead log still holds the deleted pages.
-      database.pragma('wal_checkpoint(TRUNCATE)');
+      compactMessageIndex(database).catch(reportError);
     },
 
     *iterateEvents(sessionId, { afterSeq, beforeSeq, order }) {

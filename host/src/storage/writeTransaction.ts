@@ -9,7 +9,7 @@ export function runWriteTransaction(database: Database.Database, write: () => vo
     if (!(error instanceof Database.SqliteError)) throw error;
     throw new HostError(
       'storage_failed',
-      `The computer couldn't save this (${error.message}). Check that its disk has free space.`,
+      `The computer couldn’t save this (${error.message}). Check that its disk has free space.`,
     );
   }
 }

@@ -1,0 +1,91 @@
+import { MAX_QUERY_LENGTH, MAX_SEARCH_RESULT_COUNT } from '@porthole/protocol';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { createTestSession, createTextChange, openTestStore } from '../../../dev/host/testStore';
+import { searchMessages } from './searchMessages';
+
+async function createDatabase(texts: string[]) {
+  const { database, store } = await openTestStore();
+  store.commitChange(createTextChange(createTestSession(), texts));
+  return database;
+}
+
+test.each([
+  ['"quoted"', 'a "quoted" word', 'a quoted word'],
+  ['src/*', 'lint src/*.ts', 'lint src/app.ts'],
+  ['--force', 'push --force', 'push force'],
+  ['a OR b', 'pick a OR b', 'b, a'],
+  ['text:user_id', 'see text:user_id', 'user_id'],
+  ['ÉCOLE', 'une école', 'une ecole'],
+  ['ログイン', 'このログイン画面', 'ログアウト'],
+  ['登录', '修复登录问题', '登出记录'],
+  ['%', '100%', '100'],
+  ['É', 'café', 'cafe'],
+  ['ui', 'the UI layer', 'u i'],
+  ['🎯🎯', 'a🎯🎯b', 'a🎯b'],
+])('searches for %s as typed, ignoring case', async (query, matchingText, otherText) => {
+  const database = await createDatabase([matchingText, otherText]);
+
+  expect(searchMessages(database, query)).toMatchObject([{ excerpt: matchingText }]);
+});
+
+test('gives the position of the match in its excerpt', async () => {
+  const database = await createDatabase([`${'🎯 before '.repeat(50)}Needle${' after'.repeat(50)}`]);
+
+  const matches = searchMessages(database, 'needle').map(({ excerpt, matchIndex, matchLength }) =>
+    excerpt.slice(matchIndex, matchIndex + matchLength),
+  );
+
+  expect(matches).toEqual(['Needle']);
+});
+
+test.each(['match', 'ma'])('returns the newest results for %s, up to the limit', async query => {
+  const database = await createDatabase(Array(80).fill('a match'));
+
+  const seqs = searchMessages(database, query).map(result => result.seq);
+
+  expect(seqs).toEqual(
+    Array.from({ length: MAX_SEARCH_RESULT_COUNT }, (_value, index) => 80 - index),
+  );
+});
+
+test('lists imported history by its own date', async () => {
+  const { database, store } = await openTestStore();
+  const dates = ['2026-03-01T00:00:00.000Z', '2026-01-01T00:00:00.000Z'];
+  for (const createdAt of dates) {
+    const change = createTextChange(createTestSession(), ['a match']);
+    store.commitChange({
+      ...change,
+      events: change.events.map(event => ({ ...event, createdAt })),
+    });
+  }
+
+  expect(searchMessages(database, 'match').map(result => result.createdAt)).toEqual(dates);
+});
+
+test('refuses a query past the limit', async () => {
+  const database = await createDatabase([]);
+
+  expect(() => searchMessages(database, 'x'.repeat(MAX_QUERY_LENGTH + 1))).toThrow(
+    expect.objectContaining({ code: 'limit_exceeded' }),
+  );
+});
+
+test('finds exactly the messages that contain a query made of FTS5 syntax', async () => {
+  const textArbitrary = fc.string({
+    unit: fc.constantFrom(...'a"*-^:()+ \'\\%_'),
+    minLength: 1,
+    maxLength: 12,
+  });
+  const texts = fc.sample(textArbitrary, { numRuns: MAX_SEARCH_RESULT_COUNT, seed: 1 });
+  const database = await createDatabase(texts);
+  const queryArbitrary = fc.oneof(textArbitrary, fc.constantFrom(...texts), fc.constant('ab\0"c'));
+
+  const property = fc.property(queryArbitrary, query => {
+    expect(searchMessages(database, query)).toHaveLength(
+      texts.filter(text => text.includes(query)).length,
+    );
+  });
+
+  fc.assert(property, { seed: 2, numRuns: 500 });
+});
