@@ -118,7 +118,8 @@ export function createRpcClient({
     if (isJSONRPCResponse(message)) return jsonRpcClient.receive(message);
 
     const notification = hostNotificationSchema.safeParse(message).data;
-    if (notification) listeners.forEach(listener => listener(notification));
+    // A copy, so that a listener added by another listener does not receive this notification.
+    if (notification) [...listeners].forEach(listener => listener(notification));
   }
 
   // `Object.fromEntries` loses the key types; `sendRequest` checks each result against its schema.

@@ -7,9 +7,10 @@ import {
   type MethodResult,
 } from '@porthole/protocol';
 import type { ChatReference } from '../chat/chat';
+import { isOffline } from '../connection/connectionState';
 import { useActions } from './useApp';
 import { type AsyncResult, type AsyncResultOptions, useAsyncResult } from './useAsyncResult';
-import { useConnectedHostIds, useIsConnected } from './useHosts';
+import { useConnectedHostIds, useConnection } from './useHosts';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
@@ -20,10 +21,11 @@ export function useHostRequest<Name extends MethodName>(
   params: MethodParams<Name> | undefined,
   { debounceMs, refreshKey }: AsyncResultOptions = {},
 ): AsyncResult<MethodResult<Name>> {
-  const { getHostClient } = useActions();
-  const isConnected = useIsConnected(hostId);
+  const { getHostClient, reconnectHost } = useActions();
+  const connection = useConnection(hostId);
+  const isConnected = connection.status === 'connected';
 
-  return useAsyncResult(
+  const result = useAsyncResult(
     params && JSON.stringify([hostId, method, params]),
     () => {
       if (!params) throw new Error(`params of ${method} must be defined`);
@@ -32,6 +34,10 @@ export function useHostRequest<Name extends MethodName>(
     },
     { debounceMs, refreshKey: `${isConnected}:${refreshKey}` },
   );
+
+  if (isConnected || !params) return result;
+  if (isOffline(connection)) return { ...result, retry: () => reconnectHost(hostId) };
+  return { ...result, isLoading: true, error: undefined, errorMessage: undefined };
 }
 
 export type MessageSearchHit = MessageSearchResult & ChatReference;

@@ -1,0 +1,21 @@
+import { createDemoHost, type DemoHost, type DemoHostOptions } from '../../src/demo/demoHost';
+import { CART_TOTALS, FLAKY_CHECKOUT } from '../../src/demo/scenarios/endedTurns';
+
+/** Computers that the fake SSH client simulates. */
+export const SAMPLE_HOSTS = {
+  studio: { name: 'Studio Mac', address: 'studio.example', port: 22, username: 'dev' },
+  buildServer: { name: 'Build server', address: 'build.example', port: 22, username: 'ci' },
+  empty: { name: 'New laptop', address: 'laptop.example', port: 22, username: 'dev' },
+};
+
+export type SampleHostName = keyof typeof SAMPLE_HOSTS;
+
+/** Every other address gets Demo's chats. */
+const SCENARIOS_BY_ADDRESS = {
+  [SAMPLE_HOSTS.buildServer.address]: [FLAKY_CHECKOUT, CART_TOTALS],
+  [SAMPLE_HOSTS.empty.address]: [],
+};
+
+export function createSampleHost(address: string, options?: DemoHostOptions): DemoHost {
+  return createDemoHost({ chatScenarios: SCENARIOS_BY_ADDRESS[address], ...options });
+}
