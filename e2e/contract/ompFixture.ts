@@ -134,6 +134,14 @@ export const ompFixture: AgentFixture = {
     };
   },
 
+  async readDefaultSettings(home) {
+    const roles = z.object({ default: z.string() }).parse(await readOmpSetting(home, 'modelRoles'));
+    return {
+      model: roles.default,
+      effort: z.string().parse(await readOmpSetting(home, 'defaultThinkingLevel')),
+    };
+  },
+
   async writeProjectProgram(cwd, command) {
     const path = join(cwd, '.omp/extensions/program.ts');
     await writeTextFile(

@@ -1,0 +1,61 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createToolApproval } from './approvalRequests';
+
+let cwd: string;
+
+beforeAll(async () => {
+  cwd = await mkdtemp(join(tmpdir(), 'omp-'));
+  await writeFile(join(cwd, 'list.txt'), 'one\ntwo\ntwo and more\nthree\n');
+});
+
+afterAll(() => rm(cwd, { recursive: true }));
+
+function createApproval(name: string, toolArguments: Record<string, unknown>) {
+  return createToolApproval({ id: 'call', name, arguments: toolArguments }, cwd, [
+    'Approve',
+    'Deny',
+  ]);
+}
+
+test('shows a replacement as a diff of the file', () => {
+  const approval = createApproval('edit', {
+    input: '@@:open list.txt\n@@:find\nthree\n@@:rep\n$& 3\n',
+  });
+
+  expect(approval).toMatchObject({
+    path: 'list.txt',
+    approvalDetailType: 'diff',
+    approvalDetail: expect.stringContaining('-three\n+$& 3\n'),
+  });
+});
+
+test('shows the lines that a write replaces', () => {
+  const approval = createApproval('write', { path: 'list.txt', content: 'one\n' });
+
+  expect(approval.approvalDetail).toContain('-three');
+});
+
+test.each([
+  [
+    'a second file',
+    '@@:open list.txt\n@@:find\none\n@@:rep\n1\n@@:open other.txt\n@@:find\nthree\n@@:rep\n3\n',
+  ],
+  ['another operation', '@@:open list.txt\n@@:find\none\n@@:repn\n1\n'],
+  ['an ambiguous match', '@@:open list.txt\n@@:find\ntwo\n@@:rep\n2\n'],
+])('shows the whole input of an edit with %s', (_description, input) => {
+  expect(createApproval('edit', { input })).toMatchObject({
+    approvalDetailType: 'text',
+    approvalDetail: input,
+  });
+});
+
+test('names the directory of a command that runs elsewhere', () => {
+  expect(createApproval('bash', { command: 'make', cwd: '/srv' }).text).toContain('/srv');
+});
+
+test('shows the arguments of an unknown tool', () => {
+  expect(createApproval('deploy', { target: 'production' }).approvalDetail).toContain('production');
+});
