@@ -34,9 +34,12 @@ export async function bundleHost({ entryPoint, assetPaths, outputDirectory, entr
     format: 'esm',
     platform: 'node',
     target: 'node20',
+    // The app's tsconfig.json extends a package that `npm ci -w host` does not install.
+    tsconfig: join(import.meta.dirname, '../tsconfig.json'),
     // The SDK's licence forbids redistribution, and better-sqlite3 loads a native addon.
     external: ['@anthropic-ai/claude-agent-sdk', 'better-sqlite3'],
     banner: { js: REQUIRE_BANNER },
+    define: { __filename: 'import.meta.filename', __dirname: 'import.meta.dirname' },
     write: false,
   });
   const entryFile = outputFiles.find(file => dirname(file.path) === outputDirectory);

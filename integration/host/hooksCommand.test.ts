@@ -56,7 +56,7 @@ test('hooks enable fails for unreadable settings and still sets up the other age
 
 test('hooks disable undoes hooks enable', async () => {
   const { host, settingsPath, extensionPath } = await createHost(['claude', 'omp']);
-  await host.runCommand(['hooks', 'enable']);
+  expect(await host.runCommand(['hooks', 'enable'])).toMatchObject({ exitCode: 0 });
 
   await host.runCommand(['hooks', 'disable']);
 
