@@ -3,7 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect } from 'vitest';
 import { claudeFixture } from './claudeFixture';
-import { getReceivedText } from './modelScript';
+import { getReceivedText, LONG_REPLY_TEXT } from './modelScript';
 import { describeRealAgentContract } from './realAgentContract';
 
 const test = describeRealAgentContract(claudeFixture);
@@ -13,6 +13,24 @@ describe('Claude Code', () => {
     const session = await chat.runTurn('Say how hard you think');
 
     expect(session.effort).toBe(host.model.listRequests('Say how hard you think').at(-1)?.effort);
+  });
+
+  test('keeps an effort that is picked in the middle of a turn', async ({ host, chat }) => {
+    await chat.startPausedTurn('Think about it at length', LONG_REPLY_TEXT);
+
+    await chat.pickSetting('/effort', 'high');
+    await host.model.releaseStreams();
+
+    expect(await chat.waitForTurnEnd()).toMatchObject({ effort: 'high' });
+  });
+
+  test('changes an effort that the chat started with', async ({ host }) => {
+    const chat = await host.createChat({ effort: 'low' });
+
+    await chat.pickSetting('/effort', 'max');
+    await chat.runTurn('Think as hard as you can');
+
+    expect(host.model.listRequests('Think as hard as you can').at(-1)?.effort).toBe('max');
   });
 
   test('stops asking for a command after “don’t ask again”', async ({ chat }) => {

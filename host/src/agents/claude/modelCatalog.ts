@@ -10,7 +10,7 @@ const CACHE_MS = 10 * 60_000;
 
 const defaultModelSchema = z.object({ model: z.string() });
 
-/** The models that Claude Code offers. Each session start refreshes them, so listing rarely needs a process. */
+/** The models that Claude Code offers. Each new session refreshes them, so listing rarely needs a process. */
 export class ModelCatalog {
   private cache: { rows: Promise<ModelInfo[]>; deadline: number } | undefined;
 

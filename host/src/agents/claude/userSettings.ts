@@ -1,7 +1,8 @@
-import { mkdir } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, realpath, rename, stat, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { HostError, parseJsonLine } from '@porthole/protocol';
-import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
 import { getConfigPath, type HomeContext, readOptionalFile } from './claudeFiles';
 
@@ -17,12 +18,18 @@ export async function readUserSettings(context: HomeContext): Promise<UserSettin
   throw new HostError('agent_failed', `${path} isn’t valid JSON. Fix it, then try again.`);
 }
 
-/** Keeps the file's mode, and writes through a symbolic link. */
+/** Replaces the file atomically, because a running Claude Code reloads it. Its mode and a symbolic link stay. */
 export async function writeUserSettings(
   context: HomeContext,
   settings: UserSettings,
 ): Promise<void> {
   const path = getConfigPath(context, 'settings.json');
-  await mkdir(dirname(path), { recursive: true });
-  await writeFileAtomic(path, `${JSON.stringify(settings, null, 2)}\n`);
+  const isExisting = existsSync(path);
+  const targetPath = isExisting ? await realpath(path) : path;
+  const mode = isExisting ? (await stat(path)).mode : undefined;
+  const temporaryPath = `${targetPath}.${randomUUID()}`;
+
+  await mkdir(dirname(targetPath), { recursive: true });
+  await writeFile(temporaryPath, `${JSON.stringify(settings, null, 2)}\n`, { mode });
+  await rename(temporaryPath, targetPath);
 }

@@ -28,13 +28,16 @@ async function findResumableId(
   return undefined;
 }
 
-/** Returns the name of the model in use, after dropping a `requestedModel` that is not offered. */
-async function settleModel(query: Query, requestedModel: string | undefined): Promise<string> {
-  if (requestedModel !== undefined) {
-    if (findModelRow(await query.supportedModels(), requestedModel)) return requestedModel;
-    await query.setModel(undefined);
-  }
-  return (await query.getContextUsage({ detail: 'summary' })).model;
+/**
+ * Switches to `requestedModel` if it is offered, and returns the name of the model in use. As a start
+ * option, any name would be accepted and would then be listed as offered.
+ */
+async function selectModel(query: Query, requestedModel: string | undefined): Promise<string> {
+  const { model: currentId } = await query.getContextUsage({ detail: 'summary' });
+  const row = requestedModel && findModelRow(await query.supportedModels(), requestedModel);
+  if (!row) return currentId;
+  if (row.resolvedModel !== currentId) await query.setModel(row.value);
+  return row.value;
 }
 
 export async function startSdkSession(
@@ -57,7 +60,6 @@ export async function startSdkSession(
     context,
     {
       cwd,
-      model,
       effort: parseEffortLevel(options.effort),
       resume: resumedId,
       // Without an explicit mode, Claude Code may start in one that approves by itself.
@@ -72,8 +74,9 @@ export async function startSdkSession(
 
   try {
     const modelRows = await claudeProcess.query.supportedModels();
-    catalog.storeRows(modelRows);
-    const modelName = await settleModel(claudeProcess.query, model);
+    // A resumed session also lists its own model, which may be offered to no other.
+    if (!resumedId) catalog.storeRows(modelRows);
+    const modelName = await selectModel(claudeProcess.query, model);
 
     const conversation = new ConversationTranslator(cwd, taskList);
     const session = new SdkSession({

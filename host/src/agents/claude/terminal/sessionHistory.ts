@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { MAX_TITLE_LENGTH } from '@porthole/protocol';
 import {
   type DiscoveredSession,
-  type ExistingSessionOptions,
+  type EmitUpdates,
   summarizeText,
 } from '@porthole/protocol/sessions';
 import { readTranscript } from '../../transcriptReader';
@@ -11,7 +11,7 @@ import { findTranscript, getConfigPath, type HomeContext, listEntryPaths } from 
 import { loadTaskList } from '../conversation/taskList';
 import { listLiveEntries } from './sessionRegistry';
 import { isFromTerminal, parseUserInput, transcriptRecordSchema } from './transcriptRecords';
-import { TranscriptTranslator } from './transcriptTranslator';
+import { type TranscriptOptions, TranscriptTranslator } from './transcriptTranslator';
 
 const MAX_HEAD_BYTES = 1024 * 1024;
 /** Bounds the reading when most transcripts come from scripts, which are not listed. */
@@ -19,7 +19,7 @@ const MAX_EXAMINED_TRANSCRIPT_COUNT = 500;
 
 export async function readHistory(
   context: HomeContext,
-  options: ExistingSessionOptions,
+  options: TranscriptOptions & { emitUpdates: EmitUpdates },
 ): Promise<void> {
   const path = await findTranscript(context, options.cwd, options.agentSessionId);
   if (!path) return;

@@ -20,7 +20,10 @@ import {
 /** How much of a transcript's unread end becomes chat history. */
 const MAX_HISTORY_BYTES = 8 * 1024 * 1024;
 
-type TranslatorOptions = Pick<ExistingSessionOptions, 'cwd' | 'agentSessionId' | 'historyCursor'>;
+export type TranscriptOptions = Pick<
+  ExistingSessionOptions,
+  'cwd' | 'agentSessionId' | 'historyCursor'
+>;
 
 /** Turns the lines of one transcript into updates. */
 export class TranscriptTranslator {
@@ -31,7 +34,7 @@ export class TranscriptTranslator {
   private readonly conversation: ConversationTranslator;
 
   constructor(
-    private readonly options: TranslatorOptions,
+    private readonly options: TranscriptOptions,
     taskList: TaskList,
   ) {
     this.conversation = new ConversationTranslator(options.cwd, taskList);
