@@ -1,10 +1,12 @@
 import { createDemoHost, type DemoHost, type DemoHostOptions } from '../../src/demo/demoHost';
 import { CART_TOTALS, FLAKY_CHECKOUT } from '../../src/demo/scenarios/endedTurns';
+import { EDGE_CASE_SCENARIOS } from './edgeCaseScenarios';
 
 /** Computers that the fake SSH client simulates. */
 export const SAMPLE_HOSTS = {
   studio: { name: 'Studio Mac', address: 'studio.example', port: 22, username: 'dev' },
   buildServer: { name: 'Build server', address: 'build.example', port: 22, username: 'ci' },
+  edgeCases: { name: 'Workstation', address: 'edge-cases.example', port: 22, username: 'dev' },
   empty: { name: 'New laptop', address: 'laptop.example', port: 22, username: 'dev' },
 };
 
@@ -13,6 +15,7 @@ export type SampleHostName = keyof typeof SAMPLE_HOSTS;
 /** Every other address gets Demo's chats. */
 const SCENARIOS_BY_ADDRESS = {
   [SAMPLE_HOSTS.buildServer.address]: [FLAKY_CHECKOUT, CART_TOTALS],
+  [SAMPLE_HOSTS.edgeCases.address]: EDGE_CASE_SCENARIOS,
   [SAMPLE_HOSTS.empty.address]: [],
 };
 

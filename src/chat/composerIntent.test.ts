@@ -1,5 +1,6 @@
-import type { ApprovalEvent, QuestionEvent } from '@porthole/protocol';
-import { getComposerIntent, type InputRequest } from './composerIntent';
+import type { AnswerEvent, ApprovalEvent, QuestionEvent } from '@porthole/protocol';
+import { findDraftRequest, getComposerIntent, type InputRequest } from './composerIntent';
+import { EMPTY_TRANSCRIPT, type Transcript } from './transcript';
 
 const yes = { n: 1, label: 'Yes' };
 const no = { n: 2, label: 'No', isRefusal: true };
@@ -40,7 +41,6 @@ test.each<[string, string, InputRequest | undefined]>([
   ['text during an approval', 'yes', approval],
   ['a slash command', '/context', question],
   ['text for a question that takes none', 'Redis', { ...question, allowsText: false }],
-  ['a number for a terminal-only request', '1', { ...question, isTerminalOnly: true }],
   ['a number that would approve unseen detail', '1', { ...approval, hasMoreApprovalDetail: true }],
 ])('sends %s as a message', (_name, text, pendingRequest) => {
   expect(getIntent(text, pendingRequest)).toEqual({ kind: 'message' });
@@ -48,4 +48,40 @@ test.each<[string, string, InputRequest | undefined]>([
 
 test('sends a draft with images as a message', () => {
   expect(getIntent('1', approval, { hasAttachments: true })).toEqual({ kind: 'message' });
+});
+
+describe('findDraftRequest', () => {
+  const transcript: Transcript = {
+    ...EMPTY_TRANSCRIPT,
+    status: 'live',
+    pendingRequests: [approval],
+  };
+  const draft = { text: '1', attachments: [], startedAtSeq: approval.seq };
+
+  test('finds the request that was pending when the draft was begun', () => {
+    expect(findDraftRequest(transcript, draft)).toBe(approval);
+  });
+
+  test('ignores a request that arrived after the draft was begun', () => {
+    expect(findDraftRequest(transcript, { ...draft, startedAtSeq: 6 })).toBeUndefined();
+  });
+
+  test('does not move to the next request when the first is answered elsewhere', () => {
+    const answer: AnswerEvent = {
+      seq: 8,
+      role: 'user',
+      kind: 'answer',
+      requestSeq: 6,
+      outcome: 'answered',
+      selectedChoiceNumbers: [1],
+    };
+
+    expect(findDraftRequest({ ...transcript, events: [answer] }, draft)).toBeUndefined();
+  });
+
+  test('ignores a request that only the terminal can answer', () => {
+    const pendingRequests = [{ ...approval, isTerminalOnly: true }];
+
+    expect(findDraftRequest({ ...transcript, pendingRequests }, draft)).toBeUndefined();
+  });
 });

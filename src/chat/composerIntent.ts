@@ -1,4 +1,6 @@
 import type { ApprovalEvent, Choice, QuestionEvent } from '@porthole/protocol';
+import type { Draft } from '../storage/unsentMessages';
+import type { Transcript } from './transcript';
 
 /** A request that the agent waits on. */
 export type InputRequest = ApprovalEvent | QuestionEvent;
@@ -21,6 +23,28 @@ interface ComposerInput {
 
 /** A path such as `/etc/hosts` is not a command. */
 const SLASH_COMMAND_PATTERN = /^\/[^\s/]*(\s|$)/;
+
+/** Returns the requests that this device can answer now, oldest first. */
+export function getAnswerableRequests({ status, pendingRequests }: Transcript): InputRequest[] {
+  if (status !== 'live') return [];
+  return pendingRequests
+    .filter(request => request.kind !== 'picker')
+    .filter(request => !request.isTerminalOnly);
+}
+
+/**
+ * Returns the request that `draft` replies to. A draft that was begun before the request arrived,
+ * or while another request was open, replies to none.
+ */
+export function findDraftRequest(transcript: Transcript, draft: Draft): InputRequest | undefined {
+  const [request] = getAnswerableRequests(transcript);
+  if (!request || draft.text === '') return request;
+
+  const wasAnotherClosed = transcript.events.some(
+    event => event.kind === 'answer' && event.seq > draft.startedAtSeq,
+  );
+  return request.seq <= draft.startedAtSeq && !wasAnotherClosed ? request : undefined;
+}
 
 /** Returns the choices that `text` names by number, or none when it says anything else. */
 function parseChoices(text: string, request: InputRequest): Choice[] {
@@ -45,7 +69,7 @@ function isSelectable(request: InputRequest, choice: Choice): boolean {
 
 export function getComposerIntent(input: ComposerInput): ComposerIntent {
   const { text, hasAttachments, request, isRefusalNote } = input;
-  if (!request || request.isTerminalOnly || hasAttachments || SLASH_COMMAND_PATTERN.test(text)) {
+  if (!request || hasAttachments || SLASH_COMMAND_PATTERN.test(text)) {
     return { kind: 'message' };
   }
 

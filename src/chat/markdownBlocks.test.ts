@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import {
-  createStreamSplitter,
   getFencedCode,
   splitMarkdown,
+  splitPlainText,
+  StreamSplitter,
   type MarkdownBlock,
 } from './markdownBlocks';
 
@@ -98,31 +99,39 @@ test('loses no word of any document', () => {
   );
 });
 
-describe('streaming', () => {
+test('splits plain text at line ends', () => {
+  const parts = splitPlainText(LONG_CODE);
+
+  expect(parts).toHaveLength(80);
+  expect(parts.join('\n')).toBe(LONG_CODE);
+});
+
+describe('StreamSplitter', () => {
   test('ends with the same blocks as splitting the whole text', () => {
     const text = 'Intro\n```ts\na\n\nb\n```\n\n- one\n\n  two\n\n| a |\n|---|\n| 1 |\n\nEnd';
-    const splitStream = createStreamSplitter();
+    const splitter = new StreamSplitter();
 
-    for (let length = 1; length < text.length; length++) splitStream(text.slice(0, length));
-    const { closedBlocks, openBlock } = splitStream(text);
+    for (let length = 1; length <= text.length; length++) splitter.setText(text.slice(0, length));
 
-    expect([...closedBlocks, openBlock]).toEqual(splitMarkdown(text));
+    expect([...splitter.closedBlocks, splitter.openBlock]).toEqual(splitMarkdown(text));
   });
 
   test('keeps the closed blocks while only the last block grows', () => {
-    const splitStream = createStreamSplitter();
-    const { closedBlocks } = splitStream('First\n\nSec');
+    const splitter = new StreamSplitter();
+    splitter.setText('First\n\nSec');
+    const { closedBlocks } = splitter;
 
-    expect(splitStream('First\n\nSecond').closedBlocks).toBe(closedBlocks);
+    splitter.setText('First\n\nSecond');
+
+    expect(splitter.closedBlocks).toBe(closedBlocks);
   });
 
   test('starts again when another reply begins', () => {
-    const splitStream = createStreamSplitter();
-    splitStream('First\n\nSecond');
+    const splitter = new StreamSplitter();
+    splitter.setText('First\n\nSecond');
 
-    expect(splitStream('New')).toEqual({
-      closedBlocks: [],
-      openBlock: { kind: 'prose', source: 'New' },
-    });
+    splitter.setText('New');
+
+    expect(splitter).toMatchObject({ closedBlocks: [], openBlock: { source: 'New' } });
   });
 });

@@ -142,6 +142,24 @@ export function splitMarkdown(text: string): MarkdownBlock[] {
   return readBlocks(text, { offset: 0 }).blocks;
 }
 
+/** Splits plain `text` into parts of bounded size, at line ends where it has them. */
+export function splitPlainText(text: string): string[] {
+  const parts: string[] = [];
+  let part = '';
+  let lineCount = 0;
+  for (let offset = 0; offset < text.length; lineCount++) {
+    const line = readLine(text, offset);
+    if (isBlockFull(part.length + line.length, lineCount)) {
+      parts.push(part.replace(/\n$/, ''));
+      part = '';
+      lineCount = 0;
+    }
+    part += line;
+    offset += line.length;
+  }
+  return part === '' ? parts : [...parts, part];
+}
+
 /** Returns the code of all the parts of the fenced block that `block` of `text` belongs to. */
 export function getFencedCode(text: string, { fence }: CodeBlock): string {
   let result = readCodePart(text, fence.contentOffset, fence);
@@ -153,34 +171,25 @@ export function getFencedCode(text: string, { fence }: CodeBlock): string {
   return lines.join('').replace(/\r?\n$/, '');
 }
 
-export interface StreamedBlocks {
+/** Splits a growing text, reading only from its last block onwards. */
+export class StreamSplitter {
+  text = '';
   /** The blocks that more text cannot change. The array is replaced only when one is added. */
-  closedBlocks: MarkdownBlock[];
+  closedBlocks: MarkdownBlock[] = [];
   openBlock: MarkdownBlock | undefined;
-}
+  private openBlockStart: Cursor = { offset: 0 };
 
-/** Returns a function that splits a growing text and reads only from its last block onwards. */
-export function createStreamSplitter(): (text: string) => StreamedBlocks {
-  let previousText = '';
-  let openBlockStart: Cursor = { offset: 0 };
-  let result: StreamedBlocks = { closedBlocks: [], openBlock: undefined };
+  setText(text: string): void {
+    if (text === this.text) return;
+    if (!text.startsWith(this.text)) {
+      this.closedBlocks = [];
+      this.openBlockStart = { offset: 0 };
+    }
 
-  return text => {
-    if (text === previousText) return result;
-    const isExtension = text.startsWith(previousText);
-    const knownBlocks = isExtension ? result.closedBlocks : [];
-    const { blocks, lastBlockStart } = readBlocks(
-      text,
-      isExtension ? openBlockStart : { offset: 0 },
-    );
-    const openBlock = blocks.pop();
-
-    previousText = text;
-    openBlockStart = lastBlockStart;
-    result = {
-      closedBlocks: blocks.length > 0 ? [...knownBlocks, ...blocks] : knownBlocks,
-      openBlock,
-    };
-    return result;
-  };
+    const { blocks, lastBlockStart } = readBlocks(text, this.openBlockStart);
+    this.text = text;
+    this.openBlockStart = lastBlockStart;
+    this.openBlock = blocks.pop();
+    if (blocks.length > 0) this.closedBlocks = [...this.closedBlocks, ...blocks];
+  }
 }

@@ -24,6 +24,8 @@ export type TimelineRow = { key: string } & (
   | { kind: 'message'; event: TextEvent; delivery: MessageDelivery }
   | { kind: 'outboxMessage'; message: OutboxMessage }
   | { kind: 'replyBlock'; reply: Reply; block: MarkdownBlock }
+  /** Follows the reply that ends a turn. */
+  | { kind: 'replyActions'; reply: Reply }
   | { kind: 'streamedBlock'; block: MarkdownBlock }
   /** The last block of the streaming reply. Its row reads the text, so a delta changes no rows. */
   | { kind: 'openBlock' }
@@ -31,6 +33,8 @@ export type TimelineRow = { key: string } & (
   | { kind: 'request'; request: InputRequest; answer: AnswerEvent | undefined }
   | { kind: 'notice'; event: TextEvent }
   | { kind: 'activity' }
+  /** A short last row, at which the list opens. */
+  | { kind: 'end' }
 );
 
 export interface FoldedTimeline {
@@ -195,6 +199,16 @@ export function foldTimeline(
 
 function sortBySeq<Event extends { seq: number }>(events: Iterable<Event>): Event[] {
   return [...events].sort((first, second) => first.seq - second.seq);
+}
+
+/** Adds a `replyActions` row after each reply that ends a turn. */
+export function addReplyActions(rows: TimelineRow[], isTurnRunning: boolean): TimelineRow[] {
+  return rows.flatMap((row, index): TimelineRow | TimelineRow[] => {
+    const nextRow = rows[index + 1];
+    const endsTurn = nextRow ? nextRow.kind === 'message' : !isTurnRunning;
+    if (row.kind !== 'replyBlock' || !endsTurn) return row;
+    return [row, { kind: 'replyActions', key: `actions:${row.reply.firstSeq}`, reply: row.reply }];
+  });
 }
 
 /** Returns whether `row` shows the event with `seq`. */

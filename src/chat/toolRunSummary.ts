@@ -1,8 +1,5 @@
 import type { ToolRunEvent } from '@porthole/protocol';
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { formatCount } from './formatCount';
 
 function countFiles(steps: ToolRunEvent[], type: ToolRunEvent['type']): number {
   const paths = steps.filter(step => step.type === type).map(step => step.path ?? step.label);

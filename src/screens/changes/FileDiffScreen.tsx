@@ -1,0 +1,128 @@
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { splitPath } from '../../chat/changeSummary';
+import type { DiffLine } from '../../chat/diffLines';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { DiffList } from '../../components/diff/DiffView';
+import { EmptyState } from '../../components/EmptyState';
+import { BackButton, ScreenHeader } from '../../components/ScreenHeader';
+import { useActions, useServices } from '../../hooks/useApp';
+import { useHostRequest } from '../../hooks/useHostRequest';
+import { createOpenChatAction } from '../../navigation/actions';
+import type { RootScreenProps } from '../../navigation/routes';
+import { BAR_MAX_FONT_SCALE, SPACING, useBottomInset, useHeaderHeight } from '../../theme';
+import { RequestState } from './RequestState';
+import { StateScrollView } from './StateScrollView';
+
+const BINARY_STATE = {
+  icon: 'document-outline',
+  title: 'Binary file',
+  description: 'This file changed, but it has no lines to compare.',
+} as const;
+
+const NO_LINES_STATE = {
+  icon: 'document-text-outline',
+  title: 'No changed lines',
+  description: 'The file is empty, or only its name or permissions changed.',
+} as const;
+
+function FileTitle({ path }: { path: string }) {
+  const { name, directory } = splitPath(path);
+  const textProps = {
+    numberOfLines: 1,
+    ellipsizeMode: 'middle',
+    maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
+  } as const;
+  return (
+    <>
+      <AppText role="heading" variant="header" color="heading" {...textProps}>
+        {name}
+      </AppText>
+      {directory !== '' && (
+        <AppText variant="caption" color="mutedText" {...textProps}>
+          {directory}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function FileDiffScreen({ route, navigation }: RootScreenProps<'FileDiff'>) {
+  const { hostId, chatId, path } = route.params;
+  const paddingTop = useHeaderHeight();
+  const paddingBottom = useBottomInset();
+  const { appendDraftQuote } = useActions();
+  const { triggerHaptic } = useServices();
+  const result = useHostRequest(hostId, 'getFileDiff', { sessionId: chatId, path });
+  const file = result.data;
+
+  const quoteLine = useCallback(
+    ({ type, text, lineNumber = 1 }: DiffLine) => {
+      const chat = { hostId, chatId };
+      appendDraftQuote(chat, {
+        path,
+        lineNumber,
+        text: type === 'removed' ? `(removed) ${text}` : text,
+      });
+      triggerHaptic('light');
+      navigation.dispatch(createOpenChatAction(chat));
+    },
+    [hostId, chatId, path, appendDraftQuote, triggerHaptic, navigation],
+  );
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader leading={<BackButton />}>
+        <FileTitle path={path} />
+      </ScreenHeader>
+      {file && /^@@/m.test(file.diff) ? (
+        <DiffList
+          diff={file.diff}
+          path={path}
+          onLinePress={quoteLine}
+          contentContainerStyle={{ paddingTop, paddingBottom }}
+          ListHeaderComponent={
+            <View style={styles.notes}>
+              <AppText variant="caption" color="mutedText">
+                Tap a line to quote it in your message.
+              </AppText>
+              {file.isTruncated && (
+                <Banner
+                  icon="information-circle-outline"
+                  message="This diff is too long to show in full."
+                />
+              )}
+            </View>
+          }
+        />
+      ) : (
+        <StateScrollView>
+          {file ? (
+            <EmptyState {...(file.isBinary ? BINARY_STATE : NO_LINES_STATE)}>
+              <Button
+                label="Back to changes"
+                variant="secondary"
+                isCompact
+                onPress={navigation.goBack}
+              />
+            </EmptyState>
+          ) : (
+            <RequestState hostId={hostId} subject="the diff" result={result} />
+          )}
+        </StateScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  notes: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+});

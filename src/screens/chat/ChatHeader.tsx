@@ -1,0 +1,139 @@
+import { AGENT_DESCRIPTORS, formatEffortLevel } from '@porthole/protocol';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Chat } from '../../chat/chat';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { EdgeFade } from '../../components/EdgeFade';
+import type { IconName } from '../../components/Icon';
+import { BackButton, ScreenHeader } from '../../components/ScreenHeader';
+import { StatusDot } from '../../components/StatusDot';
+import { describeConnection } from '../../connection/describeConnection';
+import { useConnection, useHost } from '../../hooks/useHosts';
+import {
+  BAR_MAX_FONT_SCALE,
+  SPACING,
+  TYPOGRAPHY,
+  useHeaderHeight,
+  useLayout,
+  type Tone,
+} from '../../theme';
+import { ChatMenu } from './ChatMenu';
+import { LOW_CONTEXT_USAGE_PERCENT } from './timeline/ContextMeter';
+
+interface ChatBadge {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+function getBadges(chat: Chat | undefined): ChatBadge[] {
+  const badges: ChatBadge[] = [];
+  if (chat?.state === 'disconnected') {
+    badges.push({ label: 'Disconnected', icon: 'cloud-offline-outline', tone: 'neutral' });
+  }
+  if (chat?.skipsApprovals) {
+    badges.push({
+      label: chat.permissionModeLabel ?? 'Skips approvals',
+      icon: 'flash',
+      tone: 'danger',
+    });
+  }
+  const usagePercent = chat?.contextUsagePercent ?? 0;
+  if (usagePercent >= LOW_CONTEXT_USAGE_PERCENT) {
+    const leftPercent = Math.max(0, Math.round(100 - usagePercent));
+    badges.push({ label: `${leftPercent}% context left`, icon: 'pie-chart', tone: 'attention' });
+  }
+  if (chat?.terminal)
+    badges.push({ label: 'In a terminal', icon: 'terminal-outline', tone: 'neutral' });
+  return badges;
+}
+
+/** The height of the header together with the chat's badges. */
+export function useChatHeaderHeight(chat: Chat | undefined): number {
+  const headerHeight = useHeaderHeight();
+  const { fontScale } = useWindowDimensions();
+  const badgeRowHeight = TYPOGRAPHY.footnote.lineHeight * fontScale + SPACING.lg;
+  return getBadges(chat).length > 0 ? headerHeight + badgeRowHeight : headerHeight;
+}
+
+function ChatTitle({ chat }: { chat: Chat }) {
+  const { isSplit } = useLayout();
+  const host = useHost(chat.hostId);
+  const connection = describeConnection(useConnection(chat.hostId));
+  const details = [
+    chat.modelLabel || chat.model || AGENT_DESCRIPTORS[chat.agentKind].name,
+    chat.effort && `${formatEffortLevel(chat.effort)} effort`,
+    isSplit && host?.name,
+  ].filter(Boolean);
+
+  return (
+    <View style={isSplit && styles.splitTitle}>
+      <AppText
+        role="heading"
+        variant="header"
+        color="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      >
+        {chat.title}
+      </AppText>
+      <View
+        accessible
+        aria-label={[connection.label, ...details].join(', ')}
+        style={styles.details}
+      >
+        <StatusDot tone={connection.tone} />
+        <AppText
+          variant="caption"
+          color="mutedText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.detailsText}
+        >
+          {details.join(' · ')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+export function ChatHeader({ chat }: { chat: Chat | undefined }) {
+  const { isSplit } = useLayout();
+  const barHeight = useHeaderHeight();
+  const height = useChatHeaderHeight(chat);
+  const badges = getBadges(chat);
+
+  return (
+    <View style={[styles.header, { height }]}>
+      {badges.length > 0 && <EdgeFade edge="top" />}
+      <ScreenHeader
+        leading={!isSplit && <BackButton />}
+        trailing={chat && <ChatMenu chat={chat} />}
+      >
+        {chat && <ChatTitle chat={chat} />}
+      </ScreenHeader>
+      {badges.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={[styles.badgeRow, { top: barHeight - SPACING.xs }]}
+          contentContainerStyle={[styles.badges, isSplit && styles.splitBadges]}
+        >
+          {badges.map(badge => (
+            <Badge key={badge.icon} {...badge} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  splitTitle: { paddingLeft: SPACING.md },
+  details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  detailsText: { flexShrink: 1 },
+  badgeRow: { position: 'absolute', left: 0, right: 0, zIndex: 2 },
+  badges: { flexGrow: 1, justifyContent: 'center', gap: 6, paddingHorizontal: SPACING.lg },
+  splitBadges: { justifyContent: 'flex-start', paddingHorizontal: SPACING.xxl },
+});

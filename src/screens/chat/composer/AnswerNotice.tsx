@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import type { ComposerIntent } from '../../../chat/composerIntent';
+import { describeRequestSubject } from '../../../chat/requestSubject';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { BAR_MAX_FONT_SCALE, createStyleHook, MIN_TARGET_SIZE, SPACING } from '../../../theme';
+
+type AnswerIntent = Exclude<ComposerIntent, { kind: 'message' }>;
+
+function describeIntent(intent: AnswerIntent): string {
+  switch (intent.kind) {
+    case 'choice':
+      return `Answering “${intent.choices.map(choice => choice.label).join(', ')}”`;
+    case 'refusal':
+      return `Answering “${intent.choice.label}” with a note`;
+    case 'textAnswer':
+      return 'Answering the question';
+  }
+}
+
+/** Says that Send will answer a request instead of sending a message. */
+export function AnswerNotice({ intent, onDismiss }: { intent: AnswerIntent; onDismiss(): void }) {
+  const styles = useStyles();
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: BAR_MAX_FONT_SCALE };
+  return (
+    <View style={styles.notice}>
+      <Icon name="arrow-undo" size={16} color="attention" />
+      <View accessible aria-live="polite" style={styles.texts}>
+        <AppText variant="caption" weight="semibold" color="attention" {...textProps}>
+          {describeIntent(intent)}
+        </AppText>
+        <AppText variant="footnote" color="mutedText" {...textProps}>
+          {describeRequestSubject(intent.request) ?? intent.request.text}
+        </AppText>
+      </View>
+      <Touchable aria-label="Send as a message instead" onPress={onDismiss} style={styles.dismiss}>
+        <Icon name="close" size={18} color="mutedText" />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, isDark }) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingLeft: 18,
+    paddingRight: SPACING.xs,
+    borderBottomWidth: 1,
+    borderColor: isDark ? colors.mutedSurface : colors.separator,
+  },
+  texts: { flex: 1 },
+  dismiss: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

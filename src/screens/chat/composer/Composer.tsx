@@ -1,0 +1,118 @@
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import type { Chat } from '../../../chat/chat';
+import { applyCompletion, findCompletionTarget } from '../../../chat/completion';
+import type { ComposerIntent } from '../../../chat/composerIntent';
+import { Banner } from '../../../components/Banner';
+import { useFeedback } from '../../../components/FeedbackProvider';
+import { useActions, useServices } from '../../../hooks/useApp';
+import { useDraft } from '../../../hooks/useComposer';
+import { useIsConnected } from '../../../hooks/useHosts';
+import { DockScrollView } from '../DockScrollView';
+import { AnswerNotice } from './AnswerNotice';
+import { ComposerField } from './ComposerField';
+import { DraftAttachments } from './DraftAttachments';
+import { SuggestionList } from './SuggestionList';
+import { useDraftSubmission, type DraftSubmissionOptions } from './useDraftSubmission';
+import { useSuggestions, type Suggestion } from './useSuggestions';
+
+export interface ComposerProps extends DraftSubmissionOptions {
+  /** Shown above the field, except while it has suggestions. */
+  children: ReactNode;
+}
+
+function getPlaceholder(
+  { state }: Chat,
+  intentKind: ComposerIntent['kind'],
+  isEmptyChat: boolean,
+): string {
+  if (intentKind === 'textAnswer') return 'Type your answer';
+  if (intentKind === 'refusal') return 'Say what to do instead';
+  if (state === 'working') return 'Queue a follow-up';
+  return isEmptyChat ? 'Ask, or / for commands' : 'Reply, or / for commands';
+}
+
+export function Composer({ children, ...options }: ComposerProps) {
+  const { chat, transcript, chosenRequestSeq, onSent } = options;
+  const { setDraftText, attachImages, interruptChat, sendText } = useActions();
+  const { openSystemSettings } = useServices();
+  const { showError } = useFeedback();
+  const draft = useDraft(chat);
+  const isConnected = useIsConnected(chat.hostId);
+  const { intent, isAnswering, submitDraft, sendAsMessage } = useDraftSubmission(options, draft);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  /** `undefined` at the end of the text, where the caret stays when the app changes the text. */
+  const [caretIndex, setCaretIndex] = useState<number>();
+  const [isPhotoAccessDenied, setIsPhotoAccessDenied] = useState(false);
+  const [isAttaching, setIsAttaching] = useState(false);
+
+  const target = findCompletionTarget(draft.text, caretIndex ?? draft.text.length);
+  const suggestions = useSuggestions(chat, target);
+  const isEmpty = draft.text.trim() === '' && draft.attachments.length === 0;
+
+  useEffect(() => {
+    if (chosenRequestSeq !== undefined) inputRef.current?.focus();
+  }, [chosenRequestSeq]);
+
+  async function pickImages() {
+    setIsAttaching(true);
+    const result = await attachImages(chat).catch(showError);
+    setIsAttaching(false);
+    setIsPhotoAccessDenied(result === 'denied');
+  }
+
+  function acceptSuggestion({ word, runsAtOnce }: Suggestion) {
+    if (!target) return;
+    setCaretIndex(undefined);
+    if (runsAtOnce && isConnected) {
+      setDraftText(chat, '');
+      sendText(chat, word).then(onSent, showError);
+    } else {
+      setDraftText(chat, applyCompletion(draft.text, target, word));
+    }
+  }
+
+  function openPhotoSettings() {
+    setIsPhotoAccessDenied(false);
+    openSystemSettings().catch(showError);
+  }
+
+  return (
+    <>
+      {suggestions.length > 0 && (
+        <SuggestionList suggestions={suggestions} onSelect={acceptSuggestion} />
+      )}
+      <DockScrollView isHidden={suggestions.length > 0}>
+        {children}
+        {isPhotoAccessDenied && (
+          <Banner
+            tone="attention"
+            icon="images-outline"
+            title="No access to your photos"
+            message="To attach a photo or screenshot, allow Porthole to use your photos."
+            action={{ label: 'Open Settings', onPress: openPhotoSettings }}
+          />
+        )}
+        <DraftAttachments chat={chat} attachments={draft.attachments} />
+      </DockScrollView>
+      <ComposerField
+        inputRef={inputRef}
+        text={draft.text}
+        placeholder={getPlaceholder(chat, intent.kind, transcript.events.length === 0)}
+        action={isEmpty && chat.state === 'working' ? 'stop' : 'send'}
+        canSend={isConnected && !isEmpty && !isAnswering}
+        isAttaching={isAttaching}
+        onChangeText={text => {
+          setDraftText(chat, text);
+          setIsPhotoAccessDenied(false);
+        }}
+        onCaretMove={index => setCaretIndex(index < draft.text.length ? index : undefined)}
+        onAttach={pickImages}
+        onSend={submitDraft}
+        onStop={() => interruptChat(chat).catch(showError)}
+      >
+        {intent.kind !== 'message' && <AnswerNotice intent={intent} onDismiss={sendAsMessage} />}
+      </ComposerField>
+    </>
+  );
+}

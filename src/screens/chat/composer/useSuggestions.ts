@@ -1,0 +1,50 @@
+import { AGENT_DESCRIPTORS, BUILT_IN_COMMANDS } from '@porthole/protocol';
+import { useState } from 'react';
+import { splitPath } from '../../../chat/changeSummary';
+import type { Chat } from '../../../chat/chat';
+import { filterCommands, type CompletionTarget } from '../../../chat/completion';
+import { useHostRequest } from '../../../hooks/useHostRequest';
+
+const MAX_SUGGESTION_COUNT = 50;
+const FILE_SEARCH_DEBOUNCE_MS = 120;
+
+/** These only open a picker or show figures, so choosing one needs no second tap. */
+const IMMEDIATE_COMMAND_NAMES = ['model', 'effort', 'permissions', 'context'];
+
+export interface Suggestion {
+  title: string;
+  description: string;
+  /** Replaces the word before the caret. */
+  word: string;
+  runsAtOnce: boolean;
+}
+
+export function useSuggestions(chat: Chat, target: CompletionTarget | undefined): Suggestion[] {
+  const { hostId, chatId: sessionId } = chat;
+  const commandParams = target?.kind === 'command' ? { sessionId } : undefined;
+  const fileParams = target?.kind === 'file' ? { sessionId, query: target.query } : undefined;
+  const commands = useHostRequest(hostId, 'listCommands', commandParams).data?.commands;
+  const fileSearch = useHostRequest(hostId, 'searchFiles', fileParams, {
+    debounceMs: FILE_SEARCH_DEBOUNCE_MS,
+  });
+  // The previous matches stay while the next search runs, so the list does not blink at each key.
+  const [paths, setPaths] = useState<string[]>();
+  if (!fileSearch.isLoading && fileSearch.data?.paths !== paths) setPaths(fileSearch.data?.paths);
+
+  if (!target) return [];
+  if (target.kind === 'file') {
+    return (paths ?? []).slice(0, MAX_SUGGESTION_COUNT).map(path => {
+      const { name, directory } = splitPath(path);
+      const word = AGENT_DESCRIPTORS[chat.agentKind].formatFileMention(path);
+      return { title: name, description: directory, word, runsAtOnce: false };
+    });
+  }
+  return filterCommands(commands ?? BUILT_IN_COMMANDS, target.query)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(({ name, description, argumentHint }) => ({
+      title: argumentHint ? `/${name} ${argumentHint}` : `/${name}`,
+      description,
+      word: `/${name}`,
+      runsAtOnce: IMMEDIATE_COMMAND_NAMES.includes(name),
+    }));
+}

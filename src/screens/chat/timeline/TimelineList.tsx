@@ -1,0 +1,105 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, type Ref } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { isRowOfEvent, type TimelineRow } from '../../../chat/timelineRows';
+import type { Transcript } from '../../../chat/transcript';
+import { EdgeFade } from '../../../components/EdgeFade';
+import { useActions } from '../../../hooks/useApp';
+import { SPACING } from '../../../theme';
+import { useTimelineContext } from './timelineContext';
+import { PageSpinner, TimelineStart } from './TimelineEdge';
+import { TimelineRowView } from './TimelineRowView';
+import type { useEndFollowing } from './useEndFollowing';
+
+/** The next page loads while it is still this many screens away. */
+const PAGING_THRESHOLD = 1.5;
+/** A page of tool steps folds into too few rows to scroll, so older pages load until there are more. */
+const MIN_ROW_COUNT = 12;
+/** The space above a focused message, for the text that leads to it. */
+const FOCUS_MARGIN = 80;
+
+interface TimelineListProps {
+  ref: Ref<FlashListRef<TimelineRow>>;
+  rows: TimelineRow[];
+  transcript: Transcript;
+  focusSeq: number | undefined;
+  focusIndex: number;
+  topInset: number;
+  controls: ReturnType<typeof useEndFollowing>['controls'];
+}
+
+function getRowKey(row: TimelineRow): string {
+  return row.key;
+}
+
+/** Rows are recycled within a type. A block keeps its type when its reply is stored. */
+function getRowType({ kind }: TimelineRow): string {
+  return kind === 'openBlock' || kind === 'streamedBlock' ? 'replyBlock' : kind;
+}
+
+export const TimelineList = memo(function TimelineList(props: TimelineListProps) {
+  const { ref, rows, transcript, focusSeq, focusIndex, topInset, controls } = props;
+  const { status, hasOlderEvents, hasNewerEvents, isLoadingPage, errorMessage } = transcript;
+  const { reference } = useTimelineContext();
+  const { loadOlderEvents, loadNewerEvents } = useActions();
+
+  const canLoadPage = status === 'live' && !isLoadingPage && errorMessage === undefined;
+  const needsMoreRows = canLoadPage && hasOlderEvents && rows.length < MIN_ROW_COUNT;
+  useEffect(() => {
+    if (needsMoreRows) void loadOlderEvents(reference);
+  }, [needsMoreRows, rows, loadOlderEvents, reference]);
+
+  const renderRow = useCallback<ListRenderItem<TimelineRow>>(
+    ({ item }) => (
+      <TimelineRowView
+        row={item}
+        isHighlighted={focusSeq !== undefined && isRowOfEvent(item, focusSeq)}
+      />
+    ),
+    [focusSeq],
+  );
+
+  const hasFocus = focusIndex >= 0;
+  return (
+    <>
+      <FlashList
+        ref={ref}
+        testID="timeline"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        initialScrollIndex={hasFocus ? focusIndex : rows.length - 1}
+        initialScrollIndexParams={{ viewOffset: hasFocus ? -topInset - FOCUS_MARGIN : 0 }}
+        onStartReached={() => hasOlderEvents && loadOlderEvents(reference)}
+        onStartReachedThreshold={PAGING_THRESHOLD}
+        onEndReached={() => hasNewerEvents && loadNewerEvents(reference)}
+        onEndReachedThreshold={PAGING_THRESHOLD}
+        onScroll={controls.handleScroll}
+        onContentSizeChange={hasNewerEvents ? undefined : controls.handleContentSizeChange}
+        onLayout={controls.handleLayout}
+        keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'on-drag'}
+        keyboardShouldPersistTaps="handled"
+        scrollIndicatorInsets={{ top: topInset }}
+        automaticallyAdjustsScrollIndicatorInsets={false}
+        contentContainerStyle={{ paddingTop: topInset }}
+        ListHeaderComponent={<TimelineStart transcript={transcript} />}
+        ListFooterComponent={hasNewerEvents ? <PageSpinner label="Loading later messages" /> : null}
+      />
+      <View style={styles.bottomFade}>
+        <EdgeFade edge="bottom" />
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  bottomFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: SPACING.md,
+    pointerEvents: 'none',
+  },
+});
