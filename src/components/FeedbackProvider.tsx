@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { createContext, useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
 import { describeError } from '../connection/describeError';
 import { ConfirmationSheet, type Confirmation } from './ConfirmationSheet';
@@ -41,10 +41,10 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         {children}
         <ConfirmationSheet confirmation={confirmation} onAnswer={handleAnswer} />
-      </BottomSheetModalProvider>
+      </PortalProvider>
       {toast && <Toast content={toast} onDismiss={dismissToast} />}
     </FeedbackContext>
   );

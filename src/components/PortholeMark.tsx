@@ -1,10 +1,11 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../theme';
 
-export function PortholeMark({ size }: { size: number }) {
+/** The mark's shapes on a 100 × 100 canvas, for use inside a larger drawing. */
+export function MarkShapes() {
   const { colors } = useTheme();
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
+    <>
       <Circle
         cx={50}
         cy={50}
@@ -21,6 +22,14 @@ export function PortholeMark({ size }: { size: number }) {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
+    </>
+  );
+}
+
+export function PortholeMark({ size }: { size: number }) {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
+      <MarkShapes />
     </Svg>
   );
 }

@@ -1,0 +1,23 @@
+import type { PushPayload } from '@porthole/protocol';
+import type { FakeSshFaults } from '../ssh/fakeSshTypes';
+
+export interface PreviewFaults extends FakeSshFaults {
+  isPhotoAccessDenied: boolean;
+  areNotificationsRefused: boolean;
+}
+
+/** What the toolbar, the screenshot scenes and the browser tests can do to the simulated device. */
+export interface PreviewControls {
+  setFaults(changes: Partial<PreviewFaults>): void;
+  openLink(link: string): void;
+  /** Delivers a push, which appears as a banner. */
+  sendPush(payload: PushPayload): void;
+  setForeground(isForeground: boolean): void;
+}
+
+declare global {
+  interface Window {
+    /** Set by the device page before the app renders. */
+    previewControls: PreviewControls;
+  }
+}
