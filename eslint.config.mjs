@@ -80,6 +80,8 @@ export default defineConfig(
   LAYERS.flatMap((directories, layerIndex) =>
     directories.map(directory => createLayerConfig(directory, layerIndex)),
   ),
+  // The polyfills adapt native modules to the Node interfaces that ssh2 expects.
+  restrictImports(['src/ssh/polyfills/**'], [NO_DEV]),
   {
     files: ['App.tsx', 'src/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'src/theme/**'],
