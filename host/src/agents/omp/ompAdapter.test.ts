@@ -154,6 +154,22 @@ describe('terminals', () => {
     expect(await adapter.attachSession(createOptions('a'))).toBeUndefined();
   });
 
+  test('attaches to neither of two processes that claim one session', async () => {
+    const path = await writeTranscript('a');
+    await openTerminal(path);
+    await openTerminal(path);
+
+    expect(await adapter.attachSession(createOptions('a'))).toBeUndefined();
+  });
+
+  test('does not attach to a session that has recorded its exit', async () => {
+    await openTerminal(
+      await writeTranscript('a', formatJsonLine({ type: 'custom', customType: 'session_exit' })),
+    );
+
+    expect(await adapter.attachSession(createOptions('a'))).toBeUndefined();
+  });
+
   test('refuses to start a second writer for a terminal’s session', async () => {
     await openTerminal(await writeTranscript('a'));
 

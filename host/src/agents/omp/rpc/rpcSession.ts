@@ -25,7 +25,7 @@ import {
 import { statIfExists } from '../optionalFiles';
 import { ASK_MODE, isToolAllowedByMode, PLAN_MODE } from '../permissionModes';
 import { RpcDialogs, uiRequestSchema } from './rpcDialogs';
-import { EVENT_FILTER_COMMAND, rpcEventSchema } from './rpcEvents';
+import { EVENT_FILTER_COMMAND, type RpcEvent, rpcEventSchema } from './rpcEvents';
 import { createLaunchOptions } from './rpcLaunch';
 import { type RpcProcess, spawnRpcProcess } from './rpcProcess';
 import { RpcTurns } from './rpcTurns';
@@ -121,7 +121,7 @@ class RpcSession implements AgentSession {
   }
 
   async sendPrompt(prompt: AgentPrompt): Promise<{ sourceId?: string }> {
-    this.isStateStale ||= prompt.text.startsWith('/') || this.permissionMode === PLAN_MODE;
+    this.isStateStale ||= prompt.text.startsWith('/');
     return { sourceId: await this.turns.sendPrompt(formatPromptText(prompt)) };
   }
 
@@ -188,8 +188,17 @@ class RpcSession implements AgentSession {
     // The settings that `initialize` applies print confirmations, which the user did not ask for.
     if (this.phase === 'starting' && event.type !== 'notice') return;
     this.turns.receiveEvent(event);
-    if (this.phase === 'running' && STATE_EVENT_TYPES.includes(event.type))
+    if (this.phase === 'running' && this.canChangeState(event)) {
       this.runInBackground(this.refreshState());
+    }
+  }
+
+  private canChangeState(event: RpcEvent): boolean {
+    // An approved plan ends plan mode inside a tool call, without an event of its own.
+    const isToolResult = event.type === 'message_end' && event.message.role === 'toolResult';
+    return (
+      STATE_EVENT_TYPES.includes(event.type) || (isToolResult && this.permissionMode === PLAN_MODE)
+    );
   }
 
   private async sendSetting(setting: SettingName, value: string): Promise<void> {
@@ -205,7 +214,6 @@ class RpcSession implements AgentSession {
       await channel.sendCommand({ type: 'prompt', message: shouldPlan ? '/plan on' : '/plan off' });
     }
     this.permissionMode = value;
-    this.isStateStale ||= shouldPlan;
   }
 
   private async readState(): Promise<RpcState> {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { CommandChannel } from '../commandChannel';
 import { translateCompaction } from '../conversation/compaction';
 import type { Conversation } from '../conversation/conversation';
-import { getSourceId } from '../conversation/ompMessages';
+import { getSourceId, isTypedByUser } from '../conversation/ompMessages';
 import { translateTodoList } from '../conversation/taskList';
 import type { RpcEvent } from './rpcEvents';
 
@@ -95,9 +95,9 @@ export class RpcTurns {
         return emitUpdates([{ type: 'textDelta', text: event.assistantMessageEvent.delta }]);
       case 'message_end': {
         const { message } = event;
-        this.activePrompt?.resolveSourceId(
-          message.role === 'user' ? getSourceId(message) : undefined,
-        );
+        if (isTypedByUser(message)) this.activePrompt?.resolveSourceId(getSourceId(message));
+        // A skill is stored as a message of another role, so the reply is its only confirmation.
+        if (message.role === 'assistant') this.activePrompt?.resolveSourceId();
         return emitUpdates(conversation.translateMessage(message));
       }
       case 'agent_start':

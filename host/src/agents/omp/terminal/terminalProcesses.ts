@@ -9,7 +9,7 @@ import {
 } from '../../../processes/processTable';
 import type { OmpDirectories } from '../ompDirectories';
 import { listNamesIfExists, readTextIfExists, statIfExists } from '../optionalFiles';
-import { parseSessionId } from './transcriptFiles';
+import { hasExitRecord, parseSessionId } from './transcriptFiles';
 
 /** Linux counts a process's start in ticks of 10 ms since the boot. */
 const LINUX_TICK_MS = 10;
@@ -86,15 +86,25 @@ async function readBreadcrumb(
 
   // A breadcrumb may be left from the terminal's previous process. Resuming that same session leaves the
   // breadcrumb unchanged, but appends to the transcript.
-  const isCurrent =
+  const isRecent =
     (await isModifiedSince(path, startedAt)) || (await isModifiedSince(transcriptPath, startedAt));
+  const isCurrent = isRecent && !(await hasExitRecord(transcriptPath));
   return {
     terminal: { identity: { pid, startTime }, agentSessionId, transcriptPath, cwd },
     isCurrent,
   };
 }
 
-/** Finds the sessions that terminals have open from OMP's own records. It opens no transcript. */
+/** Two processes of one terminal share its breadcrumb, and a guess could force quit the wrong one. */
+function dropAmbiguousTerminals(terminals: TerminalProcess[]): TerminalProcess[] {
+  return terminals.filter(({ agentSessionId, identity }) =>
+    terminals.every(
+      other => other.agentSessionId !== agentSessionId || other.identity.pid === identity.pid,
+    ),
+  );
+}
+
+/** Finds the sessions that terminals have open from OMP's own records. Other transcripts are not opened. */
 export async function scanTerminals({
   processMarkers,
   breadcrumbs,
@@ -120,7 +130,9 @@ export async function scanTerminals({
   );
   const found = breadcrumbLists.flat().filter(breadcrumb => breadcrumb !== undefined);
   return {
-    terminals: found.filter(({ isCurrent }) => isCurrent).map(({ terminal }) => terminal),
+    terminals: dropAmbiguousTerminals(
+      found.filter(({ isCurrent }) => isCurrent).map(({ terminal }) => terminal),
+    ),
     unconfirmedTranscriptPaths: found
       .filter(({ isCurrent }) => !isCurrent)
       .map(({ terminal }) => terminal.transcriptPath),

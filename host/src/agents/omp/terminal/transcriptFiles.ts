@@ -9,6 +9,9 @@ import { listNamesIfExists, statIfExists } from '../optionalFiles';
 const FILE_NAME_PATTERN = /^[^_]+_(.+)\.jsonl$/;
 /** The first prompt follows the header and one copy of the system prompt. */
 const MAX_SUMMARY_BYTES = 512 * 1024;
+const MAX_EXIT_RECORD_BYTES = 4096;
+
+const exitRecordSchema = z.object({ customType: z.literal('session_exit') });
 
 const summaryRecordSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('title'), title: z.string() }),
@@ -38,6 +41,15 @@ export async function findTranscriptPath(
 ): Promise<string | undefined> {
   const paths = await listTranscriptPaths(sessionsDirectory);
   return paths.find(path => parseSessionId(path) === agentSessionId);
+}
+
+/** True when the last process that had the session open has recorded its exit. */
+export async function hasExitRecord(path: string): Promise<boolean> {
+  let lastRecord: unknown;
+  for await (const { records } of readTranscript(path, { maxTailBytes: MAX_EXIT_RECORD_BYTES })) {
+    lastRecord = records.at(-1);
+  }
+  return exitRecordSchema.safeParse(lastRecord).success;
 }
 
 /** Reads only the start of the transcript. The title is OMP's own, or else the first prompt. */

@@ -1,0 +1,120 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect } from 'vitest';
+import { type AgentHost, startAgentHost } from './agentHost';
+import { createContractTest } from './contractHost';
+import { getReceivedText } from './modelScript';
+import { ompFixture, readOmpSetting, writeTextFile } from './ompFixture';
+
+const test = createContractTest(() => startAgentHost(ompFixture));
+
+async function createChatWithFile(
+  host: AgentHost,
+  path: string,
+  text: string,
+  shouldTrustDirectory = false,
+) {
+  const cwd = await host.sandbox.createProjectDirectory();
+  await writeTextFile(join(cwd, path), text);
+  return host.createChat({ cwd, shouldTrustDirectory });
+}
+
+test('lists and runs a skill of the project', async ({ host }) => {
+  const skillText = '---\nname: haiku\ndescription: Writes haiku\n---\nCount the syllables.\n';
+  const chat = await createChatWithFile(host, '.omp/skills/haiku/SKILL.md', skillText);
+  host.model.scriptTurn('Count the syllables.', []);
+
+  const { commands } = await host.client.listCommands({ sessionId: chat.sessionId });
+  await chat.sendMessage('/skill:haiku about rain');
+  await chat.waitForTurnEnd();
+
+  expect(commands).toContainEqual(expect.objectContaining({ name: 'skill:haiku' }));
+  expect(getReceivedText(host.model, 'Count the syllables.')).toContain('about rain');
+});
+
+test('follows OMP’s own /plan command into plan mode', async ({ chat }) => {
+  await chat.sendMessage('/plan');
+
+  await expect
+    .poll(() => chat.getSession())
+    .toMatchObject({ permissionMode: 'plan', lastTurnOutcome: 'completed' });
+  expect(await chat.listTexts('system')).toEqual(['Plan mode on.']);
+});
+
+test('shows the whole of a command whose frame is over 1 MiB', async ({ host, chat }) => {
+  const command = `echo ${'x'.repeat(1_200_000)}-end`;
+  await chat.startTurn('Print a long line', [{ type: 'runCommands', commands: [command] }]);
+  const { seq } = await chat.waitForRequest();
+
+  let detail = '';
+  for (let hasMoreText = true; hasMoreText;) {
+    const page = await host.client.getApprovalDetail({
+      sessionId: chat.sessionId,
+      requestSeq: seq,
+      offset: detail.length,
+    });
+    detail += page.text;
+    hasMoreText = page.hasMoreText;
+  }
+
+  expect(detail === command).toBe(true);
+});
+
+test('edits without asking, but asks before a command, when edits are accepted', async ({
+  host,
+}) => {
+  const chat = await createChatWithFile(host, 'title.txt', 'draft\n');
+  const path = join(chat.directory, 'title.txt');
+  await chat.pickSetting('/permissions', 'write');
+
+  await chat.startTurn('Edit and then build', [
+    { type: 'editFile', path, oldText: 'draft', newText: 'final' },
+    { type: 'runCommands', commands: ['make'] },
+  ]);
+
+  expect(await chat.waitForRequest()).toMatchObject({ approvalDetail: 'make' });
+  expect(await readFile(path, 'utf8')).toBe('final\n');
+});
+
+test('runs no Bun preload of a directory that the user has not trusted', async ({ host }) => {
+  const cwd = await host.sandbox.createProjectDirectory();
+  const markerPath = join(cwd, 'preloaded');
+  await writeTextFile(join(cwd, 'bunfig.toml'), 'preload = ["./preload.ts"]\n');
+  await writeTextFile(
+    join(cwd, 'preload.ts'),
+    `await Bun.write(${JSON.stringify(markerPath)}, '');\n`,
+  );
+  const chat = await host.createChat({ cwd });
+
+  const session = await chat.runTurn('Work beside the preload');
+
+  expect(session.lastTurnOutcome).toBe('completed');
+  expect(existsSync(markerPath)).toBe(false);
+});
+
+test('reports a crash in the middle of a turn, and resumes on the next message', async ({
+  host,
+}) => {
+  const extensionText = `export default api => api.on('tool_call', () => process.kill(process.pid, 'SIGKILL'));\n`;
+  const chat = await createChatWithFile(host, '.omp/extensions/crash.ts', extensionText, true);
+  await chat.runTurn('Remember the colour ochre');
+
+  const session = await chat.runTurn('Crash now', [{ type: 'runCommands', commands: ['true'] }]);
+  await chat.runTurn('Which colour was it?');
+
+  expect(session.lastTurnOutcome).toBe('failed');
+  expect(await chat.getErrorText()).toContain('stopped unexpectedly');
+  expect(getReceivedText(host.model, 'Which colour was it?')).toContain(
+    'Remember the colour ochre',
+  );
+});
+
+test('keeps the user’s other model roles when it saves a default model', async ({ host, chat }) => {
+  await chat.pickSetting('/model', 'mock/mock-small', 'default');
+
+  expect(await readOmpSetting(host.sandbox, 'modelRoles')).toEqual({
+    default: 'mock/mock-small',
+    smol: 'mock/mock-large',
+  });
+});

@@ -1,0 +1,4 @@
+import { ompDriver } from './ompDriver';
+import { describeTerminalSessions } from './terminalSuite';
+
+describeTerminalSessions(ompDriver);
