@@ -45,8 +45,8 @@ export function isOffline(state: ConnectionState): boolean {
 export class ConnectionError extends Error {
   readonly failure: ConnectionFailure;
 
-  constructor(failure: ConnectionFailure) {
-    super(`the connection failed with status ${failure.status}`);
+  constructor(failure: ConnectionFailure, cause?: unknown) {
+    super(`the connection failed with status ${failure.status}`, { cause });
     this.name = 'ConnectionError';
     this.failure = failure;
   }

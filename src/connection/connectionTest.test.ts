@@ -1,5 +1,6 @@
 import { advanceTime, HOST_VALUES, startApp } from '../../dev/jest/testApp';
 import { ORIGINAL_FINGERPRINT } from '../../dev/ssh/fakeSshClient';
+import { SshError } from '../ssh/sshError';
 import { CONNECTION_TEST_STAGES } from './connectionTestReport';
 
 test('passes through every stage in order', async () => {
@@ -28,6 +29,15 @@ test.each([
     status: 'failed',
     errorMessage: expect.stringContaining(expectedText),
   });
+});
+
+test('says so when the port does not speak SSH', async () => {
+  const { app } = await startApp();
+  jest.spyOn(app.ssh, 'connect').mockRejectedValue(new SshError('handshake_failed', 'no banner'));
+
+  const { reports } = await app.startConnectionTest();
+
+  expect(reports.at(-1)?.errorMessage).toContain('did not answer as an SSH server');
 });
 
 test('fails at the key stage when the review is cancelled', async () => {

@@ -68,6 +68,8 @@ export function describeError(error: unknown): string {
   if (error instanceof SshError) return SSH_ERROR_TEXTS[error.code];
   if (error instanceof StorageError) return STORAGE_ERROR_TEXTS[error.code];
   if (error instanceof ConnectionError) {
+    const { cause } = error;
+    if (cause instanceof SshError && cause.code === 'handshake_failed') return describeError(cause);
     const { label, message } = describeConnection(error.failure);
     return `${label}. ${message}`;
   }

@@ -31,7 +31,7 @@ export function createSessionListSync({ data, pool, reportError }: SessionListSy
   }
 
   /** An unchanged session keeps its identity, and an unchanged list causes no render or write. */
-  function storeSessions(hostId: string, sessions: Session[]): void {
+  function storeSessions(hostId: string, sessions: Session[], { isPolled = false } = {}): void {
     const previousById = new Map(getSessions(hostId).map(session => [session.id, session]));
     const storedSessions = sessions.map(session => {
       const previous = previousById.get(session.id);
@@ -47,7 +47,8 @@ export function createSessionListSync({ data, pool, reportError }: SessionListSy
     setEntry(data.sessions, hostId, storedSessions);
     for (const session of changedSessions) {
       const previous = previousById.get(session.id);
-      if (previous && previous.state !== session.state) {
+      // Between two polls a session can have left its state and returned to it.
+      if (previous && (isPolled || previous.state !== session.state)) {
         stateListeners.emitValue({ chat: { hostId, chatId: session.id }, session });
       }
     }
@@ -83,7 +84,7 @@ export function createSessionListSync({ data, pool, reportError }: SessionListSy
     try {
       const sessions = await fetchSessions(link.client);
       if (pool.getOpenLink(hostId) !== link) return;
-      storeSessions(hostId, sessions);
+      storeSessions(hostId, sessions, { isPolled: true });
       const chatKeys = new Set(sessions.map(({ id }) => getChatKey({ hostId, chatId: id })));
       await data.messageCache.removeChats(
         chatKey => isChatKeyOfHost(chatKey, hostId) && !chatKeys.has(chatKey),

@@ -77,7 +77,7 @@ export async function signIn(options: SignInOptions): Promise<SshConnection> {
   } catch (error) {
     if (keyFailure) throw new ConnectionError(keyFailure);
     const isLoginRejected = error instanceof SshError && error.code === 'authentication_failed';
-    if (!isLoginRejected) throw new ConnectionError({ status: 'unreachable' });
+    if (!isLoginRejected) throw new ConnectionError({ status: 'unreachable' }, error);
     // Authentication starts only after the key exchange, so a rejected login also proves the key.
     if (newPin) options.onKeyProved(newPin);
     throw new ConnectionError({ status: 'authentication_failed' });

@@ -58,6 +58,21 @@ describe('a notification', () => {
 
     expect(pushChannel.shownNotifications).toEqual([]);
   });
+
+  test('is cleared at launch when its request was answered while the app was closed', async () => {
+    const { app, computer, payload } = await startAppWithNotifications();
+    await computer.emitUpdates({ type: 'turnStarted' });
+    await advanceTime(1000);
+    const services = await app.kill();
+    const requestSeq = await computer.requestApproval();
+    await services.pushChannel.showNotification(payload);
+    const answer = { sessionId: SESSION_ID, requestSeq, selectedChoiceNumbers: [1] };
+    await computer.otherDevice.answerRequest(answer);
+
+    await launchApp(services);
+
+    expect(services.pushChannel.shownNotifications).toEqual([]);
+  });
 });
 
 describe('a tap', () => {

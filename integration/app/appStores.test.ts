@@ -1,0 +1,85 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { startSandboxHost } from '../../dev/sandbox/sandboxHost';
+import { createNodeSshClient } from '../../dev/ssh/nodeSshClient';
+import { createMemoryServices } from '../../dev/standIns/memoryServices';
+import { getChatKey } from '../../src/chat/chat';
+import { createHostFormValues } from '../../src/connection/hostForm';
+import { createAppStores } from '../../src/stores/createAppStores';
+
+const WAIT_OPTIONS = { timeout: 30_000 };
+
+/** Opens a new chat through the app's stores, the real SSH client and the real daemon. */
+async function openSandboxChat() {
+  const sandbox = await startSandboxHost({ delayFactor: 0 });
+  const stores = createAppStores(createMemoryServices({ sshClient: createNodeSshClient() }));
+  onTestFinished(async () => {
+    await stores.stop();
+    await sandbox.stop();
+  });
+  await stores.start();
+
+  const { actions } = stores;
+  const { address, port, username, password, homeDirectory } = sandbox;
+  const values = { ...createHostFormValues(), address, port: String(port), username, password };
+  const hostId = await actions.saveHost(values);
+  await vi.waitUntil(() => stores.keyReviews.getState().length > 0, WAIT_OPTIONS);
+  actions.answerHostKeyReview(true);
+  const isConnected = () => stores.connections.getState()[hostId]?.status === 'connected';
+  await vi.waitUntil(isConnected, WAIT_OPTIONS);
+
+  const workingDirectory = homeDirectory;
+  const chat = await actions.createChat({ hostId, agentKind: 'claude', workingDirectory });
+  actions.openChat(chat);
+  const getTranscript = () => stores.transcripts.getState()[getChatKey(chat)];
+  const listTextEvents = (role: string) =>
+    (getTranscript()?.events ?? []).flatMap(event =>
+      event.kind === 'text' && event.role === role ? [event] : [],
+    );
+  const listTexts = (role: string) => listTextEvents(role).map(({ text }) => text);
+  return { sandbox, stores, actions, chat, getTranscript, listTextEvents, listTexts };
+}
+
+test('shows the agent’s reply to a message', async () => {
+  const { actions, chat, listTexts } = await openSandboxChat();
+
+  await actions.sendText(chat, 'test:echo 한🎯');
+
+  await expect.poll(() => listTexts('agent')).toEqual(['한🎯']);
+});
+
+test('answers an approval', async () => {
+  const { actions, chat, getTranscript } = await openSandboxChat();
+  await actions.sendText(chat, 'test:approve npm test');
+  const request = await vi.waitUntil(() => getTranscript()?.pendingRequests[0], WAIT_OPTIONS);
+
+  await actions.answerRequest(chat, { requestSeq: request.seq, selectedChoiceNumbers: [1] });
+
+  await expect.poll(() => getTranscript()?.pendingRequests).toEqual([]);
+});
+
+test('copies an attached image to the path in the message', async () => {
+  const { sandbox, actions, chat, listTextEvents } = await openSandboxChat();
+  await actions.attachImages(chat);
+
+  await actions.sendDraft(chat);
+
+  const findRemotePath = () => listTextEvents('user')[0]?.attachments?.[0];
+  const remotePath = await vi.waitUntil(findRemotePath, WAIT_OPTIONS);
+  expect(path.dirname(remotePath)).toBe(`${sandbox.homeDirectory}/.cache/agent-uploads`);
+  expect(await readFile(remotePath)).toHaveLength(1024);
+});
+
+test('restarts a killed daemon and continues the chat with each message once', async () => {
+  const { sandbox, stores, actions, chat, listTexts } = await openSandboxChat();
+  await actions.sendText(chat, 'test:echo before');
+  const isFinished = () => stores.sessions.getState()[chat.hostId]?.[0]?.state === 'finished';
+  await vi.waitUntil(isFinished, WAIT_OPTIONS);
+
+  await sandbox.sessionManager.killDaemon();
+  await actions.sendText(chat, 'test:echo after');
+
+  await expect.poll(() => listTexts('agent')).toEqual(['before', 'after']);
+  expect(listTexts('user')).toEqual(['test:echo before', 'test:echo after']);
+});
