@@ -30,6 +30,8 @@ export interface AgentProfile {
   unattendedMode: string;
   /** False when the agent's question tool has no multi-select form. */
   supportsMultiSelect: boolean;
+  /** True when the agent reads files through shell commands, which need approval like any other. */
+  readsThroughCommands?: boolean;
 }
 
 /** Runs one real agent against the mock model. */
@@ -44,6 +46,8 @@ export interface AgentFixture extends AgentProfile {
   }): Promise<Record<string, string>>;
   /** Returns the responses, one for each model request, that make the agent perform `reply`. */
   translateReply(reply: ToolReply): ModelResponse[];
+  /** Rewrites a tool result that the agent does not format the same way each time. */
+  normalizeToolResult?(text: string): string;
   /** Reads the defaults that the agent's terminal interface would use, from its own configuration. */
   readDefaultSettings(home: AgentHome): Promise<{ model?: string; effort?: string }>;
   /** Writes project configuration that makes the agent run `command` by its first turn. Returns the file's path. */

@@ -3,6 +3,8 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import type { FixtureResponse } from '@copilotkit/aimock';
+import { parseJsonLine } from '@porthole/protocol';
+import { z } from 'zod';
 import type { AgentFixture, AgentHome, ModelResponse, ToolReply } from './agentFixture';
 import { AGENT_BIN_DIRECTORY } from './agentSandbox';
 
@@ -17,6 +19,8 @@ features.statsig_gates = false`;
 
 /** A command's tool call returns after this long, and leaves the command in the background. */
 const COMMAND_YIELD_TIME_MS = 30_000;
+
+const answersSchema = z.object({ answers: z.record(z.string(), z.unknown()) });
 
 function formatConfig(modelUrl: string, isSignedIn: boolean): string {
   return `model_provider = "mock"
@@ -86,6 +90,15 @@ function translateReply(reply: ToolReply): ModelResponse[] {
   }
 }
 
+/** Codex lists the answers to several questions in a random order. */
+function sortAnswers(toolResult: string): string {
+  const result = answersSchema.safeParse(parseJsonLine(toolResult));
+  if (!result.success) return toolResult;
+  return JSON.stringify(
+    Object.entries(result.data.answers).sort(([left], [right]) => left.localeCompare(right)),
+  );
+}
+
 export async function runCodexDaemonCommand(
   home: AgentHome,
   command: 'start' | 'restart' | 'stop',
@@ -105,7 +118,9 @@ export const codexFixture: AgentFixture = {
   questionMode: 'plan',
   unattendedMode: 'full-access',
   supportsMultiSelect: false,
+  readsThroughCommands: true,
   translateReply,
+  normalizeToolResult: sortAnswers,
 
   async prepareHome({ homeDirectory, modelUrl, isSignedIn }) {
     await writeTextFile(

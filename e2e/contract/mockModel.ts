@@ -30,6 +30,9 @@ interface ScriptedResponse {
 const PAUSED_STREAM_OPTIONS = { chunkSize: 4, hold: { afterFrames: 8, timeoutMs: 300_000 } };
 const STREAM_PAUSE_TIMEOUT_MS = 60_000;
 
+/** Without it, the mock's OpenAI Responses endpoint reports no tokens. */
+const DEFAULT_REPLY_USAGE = { input_tokens: 1000, output_tokens: 10 };
+
 /** The image part types of Anthropic Messages, OpenAI Responses and OpenAI Chat Completions. */
 const IMAGE_PART_PATTERN = /"type":\s*"(image|input_image|image_url)"/g;
 
@@ -54,7 +57,7 @@ function listTexts({ messages }: ChatCompletionRequest, role: ChatMessage['role'
 
 /** Starts an HTTP model on loopback that plays scripted replies through the tools of `fixture`'s agent. */
 export async function startMockModel(
-  fixture: Pick<AgentFixture, 'translateReply'>,
+  fixture: Pick<AgentFixture, 'translateReply' | 'normalizeToolResult'>,
 ): Promise<MockModel> {
   const server = new LLMock({ host: '127.0.0.1', port: 0, responsesTools: 'extended' });
   const responsesByPrompt = new Map<string, ScriptedResponse[]>();
@@ -73,9 +76,9 @@ export async function startMockModel(
   }
 
   function findPrompt(request: ChatCompletionRequest): string | undefined {
-    // A request without tools is a side task of the agent, such as writing a title.
+    // A request without tools or for structured output is a side task of the agent, such as writing a title.
     const hasTools = Boolean(request.tools?.length || request.customTools?.length);
-    if (!hasTools) return undefined;
+    if (!hasTools || request.response_format?.type === 'json_schema') return undefined;
     return findLatestPrompt([...responsesByPrompt.keys()], listTexts(request, 'user'));
   }
 
@@ -90,13 +93,15 @@ export async function startMockModel(
       effort: getEffort(sent?.body),
       userTexts: listTexts(request, 'user'),
       assistantTexts: listTexts(request, 'assistant'),
-      toolResults: listTexts(request, 'tool'),
+      toolResults: listTexts(request, 'tool').map(
+        text => fixture.normalizeToolResult?.(text) ?? text,
+      ),
       imageCount: sent?.raw.match(IMAGE_PART_PATTERN)?.length ?? 0,
     });
 
     const responses = getRemainingResponses(request);
     const [next] = responses;
-    if (!next) return { content: DEFAULT_REPLY_TEXT };
+    if (!next) return { content: DEFAULT_REPLY_TEXT, usage: DEFAULT_REPLY_USAGE };
     if (next.replyType !== 'providerError') responses.shift();
     return typeof next.response === 'function'
       ? next.response(request, sent?.raw ?? '')

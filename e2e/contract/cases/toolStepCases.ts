@@ -55,7 +55,9 @@ export function describeToolSteps(test: ContractTest): void {
       const path = join(chat.directory, 'notes.txt');
       await writeFile(path, 'Deploys happen on Tuesdays\n');
 
-      await chat.runTurn('Read the notes', [{ type: 'readFile', path }]);
+      await chat.startTurn('Read the notes', [{ type: 'readFile', path }]);
+      if (host.profile.readsThroughCommands) await chat.approveRequest(await chat.waitForRequest());
+      await chat.waitForTurnEnd();
 
       expect(await chat.getLastStep('read')).toMatchObject({
         status: 'done',

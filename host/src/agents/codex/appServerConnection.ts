@@ -134,3 +134,10 @@ export class AppServerConnection {
 export function hasErrorText(error: unknown, text: string): boolean {
   return getErrorMessage(error).includes(text);
 }
+
+/** True when the thread has been unloaded or is not on disk, where Codex writes it at its first prompt. */
+export function isMissingThreadError(error: unknown): boolean {
+  return ['no rollout found', 'thread not loaded', 'thread not found'].some(text =>
+    hasErrorText(error, text),
+  );
+}

@@ -1,16 +1,12 @@
 import type { AgentAdapter } from '@porthole/protocol/sessions';
 import type { AgentContext } from '../agentContext';
 import { findExecutable, getAgentExecutable } from '../findExecutable';
+import { isMissingThreadError } from './appServerConnection';
 import { translateEndedTurn } from './itemTranslation';
 import { listModels } from './modelCatalog';
 import { PERMISSION_MODES } from './permissionModes';
 import { listUntrustedConfigFiles } from './projectTrust';
-import {
-  type AdapterDependencies,
-  attachSession,
-  isMissingThreadError,
-  startSession,
-} from './sessionOpening';
+import { type AdapterDependencies, attachSession, startSession } from './sessionOpening';
 import { SharedDaemon } from './sharedDaemon';
 import { checkSignIn } from './signInStatus';
 import { discoverThreads, listRecentThreads } from './threadDiscovery';
@@ -23,7 +19,7 @@ export function createCodexAdapter(context: AgentContext): AgentAdapter {
   const daemon = new SharedDaemon(context);
   const dependencies: AdapterDependencies = {
     daemon,
-    openThreadIds: new Set(),
+    subscriptions: new Map(),
     logMessage: context.logMessage,
   };
 

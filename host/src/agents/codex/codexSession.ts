@@ -11,7 +11,11 @@ import type {
   RequestAnswer,
 } from '@porthole/protocol/sessions';
 import { terminateProcessTree } from '../../processes/processTree';
-import { type AppServerConnection, hasErrorText } from './appServerConnection';
+import {
+  type AppServerConnection,
+  hasErrorText,
+  isMissingThreadError,
+} from './appServerConnection';
 import type { ThreadSettingsUpdate } from './messageTypes';
 import { listThreadProcesses } from './threadProcesses';
 import { createCollaborationMode, createSettingsUpdate } from './threadSettings';
@@ -141,9 +145,13 @@ export class CodexSession implements AgentSession {
     // Signals come first, because a process that cleared its environment is found only through its parent.
     const processes = await listThreadProcesses(this.connection, this.translator.threadIds);
     await Promise.all(processes.map(process => terminateProcessTree(process)));
-    await this.connection.sendRequest('thread/backgroundTerminals/clean', {
-      threadId: this.threadId,
-    });
+    try {
+      await this.connection.sendRequest('thread/backgroundTerminals/clean', {
+        threadId: this.threadId,
+      });
+    } catch (error) {
+      if (!isMissingThreadError(error)) throw error;
+    }
     await this.subscription.close();
   }
 

@@ -1,7 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AGENT_DESCRIPTORS, HostError } from '@porthole/protocol';
 import type { AgentSessionOptions, ExistingSessionOptions } from '@porthole/protocol/sessions';
-import { type AppServerConnection, hasErrorText } from './appServerConnection';
+import {
+  type AppServerConnection,
+  hasErrorText,
+  isMissingThreadError,
+} from './appServerConnection';
 import { CodexSession } from './codexSession';
 import type { ThreadOverrides } from './messageTypes';
 import { listEffortLevels, readCatalog } from './modelCatalog';
@@ -18,13 +22,6 @@ const CLOSING_RETRY_DELAY_MS = 50;
 export type AdapterDependencies = Omit<ThreadDependencies, 'connection' | 'catalog'> & {
   daemon: SharedDaemon;
 };
-
-/** Codex writes a thread to disk at its first prompt, so one that had none cannot be found again. */
-export function isMissingThreadError(error: unknown): boolean {
-  return ['no rollout found', 'thread not loaded', 'thread not found'].some(text =>
-    hasErrorText(error, text),
-  );
-}
 
 async function findThread(
   connection: AppServerConnection,
@@ -44,6 +41,7 @@ async function resumeThread(
   options: ExistingSessionOptions,
   subscribe: (subscription: ThreadSubscription) => Promise<void>,
 ): Promise<CodexSession> {
+  options.signal.throwIfAborted();
   const session = new CodexSession(dependencies, options.agentSessionId, options);
   try {
     await subscribe(session.subscription);

@@ -4,8 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { getErrorMessage } from '@porthole/protocol';
 import type { DiscoveredSession } from '@porthole/protocol/sessions';
 import { watchPath } from '../watchPath';
-import type { AppServerConnection } from './appServerConnection';
-import { type AdapterDependencies, isMissingThreadError } from './sessionOpening';
+import { type AppServerConnection, isMissingThreadError } from './appServerConnection';
+import type { AdapterDependencies } from './sessionOpening';
 import type { SharedDaemon } from './sharedDaemon';
 import type { Thread } from './threadTypes';
 
@@ -40,7 +40,7 @@ async function findLiveConversation(
 
 /** Reports the threads that other clients have loaded. It waits for the daemon and never starts it. */
 export function discoverThreads(
-  { daemon, openThreadIds, logMessage }: AdapterDependencies,
+  { daemon, subscriptions, logMessage }: AdapterDependencies,
   onDiscovered: (session: DiscoveredSession) => void,
 ): () => void {
   let isStopped = false;
@@ -51,7 +51,7 @@ export function discoverThreads(
   }
 
   async function inspectThread(connection: AppServerConnection, threadId: string): Promise<void> {
-    const shouldSkip = () => isStopped || openThreadIds.has(threadId);
+    const shouldSkip = () => isStopped || subscriptions.has(threadId);
     if (shouldSkip()) return;
     const thread = await findLiveConversation(connection, threadId);
     if (thread && !shouldSkip()) onDiscovered(describeThread(thread));

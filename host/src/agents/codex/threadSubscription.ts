@@ -12,8 +12,8 @@ const UNLOAD_TIMEOUT_MS = 5000;
 export interface ThreadDependencies {
   connection: AppServerConnection;
   catalog: CodexModel[];
-  /** The threads that have a session in this adapter, which discovery skips. */
-  openThreadIds: Set<string>;
+  /** The adapter's subscriptions by thread id. Discovery skips these threads. */
+  subscriptions: Map<string, ThreadSubscription>;
   logMessage(message: string): void;
 }
 
@@ -41,7 +41,9 @@ export class ThreadSubscription {
     private readonly options: Pick<AgentSessionOptions, 'historyCursor' | 'emitUpdates'>,
   ) {
     this.historyCursor = options.historyCursor;
-    dependencies.openThreadIds.add(threadId);
+    // Codex keeps one subscription for each connection, so an aborted predecessor must not unsubscribe.
+    dependencies.subscriptions.get(threadId)?.dispose();
+    dependencies.subscriptions.set(threadId, this);
     this.removeListener = dependencies.connection.addListener({
       onMessage: message => this.receiveMessage(message),
       onClose: () => this.handleConnectionLoss(),
@@ -106,7 +108,7 @@ export class ThreadSubscription {
     if (!this.removeListener) return;
     this.removeListener();
     this.removeListener = undefined;
-    this.dependencies.openThreadIds.delete(this.threadId);
+    this.dependencies.subscriptions.delete(this.threadId);
     this.onDispose?.();
   }
 
