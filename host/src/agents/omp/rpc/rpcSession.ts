@@ -1,7 +1,6 @@
 import {
   type ContextUsage,
   getErrorMessage,
-  hasErrorCode,
   type SettingName,
   type SlashCommand,
 } from '@porthole/protocol';
@@ -16,18 +15,14 @@ import type { AgentContext } from '../../agentContext';
 import { getAgentExecutable } from '../../findExecutable';
 import { Conversation } from '../conversation/conversation';
 import { formatPromptText } from '../conversation/promptText';
-import {
-  getModelValue,
-  ompModelSchema,
-  parseContextBreakdown,
-  parseModelValue,
-} from '../ompModels';
+import { parseContextBreakdown } from '../ompModels';
 import { statIfExists } from '../optionalFiles';
-import { ASK_MODE, isToolAllowedByMode, PLAN_MODE } from '../permissionModes';
+import { isToolAllowedByMode, PLAN_MODE } from '../permissionModes';
 import { RpcDialogs, uiRequestSchema } from './rpcDialogs';
 import { EVENT_FILTER_COMMAND, type RpcEvent, rpcEventSchema } from './rpcEvents';
 import { createLaunchOptions } from './rpcLaunch';
 import { type RpcProcess, spawnRpcProcess } from './rpcProcess';
+import { RpcSettings } from './rpcSettings';
 import { RpcTurns } from './rpcTurns';
 
 /** These change the state without describing it. A notice can report a move to another transcript. */
@@ -37,18 +32,6 @@ const STATE_EVENT_TYPES = [
   'auto_compaction_end',
   'notice',
 ];
-
-const stateSchema = z.object({
-  sessionId: z.string(),
-  sessionFile: z.string().optional(),
-  model: ompModelSchema.optional(),
-  configuredThinkingLevel: z.string().nullish(),
-  thinkingLevels: z.array(z.string()).default([]),
-  planModeEnabled: z.boolean(),
-  hasPendingAsyncWork: z.boolean(),
-  contextUsage: z.object({ percent: z.number().nullish() }).optional(),
-});
-type RpcState = z.infer<typeof stateSchema>;
 
 const commandListSchema = z.object({
   commands: z.array(
@@ -63,12 +46,9 @@ const commandListSchema = z.object({
 /** A session in an `omp --mode rpc-ui` process of our own. */
 class RpcSession implements AgentSession {
   private readonly process: RpcProcess;
-  private readonly conversation: Conversation;
   private readonly turns: RpcTurns;
   private readonly dialogs: RpcDialogs;
-  private state: RpcState | undefined;
-  /** OMP itself always asks, because it cannot change its mode while it runs; this mode answers for the user. */
-  private permissionMode = ASK_MODE;
+  private readonly settings: RpcSettings;
   /** `get_state` delays the next prompt, so it follows only the turns that can change the state. */
   private isStateStale = false;
   private phase: 'starting' | 'running' | 'ended' = 'starting';
@@ -84,39 +64,29 @@ class RpcSession implements AgentSession {
       signal,
       onFrame: frame => this.receiveFrame(frame),
     });
-    this.conversation = new Conversation(cwd);
-    const shared = { channel: this.process.channel, conversation: this.conversation, emitUpdates };
+    const shared = {
+      channel: this.process.channel,
+      conversation: new Conversation(cwd),
+      emitUpdates,
+    };
+    this.settings = new RpcSettings({ ...shared, onError: error => this.logFailure(error) });
     this.turns = new RpcTurns({
       ...shared,
       onTurnEnded: () => this.runInBackground(this.reportTurnEffects()),
     });
     this.dialogs = new RpcDialogs({
       ...shared,
-      isToolAllowed: toolName => isToolAllowedByMode(this.permissionMode, toolName),
+      isToolAllowed: toolName => isToolAllowedByMode(this.settings.permissionMode, toolName),
       getPhase: () => this.getDialogPhase(),
     });
     void this.process.exitError.then(error => this.handleExit(error));
   }
 
   async initialize(): Promise<void> {
-    const { model, effort, permissionMode } = this.options;
-    let [, state] = await Promise.all([
+    await Promise.all([
       this.process.channel.sendCommand(EVENT_FILTER_COMMAND),
-      this.readState(),
+      this.settings.applyInitialSettings(this.options),
     ]);
-
-    if (model && model !== (state.model && getModelValue(state.model))) {
-      await this.sendSetting('model', model).catch(error => this.logFailure(error));
-      state = await this.readState();
-    }
-    const shouldSetEffort =
-      effort && effort !== state.configuredThinkingLevel && state.thinkingLevels.includes(effort);
-    if (shouldSetEffort) await this.sendSetting('effort', effort);
-    await this.sendSetting('permissionMode', permissionMode);
-
-    this.reportState(
-      shouldSetEffort || permissionMode === PLAN_MODE ? await this.readState() : state,
-    );
     this.phase = 'running';
   }
 
@@ -134,9 +104,8 @@ class RpcSession implements AgentSession {
     return this.dialogs.answerRequest(requestId, answer);
   }
 
-  async applySetting(setting: SettingName, value: string): Promise<void> {
-    await this.sendSetting(setting, value);
-    await this.refreshState();
+  applySetting(setting: SettingName, value: string): Promise<void> {
+    return this.settings.applySetting(setting, value);
   }
 
   async listCommands(): Promise<SlashCommand[]> {
@@ -160,7 +129,7 @@ class RpcSession implements AgentSession {
 
   /** MCP and language servers are children too, so OMP's own list of jobs decides. */
   async hasRunningChildren(): Promise<boolean> {
-    return (await this.readState()).hasPendingAsyncWork;
+    return (await this.settings.readState()).hasPendingAsyncWork;
   }
 
   closeSession(): Promise<void> {
@@ -189,7 +158,7 @@ class RpcSession implements AgentSession {
     if (this.phase === 'starting' && event.type !== 'notice') return;
     this.turns.receiveEvent(event);
     if (this.phase === 'running' && this.canChangeState(event)) {
-      this.runInBackground(this.refreshState());
+      this.runInBackground(this.settings.refresh());
     }
   }
 
@@ -197,65 +166,22 @@ class RpcSession implements AgentSession {
     // An approved plan ends plan mode inside a tool call, without an event of its own.
     const isToolResult = event.type === 'message_end' && event.message.role === 'toolResult';
     return (
-      STATE_EVENT_TYPES.includes(event.type) || (isToolResult && this.permissionMode === PLAN_MODE)
+      STATE_EVENT_TYPES.includes(event.type) ||
+      (isToolResult && this.settings.permissionMode === PLAN_MODE)
     );
-  }
-
-  private async sendSetting(setting: SettingName, value: string): Promise<void> {
-    const { channel } = this.process;
-    if (setting === 'model')
-      await channel.sendCommand({ type: 'set_model', ...parseModelValue(value) });
-    if (setting === 'effort')
-      await channel.sendCommand({ type: 'set_thinking_level', level: value });
-    if (setting !== 'permissionMode') return;
-
-    const shouldPlan = value === PLAN_MODE;
-    if (shouldPlan !== (this.permissionMode === PLAN_MODE)) {
-      await channel.sendCommand({ type: 'prompt', message: shouldPlan ? '/plan on' : '/plan off' });
-    }
-    this.permissionMode = value;
-  }
-
-  private async readState(): Promise<RpcState> {
-    return stateSchema.parse(await this.process.channel.sendCommand({ type: 'get_state' }));
-  }
-
-  private async refreshState(): Promise<void> {
-    this.reportState(await this.readState());
-  }
-
-  private reportState(state: RpcState): void {
-    const { sessionId, model, configuredThinkingLevel, planModeEnabled, contextUsage } = state;
-    this.state = state;
-    this.conversation.contextWindow = model?.contextWindow ?? undefined;
-    // The user's `/plan` enters plan mode, and an approved plan leaves it.
-    if (planModeEnabled) this.permissionMode = PLAN_MODE;
-    else if (this.permissionMode === PLAN_MODE) this.permissionMode = ASK_MODE;
-
-    this.options.emitUpdates([
-      { type: 'identity', agentSessionId: sessionId },
-      {
-        type: 'settings',
-        model: model && getModelValue(model),
-        modelLabel: model?.name,
-        effort: model?.thinking ? (configuredThinkingLevel ?? '') : '',
-        permissionMode: this.permissionMode,
-      },
-      { type: 'contextUsage', percent: contextUsage?.percent ?? 0 },
-    ]);
   }
 
   private async reportTurnEffects(): Promise<void> {
     if (this.isStateStale) {
       this.isStateStale = false;
-      await this.refreshState();
+      await this.settings.refresh();
     }
     await this.reportHistoryCursor();
   }
 
   /** Everything in the transcript has been reported live, so a later reader starts at its end. */
   private async reportHistoryCursor(): Promise<void> {
-    const path = this.state?.sessionFile;
+    const path = this.settings.transcriptPath;
     const stats = path === undefined ? undefined : await statIfExists(path);
     if (stats) this.options.emitUpdates([{ type: 'historyCursor', cursor: String(stats.size) }]);
   }
@@ -275,8 +201,7 @@ class RpcSession implements AgentSession {
   }
 
   private logFailure(error: unknown): void {
-    if (hasErrorCode(error, 'agent_failed') && this.phase === 'ended') return;
-    this.context.logMessage(`omp session ${this.state?.sessionId}: ${getErrorMessage(error)}`);
+    if (this.phase !== 'ended') this.context.logMessage(`omp session: ${getErrorMessage(error)}`);
   }
 }
 
