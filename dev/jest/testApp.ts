@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import { type ChatReference, getChatKey } from '../../src/chat/chat';
 import { EMPTY_TRANSCRIPT } from '../../src/chat/transcript';
 import type { ConnectionTestReport } from '../../src/connection/connectionTestReport';

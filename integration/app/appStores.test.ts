@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startSandboxHost } from '../../dev/sandbox/sandboxHost';
@@ -82,4 +82,19 @@ test('restarts a killed daemon and continues the chat with each message once', a
 
   await expect.poll(() => listTexts('agent')).toEqual(['before', 'after']);
   expect(listTexts('user')).toEqual(['test:echo before', 'test:echo after']);
+});
+
+test.each([
+  ['node_missing', (script: string) => script.replace(process.execPath, '/removed/node')],
+  ['session_manager_missing', (script: string) => script.replace(' "$@"', '.moved "$@"')],
+])('reports %s when a path in the launcher no longer exists', async (status, breakScript) => {
+  const { sandbox, stores, actions, chat } = await openSandboxChat();
+  const { launcherPath } = sandbox.sessionManager;
+  const script = await readFile(launcherPath, 'utf8');
+  await writeFile(launcherPath, breakScript(script));
+  onTestFinished(() => writeFile(launcherPath, script));
+
+  actions.reconnectHost(chat.hostId);
+
+  await expect.poll(() => stores.connections.getState()[chat.hostId]?.status).toBe(status);
 });

@@ -55,4 +55,3 @@ export function createAgentCatalog({ data, pool, reportError }: AgentCatalogOpti
 
   return { refreshHostInfo, fetchModels, getOfferedDefaults };
 }
-export type AgentCatalog = ReturnType<typeof createAgentCatalog>;

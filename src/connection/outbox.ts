@@ -139,4 +139,3 @@ export function createOutbox({ data, pool, attachments }: OutboxOptions) {
     },
   };
 }
-export type Outbox = ReturnType<typeof createOutbox>;

@@ -59,4 +59,3 @@ export function createNotificationRouter(options: NotificationRouterOptions) {
 
   return { navigation, receivePush, clearNotification, routeTap, routeLink };
 }
-export type NotificationRouter = ReturnType<typeof createNotificationRouter>;

@@ -100,4 +100,3 @@ export function createPushRegistration(options: PushRegistrationOptions) {
     syncAllHosts: () => pool.getHostIds().forEach(hostId => void syncHost(hostId)),
   };
 }
-export type PushRegistration = ReturnType<typeof createPushRegistration>;
