@@ -147,7 +147,7 @@ export function Toolbar({
       <fieldset>
         <legend>Device</legend>
         {DEVICE_FAULTS.map(renderSwitch)}
-        <button onClick={() => getControls()?.sendPush(SAMPLE_PUSH)}>
+        <button onClick={() => getControls()?.showNotification(SAMPLE_PUSH)}>
           Send a Demo notification
         </button>
         <button onClick={onReset}>Erase and restart</button>

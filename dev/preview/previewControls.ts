@@ -10,8 +10,10 @@ export interface PreviewFaults extends FakeSshFaults {
 export interface PreviewControls {
   setFaults(changes: Partial<PreviewFaults>): void;
   openLink(link: string): void;
-  /** Delivers a push, which appears as a banner. */
+  /** Delivers a push: to the app while it is in the foreground, and otherwise straight to a banner. */
   sendPush(payload: PushPayload): void;
+  /** Shows a banner whatever the app's notification settings are. */
+  showNotification(payload: PushPayload): void;
   setForeground(isForeground: boolean): void;
 }
 

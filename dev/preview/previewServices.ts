@@ -47,7 +47,11 @@ export function createPreviewServices(bridgeUrl: string) {
       else lifecycle.changeNetwork();
     },
     openLink: lifecycle.openLink,
-    sendPush: pushChannel.emitMessage,
+    sendPush(payload) {
+      if (lifecycle.isForeground()) pushChannel.emitMessage(payload);
+      else void pushChannel.showNotification(payload);
+    },
+    showNotification: pushChannel.showNotification,
     setForeground: lifecycle.setForeground,
   };
 

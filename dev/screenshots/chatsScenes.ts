@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { getChatRow, sendPush, setFaults, swipeLeft } from '../../e2e/browser/devicePage';
+import { getChatRow, setFaults, swipeLeft } from '../../e2e/browser/devicePage';
 import { SAMPLE_HOSTS } from '../standIns/sampleHosts';
 import type { Scene } from './scene';
 
@@ -67,7 +67,7 @@ export const CHATS_SCENES: Scene[] = [
     seed: { isDemoVisible: true },
     async prepare(page) {
       await getChatRow(page, 'Fix login redirect').waitFor();
-      await sendPush(page, {
+      await page.evaluate(payload => window.previewControls.showNotification(payload), {
         hostId: 'demo',
         chatId: 'fix-login',
         title: 'Fix login redirect',

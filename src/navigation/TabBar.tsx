@@ -118,7 +118,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   count: {
     position: 'absolute',
     top: 2,
-    left: TAB_WIDTH / 2 + 6,
+    left: TAB_WIDTH / 2 + 9,
     minWidth: 17,
     height: 17,
     alignItems: 'center',

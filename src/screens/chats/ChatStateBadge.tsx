@@ -20,6 +20,8 @@ const STATE_ICONS = {
   disconnected: 'cloud-offline-outline',
 } as const satisfies Record<string, IconName>;
 
+const FAILED_TURN_ICONS = { ...STATE_ICONS, finished: 'stop-circle-outline' } as const;
+
 export function hasFailedTurn(chat: Chat): boolean {
   const isTurnRunning = chat.state === 'working' || chat.state === 'needs_input';
   return chat.lastTurnOutcome === 'failed' && !isTurnRunning;
@@ -37,12 +39,14 @@ export function ChatStateBadge({ chat }: { chat: Chat }) {
     return <Badge label={STATE_LABELS[state]} tone="attention" icon="chatbubble-ellipses" />;
   }
   const color = getStateColor(chat);
+  // A check mark would contradict the row's Failed marker.
+  const icons = hasFailedTurn(chat) ? FAILED_TURN_ICONS : STATE_ICONS;
   return (
     <View style={styles.badge}>
       {state === 'working' ? (
         <Spinner size={13} />
       ) : (
-        <Icon name={STATE_ICONS[state]} size={14} color={color} />
+        <Icon name={icons[state]} size={14} color={color} />
       )}
       <AppText variant="footnote" weight="semibold" color={color}>
         {STATE_LABELS[state]}
