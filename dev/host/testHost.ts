@@ -23,7 +23,7 @@ export interface TestHostOptions {
   delayFactor?: number;
 }
 
-export interface CommandResult {
+interface CommandResult {
   exitCode: number | null;
   stdout: string;
   stderr: string;

@@ -22,6 +22,6 @@ export async function getAgentExecutable(context: SearchContext, kind: AgentKind
   const { name, installCommand } = AGENT_DESCRIPTORS[kind];
   throw new HostError(
     'agent_not_installed',
-    `${name} isn’t installed on this computer. Install it with: ${installCommand}`,
+    `${name} isn’t installed on this computer. Install it with “${installCommand}”.`,
   );
 }

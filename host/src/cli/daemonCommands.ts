@@ -45,7 +45,7 @@ function getPathCommand(): string {
 
 function formatNextSteps({ launcherPath }: Installation): string {
   const isOnPath = process.env.PATH?.split(delimiter).includes(dirname(launcherPath));
-  const pathHint = `To use the porthole command, add this line to your shell's start-up file:\n\n  ${getPathCommand()}\n\n`;
+  const pathHint = `To use the porthole command, add this line to your shell’s start-up file:\n\n  ${getPathCommand()}\n\n`;
   return [
     `${isOnPath ? '' : pathHint}Next steps:\n`,
     '  porthole doctor        Check the SSH server and your agents',
@@ -80,7 +80,7 @@ export async function runStop(installation: Installation, options: StopOptions):
   if (daemon) await stopDaemon(daemon, options);
   const text = daemon
     ? 'Porthole has stopped. It starts again when the app connects.'
-    : "Porthole isn't running.";
+    : 'Porthole isn’t running.';
   printResult([getStatusRecord(undefined)], text);
 }
 
@@ -89,7 +89,7 @@ export async function runStatus(installation: Installation): Promise<void> {
   const record = getStatusRecord(daemon);
   if (!daemon) {
     process.exitCode = EXIT_NOT_RUNNING;
-    return printResult([record], "Porthole isn't running. Start it with: porthole start");
+    return printResult([record], 'Porthole isn’t running. Start it with: porthole start');
   }
   const table = formatTable([
     [

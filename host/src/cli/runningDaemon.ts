@@ -65,7 +65,7 @@ export async function confirmEndingTurns({ sessions }: RunningDaemon): Promise<v
 
   const warning = turns
     ? `These chats are in the middle of a turn:\n\n${formatSessionTable(turns)}\n\n`
-    : "The session manager didn't list its chats, so agents may be working.\n";
+    : 'The session manager didn’t list its chats, so agents may be working.\n';
   if (!process.stdin.isTTY) throw new Error(`${warning}Add --force to stop it anyway.`);
 
   process.stderr.write(`${warning}Stop the session manager anyway? [y/N] `);

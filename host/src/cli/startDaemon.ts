@@ -5,7 +5,7 @@ import type { Socket } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Installation } from '../installation';
-import { PROCESS_TREE_VARIABLE } from '../processes/processTree';
+import { createDaemonEnvironment } from './daemonEnvironment';
 
 const LAUNCH_AGENT_LABEL = 'app.porthole.daemon';
 const START_TIMEOUT_MS = 60_000;
@@ -39,17 +39,6 @@ async function kickstartLaunchAgent({ homeDirectory }: Installation): Promise<bo
   });
 }
 
-/**
- * Leaves out what `npm run host` adds, which would redirect the agents' own npm commands and disable
- * nvm, and the variable that would make the daemon part of an agent's process tree.
- */
-function getDaemonEnvironment(): NodeJS.ProcessEnv {
-  const entries = Object.entries(process.env);
-  return Object.fromEntries(
-    entries.filter(([name]) => !name.startsWith('npm_') && name !== PROCESS_TREE_VARIABLE),
-  );
-}
-
 /** Resolves to `undefined` when the new daemon exits because another one holds the lock. */
 async function spawnAndConnect(
   installation: Installation,
@@ -57,7 +46,7 @@ async function spawnAndConnect(
   timeoutSignal: AbortSignal,
 ): Promise<Socket | undefined> {
   const daemon = spawn(process.execPath, [installation.entryPath, 'daemon'], {
-    env: getDaemonEnvironment(),
+    env: createDaemonEnvironment(process.env),
     detached: true,
     stdio: ['ignore', 'ignore', 'pipe'],
   });
@@ -74,7 +63,7 @@ async function spawnAndConnect(
     );
     if (socket || !exitController.signal.aborted || daemon.exitCode === 0) return socket;
     const cause = errorOutput.replace(/^porthole: /, '').trim() || `See ${installation.logPath}.`;
-    throw new Error(`The session manager couldn't start. ${cause}`);
+    throw new Error(`The session manager couldn’t start. ${cause}`);
   } finally {
     daemon.stderr.destroy();
     daemon.unref();
@@ -99,5 +88,5 @@ export async function startDaemon(
       (await pollSocket(tryConnect, AbortSignal.timeout(RESPAWN_DELAY_MS)));
     if (socket) return socket;
   }
-  throw new Error(`The session manager didn't start in time. See ${installation.logPath}.`);
+  throw new Error(`The session manager didn’t start in time. See ${installation.logPath}.`);
 }

@@ -1,6 +1,7 @@
 import { chmodSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import type { Installation } from '../installation';
+import { quoteForShell } from '../shellQuoting';
 
 const OWNER_ONLY_MODE = 0o700;
 
@@ -8,10 +9,6 @@ const OWNER_ONLY_MODE = 0o700;
 export function createStateDirectory({ stateDirectory }: Installation): void {
   mkdirSync(stateDirectory, { recursive: true, mode: OWNER_ONLY_MODE });
   chmodSync(stateDirectory, OWNER_ONLY_MODE);
-}
-
-function quoteForShell(word: string): string {
-  return `'${word.replaceAll("'", `'\\''`)}'`;
 }
 
 /** Writes the script that the app runs. It holds absolute paths, since SSH gives no interactive `PATH`. */
