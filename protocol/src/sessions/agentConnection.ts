@@ -98,8 +98,8 @@ export class AgentConnection {
     if (!this.link?.agent) this.link?.abortController.abort();
   }
 
-  /** Ends the agent's work with its descendants, wherever it runs. */
-  terminate(): Promise<void> {
+  /** Ends the agent's work with its descendants, wherever it runs, and then shows `notice` in the chat. */
+  terminate(notice?: string): Promise<void> {
     this.abortPendingStart();
     return this.runExclusive(async () => {
       const link = this.link;
@@ -112,7 +112,10 @@ export class AgentConnection {
         }
       }
       this.link = undefined;
-      this.log.commitOrDefer(transaction => endAgentWork(transaction, 'interrupted'));
+      this.log.commitOrDefer(transaction => {
+        endAgentWork(transaction, 'interrupted');
+        if (notice) transaction.appendNotice('info', notice);
+      });
     });
   }
 

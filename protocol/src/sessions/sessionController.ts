@@ -25,6 +25,8 @@ import { isTurnRunning } from './sessionTransaction';
 
 export interface SessionDependencies extends SessionLogDependencies, AgentConnectionDependencies {
   agentIdleTimeoutMs: number;
+  /** Removes a session that never had content. Discovery may add it again. */
+  discardSession(sessionId: string): void;
 }
 
 /** The operations on one session. */
@@ -45,10 +47,7 @@ export class SessionController {
     this.delivery = new MessageDelivery(this.log, this.connection);
     this.settings = new SessionSettings(this.log, this.connection);
     this.answering = new RequestAnswering(this.log, this.connection, this.settings);
-    this.log.onChange = () => {
-      this.delivery.deliverIfReady();
-      this.restartIdleTimer();
-    };
+    this.log.onChange = previous => this.handleChange(previous);
     this.connection.onConnect = () => this.restartIdleTimer();
   }
 
@@ -112,21 +111,15 @@ export class SessionController {
     this.log.commitOrDefer(transaction => setQueuePaused(transaction, true));
     this.connection.abortPendingStart();
     await this.connection.synchronize().catch(this.dependencies.reportError);
-    await this.connection.terminate();
-    this.log.commitOrDefer(transaction =>
-      transaction.appendNotice('info', 'The agent was force quit'),
-    );
+    await this.connection.terminate('The agent was force quit');
   }
 
   async takeOver(): Promise<void> {
     await this.connection.synchronize();
     if (!this.log.session.record.terminal) return;
     this.assertNotBusy();
-    await this.connection.terminate();
+    await this.connection.terminate('Moved from the terminal to the app');
     await this.connection.synchronize();
-    this.log.commit(transaction =>
-      transaction.appendNotice('info', 'Moved from the terminal to the app'),
-    );
   }
 
   async release(): Promise<MethodResult<'releaseSession'>> {
@@ -170,6 +163,16 @@ export class SessionController {
     this.connection.abortPendingStart();
     await (shouldTerminate ? this.connection.terminate() : this.connection.disconnect());
     clearTimeout(this.idleTimer);
+  }
+
+  private handleChange(previous: StoredSession): void {
+    const { id, origin, seq, terminal } = this.log.session.record;
+    const hasTerminalClosed = previous.record.terminal !== undefined && terminal === undefined;
+    if (hasTerminalClosed && origin === 'terminal' && seq === 0) {
+      return this.dependencies.discardSession(id);
+    }
+    this.delivery.deliverIfReady();
+    this.restartIdleTimer();
   }
 
   private assertNotBusy(): void {

@@ -29,7 +29,7 @@ export class SessionLog {
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
   /** Called after each stored change. */
-  onChange: (() => void) | undefined;
+  onChange: ((previous: StoredSession) => void) | undefined;
 
   constructor(
     private readonly dependencies: SessionLogDependencies,
@@ -55,7 +55,7 @@ export class SessionLog {
     if (change) {
       const alertReason = getAlertReason(previous, change);
       if (alertReason) this.publishAlert(alertReason);
-      this.onChange?.();
+      this.onChange?.(previous);
     }
     return result;
   }

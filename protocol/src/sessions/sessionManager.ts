@@ -38,6 +38,9 @@ export class SessionManager {
       agentIdleTimeoutMs: options.agentIdleTimeoutMs ?? DEFAULT_AGENT_IDLE_TIMEOUT_MS,
       publishNotification: notification =>
         this.listeners.forEach(listener => listener(notification)),
+      discardSession: sessionId => {
+        this.removeSession(sessionId, { agentSessionId: undefined }).catch(options.reportError);
+      },
       publishAlert: alert => this.alertListeners.forEach(listener => listener(alert)),
     };
     for (const session of options.store.listSessions()) {
@@ -145,16 +148,8 @@ export class SessionManager {
   }
 
   /** Deletes the chat and ends its agent, except in a terminal. The agent's own history stays. */
-  async deleteSession(sessionId: string): Promise<void> {
-    const controller = this.getController(sessionId);
-    const { session } = controller.log;
-    const deletedSession = createDeletedSession(session);
-    this.dependencies.store.deleteSessionContent(deletedSession);
-    this.controllers.delete(sessionId);
-    this.deletedSessions.push(deletedSession);
-    const closing = controller.close(!session.record.terminal);
-    this.dependencies.publishNotification({ method: 'sessionRemoved', params: { sessionId } });
-    await closing;
+  deleteSession(sessionId: string): Promise<void> {
+    return this.removeSession(sessionId);
   }
 
   async listResumableSessions(): Promise<ResumableSession[]> {
@@ -202,6 +197,21 @@ export class SessionManager {
     this.isClosed = true;
     this.stopDiscoveryCallbacks.forEach(stopDiscovery => stopDiscovery());
     await this.runOnEveryController(controller => controller.close(false));
+  }
+
+  private async removeSession(
+    sessionId: string,
+    overrides: Partial<StoredSession> = {},
+  ): Promise<void> {
+    const controller = this.getController(sessionId);
+    const { session } = controller.log;
+    const deletedSession = createDeletedSession({ ...session, ...overrides });
+    this.dependencies.store.deleteSessionContent(deletedSession);
+    this.controllers.delete(sessionId);
+    this.deletedSessions.push(deletedSession);
+    const closing = controller.close(!session.record.terminal);
+    this.dependencies.publishNotification({ method: 'sessionRemoved', params: { sessionId } });
+    await closing;
   }
 
   private async runOnEveryController(

@@ -89,6 +89,15 @@ test('deleting a terminal chat leaves the terminal running and hides the chat fo
   expect(manager.listSessions()).toEqual([]);
 });
 
+test('a terminal that closes before its first prompt leaves no chat', async () => {
+  const { openTerminal, manager } = await startHostWithTerminal();
+  const { agent } = await openTerminal();
+
+  agent.emit({ type: 'closed' });
+
+  expect(manager.listSessions()).toEqual([]);
+});
+
 test('stops its own agent when a terminal opens the same session', async () => {
   const { createIdleChat, openTerminal } = await startHostWithTerminal();
   const { agent } = await createIdleChat();
