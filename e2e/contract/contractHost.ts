@@ -1,5 +1,5 @@
 import type { HostClient, MethodParams } from '@porthole/protocol';
-import { test } from 'vitest';
+import { test, type TestAPI, type TestContext } from 'vitest';
 import type { AgentProfile } from './agentFixture';
 import type { ChatDriver } from './chatDriver';
 import type { ScriptedModel } from './modelScript';
@@ -16,6 +16,11 @@ export interface ContractHost {
   dispose(): Promise<void>;
 }
 
+interface ContractFixtures<Host> {
+  host: Host;
+  chat: ChatDriver;
+}
+
 async function deleteEverySession({ client }: ContractHost): Promise<void> {
   const { sessions } = await client.listSessions({});
   await Promise.all(sessions.map(({ id }) => client.deleteSession({ sessionId: id })));
@@ -23,7 +28,7 @@ async function deleteEverySession({ client }: ContractHost): Promise<void> {
 
 /** Returns a `test` whose cases share one `host`, and get a new `chat` if they name it. */
 export function createContractTest<Host extends ContractHost>(startHost: () => Promise<Host>) {
-  return test.extend<{ sharedHost: Host; host: Host; chat: ChatDriver }>({
+  return test.extend<ContractFixtures<Host> & { sharedHost: Host }>({
     sharedHost: [
       // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
       async ({}, use) => {
@@ -43,6 +48,10 @@ export function createContractTest<Host extends ContractHost>(startHost: () => P
   });
 }
 
-export type ContractTest<Host extends ContractHost = ContractHost> = ReturnType<
-  typeof createContractTest<Host>
->;
+/** The part of that `test` which cases use. Unlike Vitest's own type, it accepts a more specific `Host`. */
+export interface ContractTest<Host extends ContractHost = ContractHost> extends Pick<
+  TestAPI<ContractFixtures<Host>>,
+  'for'
+> {
+  (name: string, body: (context: TestContext & ContractFixtures<Host>) => Promise<void>): void;
+}

@@ -87,7 +87,7 @@ export function describeApprovals(test: ContractTest): void {
       const commands = [`touch ${refusedPath}`, `touch ${approvedPath}`];
       await chat.startTurn('Create both files', [{ type: 'runCommands', commands }]);
 
-      for (const _command of commands) {
+      for (let answerCount = 0; answerCount < commands.length; answerCount += 1) {
         const request = await chat.waitForRequest();
         await (isAbout(request, approvedPath)
           ? chat.approveRequest(request)

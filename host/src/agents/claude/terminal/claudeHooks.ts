@@ -1,5 +1,6 @@
 import { HostError } from '@porthole/protocol';
 import { z } from 'zod';
+import { quoteForShell } from '../../../shellQuoting';
 import type { AgentContext, TerminalHooks } from '../../agentContext';
 import { getConfigPath, type HomeContext, readJsonFile } from '../claudeFiles';
 import { readUserSettings, writeUserSettings } from '../userSettings';
@@ -22,8 +23,7 @@ const hookSettingsSchema = z.object({
  * missing launcher or a crash from counting as an error or a refusal.
  */
 function formatHookCommand(launcherPath: string): string {
-  const quotedPath = `'${launcherPath.replaceAll("'", `'\\''`)}'`;
-  return `[ "$CLAUDE_CODE_ENTRYPOINT" = cli ] && ${quotedPath} ${HOOK_SUBCOMMAND} 2>/dev/null || true`;
+  return `[ "$CLAUDE_CODE_ENTRYPOINT" = cli ] && ${quoteForShell(launcherPath)} ${HOOK_SUBCOMMAND} 2>/dev/null || true`;
 }
 
 function isPortholeHook({ command }: Matcher['hooks'][number]): boolean {

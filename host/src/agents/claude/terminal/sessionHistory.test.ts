@@ -72,6 +72,7 @@ describe('readHistory', () => {
     ['a reminder', 'Remember this', { isMeta: true }],
     ['a compaction summary', 'Summary', { isCompactSummary: true }],
     ['a subagent’s prompt', 'Search', { isSidechain: true }],
+    ['a built-in command', '<command-name>/clear</command-name>', {}],
     ['a command’s output', '<local-command-stdout>Done</local-command-stdout>', {}],
     ['an interruption marker', '[Request interrupted by user]', {}],
   ])('does not show %s as the user’s text', async (_description, content, fields) => {
@@ -81,16 +82,16 @@ describe('readHistory', () => {
     expect(await readTexts()).toEqual([]);
   });
 
-  test('shows a slash command as it was typed', async () => {
+  test('shows the command for a skill as it was typed', async () => {
     const { appendText, readTexts } = await createHome();
     await appendText(
       formatMessage(
         'user',
-        '<command-name>/effort</command-name>\n<command-args>low</command-args>',
+        '<command-message>ship</command-message>\n<command-name>/ship</command-name>\n<command-args>2.0</command-args>',
       ),
     );
 
-    expect(await readTexts()).toEqual(['/effort low']);
+    expect(await readTexts()).toEqual(['/ship 2.0']);
   });
 
   test('finishes a step whose result is written after an earlier read', async () => {

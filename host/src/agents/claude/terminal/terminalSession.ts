@@ -28,6 +28,7 @@ import { TranscriptTranslator } from './transcriptTranslator';
 const TRANSCRIPT_LAG_MS = 1500;
 /** A killed process changes no file, so it is looked for while a turn is shown as running. */
 const LIVENESS_INTERVAL_MS = 10_000;
+const EXIT_CHECK_DELAY_MS = 500;
 
 async function rejectAsTerminalOwned(): Promise<never> {
   throw new HostError(
@@ -49,6 +50,7 @@ class TerminalSession implements AgentSession {
   private readonly stopCallbacks: (() => void)[] = [];
   private isTurnRunning = false;
   private turnTimer: NodeJS.Timeout | undefined;
+  private exitTimer: NodeJS.Timeout | undefined;
   private refreshRegistry: (() => void) | undefined;
 
   constructor(
@@ -107,6 +109,7 @@ class TerminalSession implements AgentSession {
     this.follower.stop();
     this.dialogs.close();
     clearTimeout(this.turnTimer);
+    clearTimeout(this.exitTimer);
   }
 
   async terminateSession(): Promise<void> {
@@ -135,8 +138,8 @@ class TerminalSession implements AgentSession {
     if (entry?.sessionId === this.options.agentSessionId) return this.handleEntry(entry);
     // A process that lives without an entry is rewriting its file, or is still exiting.
     if (!entry && (await isProcessRunning(this.entry.identity))) {
-      clearTimeout(this.turnTimer);
-      this.turnTimer = setTimeout(() => this.refreshRegistry?.(), TRANSCRIPT_LAG_MS);
+      clearTimeout(this.exitTimer);
+      this.exitTimer = setTimeout(() => this.refreshRegistry?.(), EXIT_CHECK_DELAY_MS);
       return;
     }
 

@@ -37,29 +37,31 @@ export const transcriptRecordSchema = z.discriminatedUnion('type', [
 ]);
 export type TranscriptRecord = z.infer<typeof transcriptRecordSchema>;
 
-export type UserInput = { type: 'prompt' | 'command'; text: string } | { type: 'interruption' };
+type UserInput = { type: 'prompt'; text: string } | { type: 'interruption' };
 
-const OUTPUT_TAG_PATTERN = /^<(local-command-\w+|bash-stdout|bash-stderr|task-notification)>/;
+/** A command that Claude Code runs itself, such as `/model`, or the output of a command. */
+const LOCAL_RECORD_PATTERN =
+  /^<(command-name|local-command-\w+|bash-stdout|bash-stderr|task-notification)>/;
 
 function findTagContent(text: string, tagName: string): string | undefined {
   return new RegExp(`<${tagName}>(.*?)</${tagName}>`, 's').exec(text)?.[1];
 }
 
-/** Returns what the user did, or `undefined` for a record that Claude Code wrote in the user's role. */
+/** Returns what the user did, or `undefined` for a record in the user's role that is not shown. */
 export function parseUserInput(record: MessageRecord): UserInput | undefined {
   const isFromUser =
     !record.isMeta && !record.isCompactSummary && (record.origin?.kind ?? 'human') === 'human';
   const text = getBlockText(record.message.content);
-  if (record.type !== 'user' || !isFromUser || text === '' || OUTPUT_TAG_PATTERN.test(text))
+  if (record.type !== 'user' || !isFromUser || text === '' || LOCAL_RECORD_PATTERN.test(text))
     return undefined;
 
   if (text.startsWith('[Request interrupted by user')) return { type: 'interruption' };
   if (text.startsWith('<bash-input>'))
-    return { type: 'command', text: `!${findTagContent(text, 'bash-input')}` };
-  if (!text.startsWith('<command-')) return { type: 'prompt', text };
+    return { type: 'prompt', text: `!${findTagContent(text, 'bash-input')}` };
+  if (!text.startsWith('<command-message>')) return { type: 'prompt', text };
 
   const words = [findTagContent(text, 'command-name'), findTagContent(text, 'command-args')];
-  return { type: 'command', text: words.filter(Boolean).join(' ') };
+  return { type: 'prompt', text: words.filter(Boolean).join(' ') };
 }
 
 export function isFromTerminal(record: MessageRecord): boolean {

@@ -102,11 +102,10 @@ export class TranscriptTranslator {
       sourceId: record.uuid,
       createdAt: record.timestamp,
     };
-    // The daemon's own process records each setting change and compaction as a command.
-    if (!isFromTerminal(record)) return input.type === 'prompt' ? [userText] : [];
-    if (input.type === 'command') return [userText];
-
     this.conversation.openCalls.clear();
+    // Replaying the daemon's own turns must not undo a setting that the user has changed since.
+    if (!isFromTerminal(record)) return [userText];
+
     const settings: AgentUpdate = { type: 'settings', permissionMode: record.permissionMode };
     return this.isLive ? [userText, settings, { type: 'turnStarted' }] : [userText, settings];
   }
@@ -118,7 +117,6 @@ export class TranscriptTranslator {
 
     const updates = this.conversation.translateMessage(record, record.timestamp);
     if (record.error) return [...updates, ...this.endTurn('failed')];
-    // Replaying the daemon's own turns must not undo a setting that the user has changed since.
     if (!model || !isFromTerminal(record)) return updates;
     return [
       ...updates,
