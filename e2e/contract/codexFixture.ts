@@ -101,7 +101,7 @@ function sortAnswers(toolResult: string): string {
 
 export async function runCodexDaemonCommand(
   home: AgentHome,
-  command: 'start' | 'restart' | 'stop',
+  command: 'restart' | 'stop' | 'version',
 ): Promise<void> {
   await promisify(execFile)(join(AGENT_BIN_DIRECTORY, 'codex'), ['app-server', 'daemon', command], {
     env: home.environment,

@@ -1,4 +1,66 @@
+import { appendFile, readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { describe, expect } from 'vitest';
+import type { AgentHost } from '../contract/agentHost';
+import { runCodexDaemonCommand } from '../contract/codexFixture';
+import { AgentTerminal, listConversation, waitForReply } from './agentTerminal';
 import { codexDriver } from './codexDriver';
 import { describeTerminalSessions } from './terminalSuite';
 
-describeTerminalSessions(codexDriver);
+const test = describeTerminalSessions(codexDriver);
+
+async function findTranscript({ sandbox }: AgentHost, text: string): Promise<string> {
+  const directory = join(sandbox.homeDirectory, '.codex/sessions');
+  const names = await readdir(directory, { recursive: true });
+  for (const name of names.filter(candidate => candidate.endsWith('.jsonl'))) {
+    const path = join(directory, name);
+    if ((await readFile(path, 'utf8')).includes(text)) return path;
+  }
+  throw new Error(`no transcript in ${directory} contains "${text}"`);
+}
+
+describe('Codex’s terminal sessions', () => {
+  test('keeps an approval answerable after the daemon is killed', async ({ host }) => {
+    const terminal = await AgentTerminal.start(host, codexDriver);
+    await terminal.startCommand('Print the answer', 'echo answer-$((6 * 7))');
+    const chat = await terminal.waitForChat();
+    const request = await chat.waitForRequest();
+
+    await host.restartDaemon();
+    await chat.approveRequest(request);
+    await chat.waitForTurnEnd();
+
+    expect(await chat.getLastStep('command')).toMatchObject({ output: 'answer-42\n' });
+    expect(await chat.listRequests()).toEqual([request]);
+  });
+
+  test.for([
+    ['a half-written line', '{"timestamp":"2027-01-01T00:00:00Z","type":"event_m'],
+    [
+      'an unknown record type',
+      '{"timestamp":"2027-01-01T00:00:00Z","type":"future","payload":{}}\n',
+    ],
+  ] as const)(
+    'continues a session whose transcript ends with %s',
+    async ([description, text], { host }) => {
+      const [firstPrompt, secondPrompt] = [`Before ${description}`, `After ${description}`];
+      const terminal = await AgentTerminal.start(host, codexDriver);
+      await terminal.runTurn(firstPrompt, 'Stored.');
+      const chat = await terminal.waitForChat();
+      await waitForReply(chat, 'Stored.');
+      await terminal.exit();
+      await runCodexDaemonCommand(host.sandbox, 'stop');
+      await appendFile(await findTranscript(host, firstPrompt), text);
+
+      await chat.runTurn(secondPrompt, [{ type: 'text', text: 'Resumed.' }]);
+
+      expect(await listConversation(chat)).toEqual([
+        firstPrompt,
+        'Stored.',
+        secondPrompt,
+        'Resumed.',
+      ]);
+      expect(host.model.listRequests(secondPrompt)[0]?.assistantTexts).toEqual(['Stored.']);
+    },
+  );
+});

@@ -4,7 +4,7 @@ import type { TerminalDriver } from './terminalDriver';
 export const codexDriver: TerminalDriver = {
   fixture: {
     ...codexFixture,
-    // By default, Codex's terminal asks only when the model wants to run a command outside the sandbox.
+    // Codex's terminal asks only when the model wants to run a command outside the sandbox.
     translateReply(reply) {
       if (reply.type !== 'runCommands') return codexFixture.translateReply(reply);
       const toolCalls = reply.commands.map(cmd => ({
@@ -18,7 +18,7 @@ export const codexDriver: TerminalDriver = {
       return [{ toolCalls }];
     },
   },
-  launchArguments: [],
+  launchArguments: ['--ask-for-approval', 'on-request'],
   // The status line names the model once the session has started.
   readyPattern: /GPT-\d.* · /,
   approvalPattern: /Would you like to run the following command\?/,

@@ -1,42 +1,25 @@
-import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
-import { tmpdir } from 'node:os';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { WebSocketServer } from 'ws';
+import { startFakeAppServer } from '../../../../dev/host/fakeAppServer';
+import { createTemporaryDirectory } from '../../../../dev/host/testHost';
 import { AppServerConnection } from './appServerConnection';
 import type { ThreadMessage } from './messageTypes';
 
-/** Connects to a server that answers only `initialize`. */
 async function openConnection() {
-  const directory = await mkdtemp(join(tmpdir(), 'codex-'));
+  const directory = await createTemporaryDirectory();
   const socketPath = join(directory, 'server.sock');
-  const httpServer = createServer().listen(socketPath);
-  const server = new WebSocketServer({ server: httpServer });
-  const sendText = (text: string) => server.clients.forEach(client => client.send(text));
-  const disconnectClients = () => server.clients.forEach(client => client.terminate());
+  const server = await startFakeAppServer(socketPath, {});
   onTestFinished(async () => {
-    disconnectClients();
-    httpServer.close();
-    await rm(directory, { recursive: true, force: true });
+    await server.stop();
+    await rm(directory, { recursive: true });
   });
-
-  const clientMessages: unknown[] = [];
-  server.on('connection', client => {
-    client.on('message', data => {
-      const message = JSON.parse(data.toString());
-      clientMessages.push(message);
-      if (message.method === 'initialize') sendText(JSON.stringify({ id: message.id, result: {} }));
-    });
-  });
-  await once(httpServer, 'listening');
 
   const logLines: string[] = [];
   const threadMessages: ThreadMessage[] = [];
   const connection = await AppServerConnection.open(socketPath, line => logLines.push(line));
   connection.addListener({ onMessage: message => threadMessages.push(message), onClose() {} });
-  return { connection, sendText, disconnectClients, clientMessages, threadMessages, logLines };
+  return { ...server, connection, threadMessages, logLines };
 }
 
 test('delivers the messages that follow a malformed one', async () => {
@@ -68,10 +51,8 @@ test('refuses a request that names no thread', async () => {
 });
 
 test('rejects a pending request when the server disconnects', async () => {
-  const { connection, disconnectClients } = await openConnection();
+  const { connection, stop } = await openConnection();
   const response = connection.sendRequest('model/list', {});
 
-  disconnectClients();
-
-  await expect(response).rejects.toMatchObject({ code: 'agent_failed' });
+  await Promise.all([stop(), expect(response).rejects.toMatchObject({ code: 'agent_failed' })]);
 });

@@ -41,7 +41,7 @@ export interface ThreadStartResponse extends Omit<ThreadSettings, 'effort' | 'sa
 
 export interface TurnsPageParams {
   limit: number;
-  itemsView: 'full';
+  itemsView: 'summary' | 'full';
 }
 
 interface TurnInput {
@@ -126,9 +126,18 @@ export type ApprovalDecision =
       };
     };
 
+export type FileSystemPath =
+  | { type: 'path'; path: string }
+  | { type: 'glob_pattern'; pattern: string }
+  | { type: 'special'; value: object };
+
 export interface PermissionProfile {
   network: { enabled: boolean | null } | null;
-  fileSystem: object | null;
+  fileSystem: {
+    read: string[] | null;
+    write: string[] | null;
+    entries?: { path: FileSystemPath; access: string }[];
+  } | null;
 }
 
 export interface CommandApprovalParams {

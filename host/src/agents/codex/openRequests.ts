@@ -21,7 +21,7 @@ interface OpenCard {
 export class OpenRequests {
   private readonly entriesByKey = new Map<string, { group: CardGroup; cards: OpenCard[] }>();
 
-  /** Codex repeats pending requests to each new subscription, so a group that is open gives nothing. */
+  /** Codex repeats pending requests to each new subscription, so a group gives nothing more until it is closed. */
   open(group: CardGroup): AgentUpdate[] {
     const { key, scope = '', outlivesTurn } = group;
     if (this.entriesByKey.has(key)) return [];
@@ -60,13 +60,12 @@ export class OpenRequests {
 
     const answers = entry.cards.flatMap(card => card.answer ?? []);
     if (answers.length < entry.cards.length) return;
-    this.entriesByKey.delete(entry.group.key);
     await entry.group.submitAnswers(answers);
   }
 
   private findEntry(requestId: string) {
     return [...this.entriesByKey.values()].find(({ cards }) =>
-      cards.some(card => card.requestId === requestId),
+      cards.some(card => card.requestId === requestId && !card.answer),
     );
   }
 }

@@ -5,11 +5,11 @@ import type {
   ApprovalDecision,
   CommandApprovalParams,
   ElicitationParams,
-  PermissionProfile,
   PermissionsApprovalParams,
   ThreadRequest,
   UserInputParams,
 } from './messageTypes';
+import { describePermissions } from './permissionText';
 import { unwrapShellCommand } from './shellCommand';
 import type { FileUpdateChange } from './threadTypes';
 
@@ -50,14 +50,6 @@ function createApprovalForm(
 
 function joinLines(...lines: (string | null | undefined | false)[]): string {
   return lines.filter(Boolean).join('\n');
-}
-
-function describePermissions({ network, fileSystem }: PermissionProfile): string {
-  const omitNull = (_key: string, value: unknown) => value ?? undefined;
-  return joinLines(
-    network?.enabled && 'Network access',
-    fileSystem && `File access: ${JSON.stringify(fileSystem, omitNull)}`,
-  );
 }
 
 /** Returns `undefined` for a refusal, and for a decision from a newer Codex whose effect is unknown. */

@@ -8,6 +8,7 @@ import { type AppServerConnection, isMissingThreadError } from './appServerConne
 import type { AdapterDependencies } from './sessionOpening';
 import type { SharedDaemon } from './sharedDaemon';
 import type { Thread } from './threadTypes';
+import { isOwnMessage } from './userMessages';
 
 /** For the two things that happen shortly after they are announced, with no further announcement. */
 const RETRY_DELAYS_MS = [0, 25, 50, 100, 200, 400, 800, 1600, 3200];
@@ -38,6 +39,21 @@ async function findLiveConversation(
   return undefined;
 }
 
+/** True when only a turn that Porthole started, before a restart, keeps the thread loaded. */
+async function isRunningOwnTurn(connection: AppServerConnection, thread: Thread): Promise<boolean> {
+  if (thread.status.type !== 'active') return false;
+  const { data } = await connection.sendRequest('thread/turns/list', {
+    threadId: thread.id,
+    limit: 1,
+    itemsView: 'summary',
+  });
+  return data.some(
+    turn =>
+      turn.status === 'inProgress' &&
+      turn.items.some(item => item.type === 'userMessage' && isOwnMessage(item)),
+  );
+}
+
 /** Reports the threads that other clients have loaded. It waits for the daemon and never starts it. */
 export function discoverThreads(
   { daemon, subscriptions, logMessage }: AdapterDependencies,
@@ -54,7 +70,8 @@ export function discoverThreads(
     const shouldSkip = () => isStopped || subscriptions.has(threadId);
     if (shouldSkip()) return;
     const thread = await findLiveConversation(connection, threadId);
-    if (thread && !shouldSkip()) onDiscovered(describeThread(thread));
+    if (!thread || (await isRunningOwnTurn(connection, thread))) return;
+    if (!shouldSkip()) onDiscovered(describeThread(thread));
   }
 
   async function watchThreads(connection: AppServerConnection): Promise<void> {

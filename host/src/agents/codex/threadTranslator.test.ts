@@ -144,6 +144,28 @@ describe('approvals', () => {
     expect(requestCommandApproval()).toEqual([]);
   });
 
+  test('a request that is repeated just after its answer stays closed', async () => {
+    const { requestCommandApproval, answer } = createRunningThread();
+    await answer(listRequestIds(requestCommandApproval())[0], [1]);
+
+    expect(requestCommandApproval()).toEqual([]);
+  });
+
+  test('a request for more access lists what it allows', () => {
+    const entries = [{ path: { type: 'path', path: '/srv' }, access: 'write' }];
+    const permissions = { network: { enabled: true }, fileSystem: { entries } };
+
+    const updates = createRunningThread().receive(
+      'item/permissions/requestApproval',
+      { permissions },
+      7,
+    );
+
+    expect(updates).toMatchObject([
+      { request: { approvalDetail: 'Use the network\nRead and change /srv' } },
+    ]);
+  });
+
   test('an answer from another client closes the card as answered', () => {
     const { requestCommandApproval, receive } = createRunningThread();
     const [requestId] = listRequestIds(requestCommandApproval());

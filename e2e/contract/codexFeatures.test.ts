@@ -1,0 +1,192 @@
+import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { describe, expect } from 'vitest';
+import type { AgentFixture } from './agentFixture';
+import { type AgentHost, startAgentHost } from './agentHost';
+import { startFileCommand } from './cases/approvalCases';
+import { codexFixture, runCodexDaemonCommand } from './codexFixture';
+import { createContractTest } from './contractHost';
+import { createLongCommand } from './longCommand';
+import { getReceivedText } from './modelScript';
+
+const PAUSED_TEXT =
+  'The background server has a long story, and this sentence is only the start of it.';
+
+/** Asks questions as the default model does outside plan mode: without waiting for the answer. */
+const asyncQuestionFixture: AgentFixture = {
+  ...codexFixture,
+  translateReply(reply) {
+    if (reply.type !== 'askQuestions') return codexFixture.translateReply(reply);
+    const questions = reply.questions.map(({ text, options }) => ({ title: text, options }));
+    return [
+      {
+        toolCalls: [{ name: 'request_user_input_async', arguments: JSON.stringify({ questions }) }],
+      },
+    ];
+  },
+};
+
+const test = createContractTest(() => startAgentHost(asyncQuestionFixture));
+
+function readCodexFile({ sandbox }: AgentHost, path: string): Promise<string> {
+  return readFile(join(sandbox.homeDirectory, '.codex', path), 'utf8');
+}
+
+describe('asynchronous questions', () => {
+  const questions = [{ text: 'Which region?', options: ['Europe', 'Asia'] }];
+
+  test('keeps the question open after the turn has ended', async ({ chat }) => {
+    await chat.startTurn('Prepare the cluster', [{ type: 'askQuestions', questions }]);
+
+    await expect
+      .poll(() => chat.getSession())
+      .toMatchObject({ lastTurnOutcome: 'completed', state: 'needs_input' });
+  });
+
+  test('gives the model the answer, and shows it only on the card', async ({ host, chat }) => {
+    await chat.startTurn('Prepare the bucket', [{ type: 'askQuestions', questions }]);
+
+    await chat.answerRequest(await chat.waitForRequest(), { selectedChoiceNumbers: [2] });
+
+    await expect
+      .poll(() => getReceivedText(host.model, 'Prepare the bucket'))
+      .toContain('"answer":"Asia","question":"Which region?"');
+    await chat.waitForTurnEnd();
+    expect(await chat.listTexts('user')).toEqual(['Prepare the bucket']);
+  });
+});
+
+describe('skills', () => {
+  async function createChatWithSkill(host: AgentHost) {
+    const cwd = await host.sandbox.createProjectDirectory();
+    const directory = join(cwd, '.agents/skills/release-notes');
+    await mkdir(directory, { recursive: true });
+    const skillText =
+      '---\nname: release-notes\ndescription: Write release notes\n---\nGroup the changes by area.\n';
+    await writeFile(join(directory, 'SKILL.md'), skillText);
+    return host.createChat({ cwd });
+  }
+
+  test('lists a project’s skill as a slash command', async ({ host }) => {
+    const { sessionId } = await createChatWithSkill(host);
+
+    const { commands } = await host.client.listCommands({ sessionId });
+
+    expect(commands).toContainEqual({ name: 'release-notes', description: 'Write release notes' });
+  });
+
+  test('gives the model the instructions of the skill that a slash command names', async ({
+    host,
+  }) => {
+    const chat = await createChatWithSkill(host);
+    host.model.scriptTurn('for version 4', []);
+
+    await chat.sendMessage('/release-notes for version 4');
+    await chat.waitForTurnEnd();
+
+    expect(getReceivedText(host.model, 'for version 4')).toContain('Group the changes by area.');
+  });
+});
+
+describe('after Porthole’s daemon is killed', () => {
+  test('runs a command that was waiting for approval', async ({ host, chat }) => {
+    const path = await startFileCommand(chat, 'Create the survivor file');
+    const request = await chat.waitForRequest();
+
+    await host.restartDaemon();
+    await chat.approveRequest(request);
+    await chat.waitForTurnEnd();
+
+    expect(existsSync(path)).toBe(true);
+    expect(await chat.listRequests()).toEqual([request]);
+    expect(await chat.listTexts('user')).toEqual(['Create the survivor file']);
+  });
+
+  test('applies an edit that was waiting for approval', async ({ host, chat }) => {
+    const path = join(chat.directory, 'status.txt');
+    await writeFile(path, 'open\n');
+    await chat.startTurn('Close the ticket', [
+      { type: 'editFile', path, oldText: 'open', newText: 'closed' },
+    ]);
+    const request = await chat.waitForRequest();
+
+    await host.restartDaemon();
+    await chat.approveRequest(request);
+    await chat.waitForTurnEnd();
+
+    expect(await readFile(path, 'utf8')).toBe('closed\n');
+  });
+
+  test('shows the reply of a turn that ended in the meantime', async ({ host, chat }) => {
+    await chat.startPausedTurn('Write while nobody looks', PAUSED_TEXT);
+
+    await host.testHost.killDaemon();
+    await host.model.releaseStreams();
+    await host.restartDaemon();
+
+    expect(await chat.waitForTurnEnd()).toMatchObject({ lastTurnOutcome: 'completed' });
+    expect(await chat.listTexts('agent')).toEqual([PAUSED_TEXT]);
+  });
+});
+
+describe('the shared daemon', () => {
+  test('keeps running through a force quit, which ends a detached command', async ({ host }) => {
+    const chat = await host.createChat({ permissionMode: codexFixture.unattendedMode });
+    const longCommand = createLongCommand();
+    const command = `set -m; (${longCommand.command} >/dev/null 2>&1 &); sleep 1000`;
+    await chat.startTurn('Detach the worker', [{ type: 'runCommands', commands: [command] }]);
+    await chat.waitUntil('the command is running', longCommand.isRunning);
+    const pidRecord = await readCodexFile(host, 'app-server-daemon/daemon.pid');
+
+    await host.client.forceQuitSession({ sessionId: chat.sessionId });
+
+    expect(await longCommand.isRunning()).toBe(false);
+    await runCodexDaemonCommand(host.sandbox, 'version');
+    expect(await readCodexFile(host, 'app-server-daemon/daemon.pid')).toBe(pidRecord);
+  });
+
+  test('ends the turn’s running command on an interrupt', async ({ host, chat }) => {
+    const longCommand = createLongCommand();
+    await chat.startTurn('Start the slow job', [
+      { type: 'runCommands', commands: [longCommand.command] },
+    ]);
+    await chat.approveRequest(await chat.waitForRequest());
+    await chat.waitUntil('the command is running', longCommand.isRunning);
+
+    await host.client.interruptSession({ sessionId: chat.sessionId });
+
+    await expect.poll(longCommand.isRunning).toBe(false);
+  });
+
+  test('fails a running turn when it stops, and says so', async ({ host, chat }) => {
+    await startFileCommand(chat, 'Create the doomed file');
+    await chat.waitForRequest();
+
+    await runCodexDaemonCommand(host.sandbox, 'stop');
+
+    expect((await chat.waitForTurnEnd()).lastTurnOutcome).not.toBe('completed');
+    expect(await chat.getErrorText()).toContain('background server stopped');
+  });
+
+  test('continues a conversation after it restarts', async ({ host, chat }) => {
+    await chat.runTurn('Remember the word walnut');
+
+    await runCodexDaemonCommand(host.sandbox, 'restart');
+    await chat.runTurn('Which nut was it?');
+
+    expect(getReceivedText(host.model, 'Which nut was it?')).toContain('Remember the word walnut');
+  });
+});
+
+test('does not make Codex trust a repository for good', async ({ host }) => {
+  const cwd = await host.sandbox.createProjectDirectory();
+  await promisify(execFile)('git', ['init', cwd], { env: host.sandbox.environment });
+  const chat = await host.createChat({ cwd });
+
+  await chat.runTurn('Look at the repository');
+
+  expect(await readCodexFile(host, 'config.toml')).not.toContain(cwd);
+});
