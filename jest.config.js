@@ -28,7 +28,7 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   // The first test of a cold run also pays for transforming React Native.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
     createProject('android', ['**/*.test.tsx']),
