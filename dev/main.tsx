@@ -1,6 +1,6 @@
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
 import { App } from '../App';
+import { completeReactNativeWeb } from './preview/completeReactNativeWeb';
 import { DeviceChrome } from './preview/DeviceChrome';
 import { parseLaunchOptions } from './preview/launchOptions';
 import { fetchPreviewConfig } from './preview/previewConfig';
@@ -8,8 +8,7 @@ import { createPreviewServices } from './preview/previewServices';
 import { PushBanner } from './preview/PushBanner';
 import { seedApp } from './standIns/seedApp';
 
-// The bottom sheet calls React Native's name for this function; react-native-web has the older one.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+completeReactNativeWeb();
 
 const { bridgeUrl } = await fetchPreviewConfig();
 const { services, controls } = createPreviewServices(bridgeUrl);

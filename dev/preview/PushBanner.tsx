@@ -1,18 +1,23 @@
 import type { PushPayload } from '@porthole/protocol';
 import { useEffect, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../src/components/AppText';
+import {
+  Pressable,
+  StyleSheet,
+  Text,
+  useColorScheme,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { PortholeMark } from '../../src/components/PortholeMark';
-import { Touchable } from '../../src/components/Touchable';
-import { createStyleHook, SHADOWS, SPACING } from '../../src/theme';
+import { DARK_COLORS, LIGHT_COLORS, SHADOWS, SPACING, TYPOGRAPHY } from '../../src/theme';
 import type { FakePushChannel } from '../standIns/fakePushChannel';
 import { findDevice } from './devices';
 
-const VISIBLE_DURATION_MS = 8000;
+const VISIBLE_DURATION_MS = 15_000;
 
 /** Shows the newest notification of the fake push service, as the system would. */
 export function PushBanner({ pushChannel }: { pushChannel: FakePushChannel }) {
-  const styles = useStyles();
+  const { mutedSurface, text: color } = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
   const top = findDevice(useWindowDimensions().width).insets.top + SPACING.xs;
   const [payload, setPayload] = useState<PushPayload>();
 
@@ -35,25 +40,26 @@ export function PushBanner({ pushChannel }: { pushChannel: FakePushChannel }) {
   };
 
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={`Notification: ${payload.title}`}
       onPress={openNotification}
-      style={[styles.banner, { top }]}
+      style={[styles.banner, { top, backgroundColor: mutedSurface }]}
     >
       <PortholeMark size={38} />
       <View style={styles.texts}>
-        <AppText variant="callout" weight="semibold" numberOfLines={1}>
+        <Text numberOfLines={1} style={[styles.title, { color }]}>
           {payload.title}
-        </AppText>
-        <AppText variant="subhead" numberOfLines={2}>
+        </Text>
+        <Text numberOfLines={2} style={[TYPOGRAPHY.subhead, { color }]}>
           {payload.text}
-        </AppText>
+        </Text>
       </View>
-    </Touchable>
+    </Pressable>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     alignSelf: 'center',
@@ -64,8 +70,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     gap: SPACING.md,
     padding: 14,
     borderRadius: 24,
-    backgroundColor: colors.surface,
     boxShadow: SHADOWS.raised,
   },
   texts: { flex: 1 },
-}));
+  title: { ...TYPOGRAPHY.callout, fontWeight: '600' },
+});

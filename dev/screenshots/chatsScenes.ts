@@ -9,7 +9,7 @@ async function selectSwipeAction(page: Page, title: string, label: string): Prom
 }
 
 async function searchFor(page: Page, query: string): Promise<void> {
-  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('button', { name: 'Search', exact: true }).click();
   await page.getByRole('searchbox').fill(query);
 }
 
@@ -26,7 +26,7 @@ export const CHATS_SCENES: Scene[] = [
     name: 'chats-several-hosts',
     seed: { hosts: ['buildServer', 'empty', 'studio'] },
     faults: { unreachableAddresses: [SAMPLE_HOSTS.buildServer.address] },
-    prepare: page => page.getByText(/Retrying in [3-9] s/).waitFor(),
+    prepare: page => page.getByText(/retrying in [3-9] s/).waitFor(),
   },
   {
     name: 'chats-swipe',

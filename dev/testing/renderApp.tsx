@@ -13,6 +13,11 @@ import { TestMenu } from './TestMenu';
 
 const runningHosts: DemoHost[] = [];
 
+/** The test renderer has no native views, about which every bottom sheet warns. */
+const SHEET_WARNING = "Couldn't find the scrollable node handle id!";
+const printWarning = console.warn;
+console.warn = (...values) => values[0] !== SHEET_WARNING && printWarning(...values);
+
 afterEach(async () => {
   await cleanup();
   await Promise.all(runningHosts.splice(0).map(host => host.close()));
@@ -51,6 +56,8 @@ export async function renderApp({
   device = 'phone',
   services = createTestServices(),
 }: RenderAppOptions = {}) {
+  // Hosts update the stores at any time, so React must not expect each update inside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const hostIds = seed ? await seedApp(services, seed) : [];
   services.sshClient.setFaults(faults);
   await resizeWindow(device);

@@ -1,10 +1,11 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useFeedback } from '../components/FeedbackProvider';
 import { useActions, useBackgroundError, useNavigationIntent } from '../hooks/useApp';
 import { useHostKeyReview } from '../hooks/useHosts';
 import type { NavigationIntent } from '../notifications/navigationIntent';
 import { createOpenChatAction, createShowScreenAction, createShowTabAction } from './actions';
+import type { RootNavigation } from './routes';
 
 function createIntentAction(intent: NavigationIntent) {
   switch (intent.screen) {
@@ -17,8 +18,7 @@ function createIntentAction(intent: NavigationIntent) {
   }
 }
 
-function useIntentRouting() {
-  const navigation = useNavigation();
+function useIntentRouting(navigation: RootNavigation) {
   const intent = useNavigationIntent();
   const { clearNavigationIntent, updateSettings } = useActions();
 
@@ -31,12 +31,11 @@ function useIntentRouting() {
   }, [intent, navigation, clearNavigationIntent, updateSettings]);
 }
 
-function useHostKeyReviewRouting() {
-  const navigation = useNavigation();
+function useHostKeyReviewRouting(navigation: RootNavigation) {
   const review = useHostKeyReview();
 
   useEffect(() => {
-    const isPresented = navigation.getState()?.routes.at(-1)?.name === 'HostKeyReview';
+    const isPresented = navigation.getState().routes.at(-1)?.name === 'HostKeyReview';
     if (review && !isPresented) navigation.navigate('HostKeyReview');
     if (!review && isPresented) navigation.dispatch(StackActions.pop());
   }, [review, navigation]);
@@ -54,10 +53,10 @@ function useBackgroundErrorToast() {
   }, [errorText, showToast, dismissBackgroundError]);
 }
 
-/** Reacts to what happens outside any screen. Mount it once the navigator is ready. */
-export function AppEvents() {
-  useIntentRouting();
-  useHostKeyReviewRouting();
+/** Reacts to what happens outside any screen. */
+export function AppEvents({ navigation }: { navigation: RootNavigation }) {
+  useIntentRouting(navigation);
+  useHostKeyReviewRouting(navigation);
   useBackgroundErrorToast();
   return null;
 }

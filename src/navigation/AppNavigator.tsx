@@ -1,13 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTheme } from '../theme';
-import { AppEvents } from './AppEvents';
 import { LoginSheets } from './LoginSheets';
 import { RootStack } from './RootStack';
 
 export function AppNavigator() {
   const { colors, isDark } = useTheme();
-  const [isReady, setIsReady] = useState(false);
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -15,9 +13,8 @@ export function AppNavigator() {
   }, [colors, isDark]);
 
   return (
-    <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
+    <NavigationContainer theme={navigationTheme}>
       <RootStack />
-      {isReady && <AppEvents />}
       <LoginSheets />
     </NavigationContainer>
   );

@@ -10,10 +10,17 @@ import { useSettings } from '../hooks/useSettings';
 import { ChangesScreen } from '../screens/changes/ChangesScreen';
 import { FileDiffScreen } from '../screens/changes/FileDiffScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
+import { HostEditorScreen } from '../screens/hostEditor/HostEditorScreen';
+import { HostKeyReviewScreen } from '../screens/hostKeyReview/HostKeyReviewScreen';
 import { ImageViewerScreen } from '../screens/imageViewer/ImageViewerScreen';
+import { NewChatScreen } from '../screens/newChat/NewChatScreen';
+import { ResumeSessionScreen } from '../screens/newChat/ResumeSessionScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useLayout } from '../theme';
+import { AppEvents } from './AppEvents';
 import type { RootStackParamList } from './routes';
 import { SplitView } from './SplitView';
 import { Tabs } from './Tabs';
@@ -47,7 +54,14 @@ export function RootStack() {
   return (
     <Stack.Navigator
       initialRouteName={hasSeenWelcome ? 'Tabs' : 'Welcome'}
-      layout={({ state, children }) => <SplitView state={state}>{children}</SplitView>}
+      layout={({ state, navigation, children }) => (
+        <>
+          <SplitView state={state} navigation={navigation}>
+            {children}
+          </SplitView>
+          <AppEvents navigation={navigation} />
+        </>
+      )}
       screenLayout={({ navigation, children }) => (
         <ErrorBoundary onGoBack={navigation.canGoBack() ? navigation.goBack : undefined}>
           {children}
@@ -55,7 +69,6 @@ export function RootStack() {
       )}
       screenOptions={({ route }) => ({
         headerShown: false,
-        title: 'Porthole',
         animation: getAnimation(route.name),
         contentStyle: { paddingLeft: isSplit ? 0 : insets.left, paddingRight: insets.right },
       })}
@@ -72,6 +85,12 @@ export function RootStack() {
       <Stack.Screen name="Changes" component={ChangesScreen} />
       <Stack.Screen name="FileDiff" component={FileDiffScreen} />
       <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+      <Stack.Screen name="NewChat" component={NewChatScreen} />
+      <Stack.Screen name="ResumeSession" component={ResumeSessionScreen} />
+      <Stack.Screen name="HostEditor" component={HostEditorScreen} />
+      <Stack.Screen name="HostKeyReview" component={HostKeyReviewScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,8 +1,4 @@
-import {
-  getFocusedRouteNameFromRoute,
-  useNavigation,
-  type NavigationState,
-} from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,13 +16,18 @@ import {
   useBottomInset,
 } from '../theme';
 import { createOpenChatAction, createShowTabAction, getRouteChat } from './actions';
+import type { RootNavigation } from './routes';
 import { TAB_ICONS } from './tabIcons';
 
 const FOOTER_TABS = ['Hosts', 'Settings'] as const;
 
-export function Sidebar({ state }: { state: NavigationState }) {
+export interface SidebarProps {
+  state: NavigationState;
+  navigation: RootNavigation;
+}
+
+export function Sidebar({ state, navigation }: SidebarProps) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const leftInset = useSafeAreaInsets().left;
   const paddingBottom = useBottomInset();
   const selectedChat = state.routes.flatMap(route => getRouteChat(route) ?? []).at(-1);

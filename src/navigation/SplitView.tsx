@@ -1,25 +1,23 @@
-import type { NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../theme';
-import { Sidebar } from './Sidebar';
+import { Sidebar, type SidebarProps } from './Sidebar';
 
 const FULL_WINDOW_ROUTES = ['Welcome', 'ImageViewer'];
 
-interface SplitViewProps {
-  state: NavigationState;
+interface SplitViewProps extends SidebarProps {
   /** The root stack's screens. */
   children: ReactNode;
 }
 
-export function SplitView({ state, children }: SplitViewProps) {
+export function SplitView({ state, navigation, children }: SplitViewProps) {
   const { isSplit } = useLayout();
   const isFullWindow = state.routes.some(route => FULL_WINDOW_ROUTES.includes(route.name));
   return (
     <View style={styles.split}>
       {isSplit && (
         <View style={isFullWindow && styles.hidden}>
-          <Sidebar state={state} />
+          <Sidebar state={state} navigation={navigation} />
         </View>
       )}
       <View style={styles.detail}>{children}</View>

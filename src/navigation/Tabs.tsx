@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
+import { HostsScreen } from '../screens/hosts/HostsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useLayout } from '../theme';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -14,6 +16,8 @@ export function Tabs() {
       tabBar={props => !isSplit && <TabBar {...props} />}
     >
       <Tab.Screen name="Chats" component={ChatsScreen} />
+      <Tab.Screen name="Hosts" component={HostsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,5 +1,5 @@
 import type { PairingDetails } from '@porthole/protocol';
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigationHelpers, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ChatReference } from '../chat/chat';
 
@@ -14,6 +14,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Search: undefined;
   NewChat: { hostId?: string } | undefined;
+  ResumeSession: { hostId: string };
   Chat: ChatReference & { focusSeq?: number };
   Changes: ChatReference;
   FileDiff: ChatReference & { path: string };
@@ -23,6 +24,9 @@ export type RootStackParamList = {
   About: undefined;
   Licenses: undefined;
 };
+
+/** Acts on the root stack. The container's own object acts on whichever navigator has the focus. */
+export type RootNavigation = NavigationHelpers<RootStackParamList>;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type Ref } from 'react';
 import { RefreshControl } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { isSameChat, type ChatReference } from '../../chat/chat';
@@ -16,12 +16,18 @@ import { SwipeableChatRow } from './SwipeableChatRow';
 const CLOCK_INTERVAL_MS = 20_000;
 
 export interface ChatListProps {
+  listRef?: Ref<FlashListRef<ChatListItem>>;
   isInSidebar?: boolean;
   selectedChat?: ChatReference;
   onOpenChat(chat: ChatReference): void;
 }
 
-export function ChatList({ isInSidebar = false, selectedChat, onOpenChat }: ChatListProps) {
+export function ChatList({
+  listRef,
+  isInSidebar = false,
+  selectedChat,
+  onOpenChat,
+}: ChatListProps) {
   const { colors } = useTheme();
   const sections = useChatSections();
   const { refreshChats } = useActions();
@@ -71,6 +77,7 @@ export function ChatList({ isInSidebar = false, selectedChat, onOpenChat }: Chat
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.key}

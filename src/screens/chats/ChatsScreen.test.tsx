@@ -80,7 +80,7 @@ describe('host status', () => {
   test('an unreachable host keeps its cached chats, marked Disconnected', async () => {
     await renderApp({ seed: { hosts: ['studio'] }, faults: { isNetworkOff: true } });
 
-    await screen.findByText(/^Retrying in \d+ s$/);
+    await screen.findByText(/^Unreachable · retrying in \d+ s$/);
 
     expect(await findChatRow('Fix login redirect')).toHaveTextContent(/Disconnected/);
   });
@@ -91,7 +91,7 @@ describe('host status', () => {
       faults: { unreachableAddresses: [SAMPLE_HOSTS.buildServer.address] },
     });
 
-    await screen.findByText(/^Retrying in/);
+    await screen.findByText(/retrying in/);
 
     expect(await screen.findByText('1 needs input')).toBeOnTheScreen();
   });
@@ -149,7 +149,7 @@ test('pulling to refresh connects to an unreachable host', async () => {
     seed: { hosts: ['studio'] },
     faults: { isNetworkOff: true },
   });
-  await screen.findByText(/^Retrying in/);
+  await screen.findByText(/retrying in/);
   // The background pauses automatic retries, so only the refresh can connect.
   await act(() => services.lifecycle.setForeground(false));
   services.sshClient.setFaults({ isNetworkOff: false });

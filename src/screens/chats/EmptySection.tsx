@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { useActions } from '../../hooks/useApp';
 import { isTransientFailure } from '../../connection/connectionState';
 import { describeConnection } from '../../connection/describeConnection';
+import { useActions } from '../../hooks/useApp';
+import type { ChatSection } from '../../hooks/useChats';
 import { SPACING } from '../../theme';
-import type { ChatSection } from './chatListItems';
 
 interface EmptySectionProps {
   section: ChatSection;
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.listGutter,
   },
   title: { flex: 1 },
-  screen: { paddingTop: '12%' },
+  screen: { paddingTop: '24%' },
 });

@@ -6,20 +6,21 @@ import { Touchable } from '../../components/Touchable';
 import { useConnectionStep } from '../../components/useConnectionStep';
 import { isTransientFailure } from '../../connection/connectionState';
 import { describeConnection } from '../../connection/describeConnection';
+import type { ChatSection } from '../../hooks/useChats';
 import { useNow } from '../../hooks/useNow';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
-import type { ChatSection } from './chatListItems';
 
 const COUNTDOWN_INTERVAL_MS = 500;
 
-function RetryCountdown({ nextRetryAt }: { nextRetryAt: number }) {
+function RetryCountdown({ prefix, nextRetryAt }: { prefix: string; nextRetryAt: number }) {
   const now = useNow(COUNTDOWN_INTERVAL_MS);
-  return `Retrying in ${Math.max(1, Math.round((nextRetryAt - now) / 1000))} s`;
+  return `${prefix} in ${Math.max(1, Math.round((nextRetryAt - now) / 1000))} s`;
 }
 
 function HostStatus({ section: { connection, chats } }: { section: ChatSection }) {
   if (isTransientFailure(connection) && connection.nextRetryAt !== undefined) {
-    return <RetryCountdown nextRetryAt={connection.nextRetryAt} />;
+    const prefix = connection.status === 'unreachable' ? 'Unreachable · retrying' : 'Retrying';
+    return <RetryCountdown prefix={prefix} nextRetryAt={connection.nextRetryAt} />;
   }
   const needsInputCount = chats.filter(chat => chat.state === 'needs_input').length;
   if (connection.status !== 'connected' || needsInputCount === 0) {
@@ -84,6 +85,6 @@ const styles = StyleSheet.create({
   line: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1 },
   status: { fontVariant: ['tabular-nums'] },
-  retryButton: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  retryButton: { minHeight: MIN_TARGET_SIZE, maxWidth: '62%', justifyContent: 'center' },
   banner: { marginBottom: SPACING.xs },
 });

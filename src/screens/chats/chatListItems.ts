@@ -1,7 +1,5 @@
 import { getChatKey, type Chat } from '../../chat/chat';
-import type { useChatSections } from '../../hooks/useChats';
-
-export type ChatSection = ReturnType<typeof useChatSections>[number];
+import type { ChatSection } from '../../hooks/useChats';
 
 export type ChatListItem = { key: string } & (
   { type: 'header' | 'skeleton' | 'empty'; section: ChatSection } | { type: 'chat'; chat: Chat }
@@ -11,7 +9,9 @@ function createSectionBody(section: ChatSection): ChatListItem[] {
   if (section.chats.length > 0) {
     return section.chats.map(chat => ({ type: 'chat', key: getChatKey(chat), chat }));
   }
-  const type = section.isLoading ? 'skeleton' : 'empty';
+  const { connection, isLoading } = section;
+  const isFirstAttempt = connection.status === 'connecting' && !connection.isRetry;
+  const type = isLoading || isFirstAttempt ? 'skeleton' : 'empty';
   return [{ type, key: `${type}:${section.host.id}`, section }];
 }
 
