@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { describe, expect } from 'vitest';
+import { z } from 'zod';
 import type { AgentFixture } from './agentFixture';
 import { type AgentHost, startAgentHost } from './agentHost';
 import { startFileCommand } from './cases/approvalCases';
@@ -15,10 +16,23 @@ import { getReceivedText } from './modelScript';
 const PAUSED_TEXT =
   'The background server has a long story, and this sentence is only the start of it.';
 
-/** Asks questions as the default model does outside plan mode: without waiting for the answer. */
-const asyncQuestionFixture: AgentFixture = {
+/** As a command of a `runCommands` reply, starts a subagent, which continues the same script. */
+const SPAWN_SUBAGENT = 'spawn a subagent';
+
+/** Uses the tools that only Codex has. Outside plan mode, its model asks without waiting for the answer. */
+const featureFixture: AgentFixture = {
   ...codexFixture,
   translateReply(reply) {
+    if (reply.type === 'runCommands' && reply.commands.includes(SPAWN_SUBAGENT)) {
+      const input = { task_name: 'worker', fork_turns: 'all', message: 'Help out' };
+      return [
+        {
+          toolCalls: [
+            { name: 'spawn_agent', namespace: 'collaboration', arguments: JSON.stringify(input) },
+          ],
+        },
+      ];
+    }
     if (reply.type !== 'askQuestions') return codexFixture.translateReply(reply);
     const questions = reply.questions.map(({ text, options }) => ({ title: text, options }));
     return [
@@ -29,10 +43,15 @@ const asyncQuestionFixture: AgentFixture = {
   },
 };
 
-const test = createContractTest(() => startAgentHost(asyncQuestionFixture));
+const test = createContractTest(() => startAgentHost(featureFixture));
 
 function readCodexFile({ sandbox }: AgentHost, path: string): Promise<string> {
   return readFile(join(sandbox.homeDirectory, '.codex', path), 'utf8');
+}
+
+async function readSharedDaemonPid(host: AgentHost): Promise<number> {
+  const record = JSON.parse(await readCodexFile(host, 'app-server-daemon/daemon.pid'));
+  return z.object({ pid: z.number() }).parse(record).pid;
 }
 
 describe('asynchronous questions', () => {
@@ -120,6 +139,23 @@ describe('after Porthole’s daemon is killed', () => {
     expect(await readFile(path, 'utf8')).toBe('closed\n');
   });
 
+  test('runs a subagent’s command that was waiting for approval', async ({ host, chat }) => {
+    // The thread and its subagent each take one of the two commands, and wait for its approval.
+    await chat.startTurn('Share the work', [
+      { type: 'runCommands', commands: [SPAWN_SUBAGENT] },
+      { type: 'runCommands', commands: ['touch first'] },
+      { type: 'runCommands', commands: ['touch second'] },
+    ]);
+    await expect.poll(() => chat.listRequests()).toHaveLength(2);
+
+    await host.restartDaemon();
+    for (const request of await chat.listRequests()) await chat.approveRequest(request);
+
+    await expect
+      .poll(() => readdir(chat.directory))
+      .toEqual(expect.arrayContaining(['first', 'second']));
+  });
+
   test('shows the reply of a turn that ended in the meantime', async ({ host, chat }) => {
     await chat.startPausedTurn('Write while nobody looks', PAUSED_TEXT);
 
@@ -139,13 +175,13 @@ describe('the shared daemon', () => {
     const command = `set -m; (${longCommand.command} >/dev/null 2>&1 &); sleep 1000`;
     await chat.startTurn('Detach the worker', [{ type: 'runCommands', commands: [command] }]);
     await chat.waitUntil('the command is running', longCommand.isRunning);
-    const pidRecord = await readCodexFile(host, 'app-server-daemon/daemon.pid');
+    const pid = await readSharedDaemonPid(host);
 
     await host.client.forceQuitSession({ sessionId: chat.sessionId });
 
     expect(await longCommand.isRunning()).toBe(false);
     await runCodexDaemonCommand(host.sandbox, 'version');
-    expect(await readCodexFile(host, 'app-server-daemon/daemon.pid')).toBe(pidRecord);
+    expect(await readSharedDaemonPid(host)).toBe(pid);
   });
 
   test('ends the turn’s running command on an interrupt', async ({ host, chat }) => {
@@ -161,13 +197,13 @@ describe('the shared daemon', () => {
     await expect.poll(longCommand.isRunning).toBe(false);
   });
 
-  test('fails a running turn when it stops, and says so', async ({ host, chat }) => {
+  test('fails a running turn when it crashes, and says so', async ({ host, chat }) => {
     await startFileCommand(chat, 'Create the doomed file');
     await chat.waitForRequest();
 
-    await runCodexDaemonCommand(host.sandbox, 'stop');
+    process.kill(await readSharedDaemonPid(host), 'SIGKILL');
 
-    expect((await chat.waitForTurnEnd()).lastTurnOutcome).not.toBe('completed');
+    expect(await chat.waitForTurnEnd()).toMatchObject({ lastTurnOutcome: 'failed' });
     expect(await chat.getErrorText()).toContain('background server stopped');
   });
 

@@ -78,7 +78,7 @@ export class CodexSession implements AgentSession {
   }
 
   answerRequest(requestId: string, answer: RequestAnswer): Promise<void> {
-    return this.translator.requests.answer(requestId, answer);
+    return this.translator.requests.answerCard(requestId, answer);
   }
 
   async applySetting(setting: SettingName, value: string): Promise<void> {
@@ -132,7 +132,7 @@ export class CodexSession implements AgentSession {
 
   async hasRunningChildren(): Promise<boolean> {
     const processes = await listThreadProcesses(this.connection, this.translator.threadIds);
-    return processes.length > 0 || this.translator.turnIdsByThreadId.size > 0;
+    return processes.length > 0 || this.translator.isAnyTurnRunning;
   }
 
   closeSession(): Promise<void> {

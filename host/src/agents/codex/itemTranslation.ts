@@ -7,7 +7,7 @@ import { getDisplayText, isAnswerMessage } from './userMessages';
 const REMEDIES: Record<string, string> = {
   contextWindowExceeded: 'Send /compact to free up context.',
   modelNotFound: 'Send /model to choose another model.',
-  unauthorized: `Sign in again on the computer with: ${AGENT_DESCRIPTORS.codex.signInCommand}`,
+  unauthorized: `Sign in again on the computer with “${AGENT_DESCRIPTORS.codex.signInCommand}”.`,
 };
 
 /** Translates one item without regard to the items around it. An unknown type gives nothing. */
@@ -46,6 +46,15 @@ export function translateItem(item: ThreadItem, cwd: string, isCompleted: boolea
 function formatTurnError({ message, additionalDetails, codexErrorInfo }: TurnError): string {
   const remedy = typeof codexErrorInfo === 'string' ? REMEDIES[codexErrorInfo] : undefined;
   return [message, additionalDetails, remedy].filter(Boolean).join('\n');
+}
+
+/** Codex can retry for a long time, so the first retry of a turn says why nothing is happening. */
+export function translateRetry(
+  turnId: string,
+  { message, additionalDetails }: TurnError,
+): AgentUpdate {
+  const text = `Codex is trying again: ${additionalDetails ?? message}`;
+  return { type: 'notice', severity: 'info', text, sourceId: `${turnId}:retry` };
 }
 
 export function translateTurnEnd(turn: Turn): AgentUpdate[] {

@@ -11,6 +11,7 @@ import type {
   ThreadSettings,
   ThreadStatus,
   Turn,
+  TurnError,
   TurnsPage,
   UserInput,
 } from './threadTypes';
@@ -65,7 +66,12 @@ export interface ClientMethods {
   'config/batchWrite'(params: {
     edits: { keyPath: string; value: string; mergeStrategy: 'replace' }[];
   }): object;
-  'thread/list'(params: { limit: number; sortKey: 'updated_at'; modelProviders: string[] }): {
+  'thread/list'(params: {
+    limit: number;
+    sortKey: 'updated_at';
+    modelProviders?: string[];
+    ancestorThreadId?: string;
+  }): {
     data: Thread[];
   };
   'thread/loaded/list'(params: object): { data: string[] };
@@ -108,6 +114,10 @@ export type ThreadNotification = { id?: undefined } & (
   | { method: 'thread/settings/updated'; params: ThreadParams<{ threadSettings: ThreadSettings }> }
   | { method: 'thread/tokenUsage/updated'; params: ThreadParams<{ tokenUsage: ThreadTokenUsage }> }
   | { method: 'turn/started' | 'turn/completed'; params: ThreadParams<{ turn: Turn }> }
+  | {
+      method: 'error';
+      params: ThreadParams<{ turnId: string; error: TurnError; willRetry: boolean }>;
+    }
   | { method: 'turn/plan/updated'; params: ThreadParams<{ plan: TurnPlanStep[] }> }
   | { method: 'item/started' | 'item/completed'; params: ThreadParams<{ item: ThreadItem }> }
   | { method: 'item/agentMessage/delta'; params: ThreadParams<{ delta: string }> }

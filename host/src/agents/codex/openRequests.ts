@@ -3,7 +3,7 @@ import type { AgentRequest, AgentUpdate, RequestAnswer } from '@porthole/protoco
 
 /** Cards whose answers go to Codex together, once each card has one. */
 export interface CardGroup {
-  /** Finds the group again in `close`. */
+  /** Finds the group again in `closeGroup`. */
   key: string;
   /** Distinguishes groups that reuse a `key`. With `key`, it is the same after a restart of the daemon. */
   scope?: string;
@@ -22,7 +22,7 @@ export class OpenRequests {
   private readonly entriesByKey = new Map<string, { group: CardGroup; cards: OpenCard[] }>();
 
   /** Codex repeats pending requests to each new subscription, so a group gives nothing more until it is closed. */
-  open(group: CardGroup): AgentUpdate[] {
+  openGroup(group: CardGroup): AgentUpdate[] {
     const { key, scope = '', outlivesTurn } = group;
     if (this.entriesByKey.has(key)) return [];
     const updates = group.cards.map((request, index) => {
@@ -37,7 +37,7 @@ export class OpenRequests {
     return updates;
   }
 
-  close(key: string, isAnswered: boolean): AgentUpdate[] {
+  closeGroup(key: string, isAnswered: boolean): AgentUpdate[] {
     const cards = this.entriesByKey.get(key)?.cards ?? [];
     this.entriesByKey.delete(key);
     // Codex does not say how another client answered.
@@ -51,7 +51,7 @@ export class OpenRequests {
     return this.findEntry(requestId) !== undefined;
   }
 
-  async answer(requestId: string, answer: RequestAnswer): Promise<void> {
+  async answerCard(requestId: string, answer: RequestAnswer): Promise<void> {
     const entry = this.findEntry(requestId);
     if (!entry) throw new HostError('request_not_pending', 'Codex is no longer waiting for it.');
     entry.cards = entry.cards.map(card =>

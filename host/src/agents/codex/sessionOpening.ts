@@ -12,7 +12,7 @@ import { listEffortLevels, readCatalog } from './modelCatalog';
 import { getModeSettings } from './permissionModes';
 import { createTrustConfig } from './projectTrust';
 import type { SharedDaemon } from './sharedDaemon';
-import { readIsSignedIn } from './signInStatus';
+import { checkAccountSignIn } from './signInStatus';
 import { createSettingsUpdate } from './threadSettings';
 import type { ThreadDependencies, ThreadSubscription } from './threadSubscription';
 import type { Thread } from './threadTypes';
@@ -77,7 +77,7 @@ async function loadThread(
   if (agentSessionId === undefined) return startThread(dependencies, options, overrides);
   try {
     return await resumeThread(dependencies, { ...options, agentSessionId }, subscription =>
-      subscription.load(overrides),
+      subscription.loadThread(overrides),
     );
   } catch (error) {
     if (hasErrorText(error, 'is closing')) {
@@ -107,7 +107,7 @@ export async function startSession(
   const { cwd, model, effort, permissionMode } = options;
   const connection = await adapter.daemon.getConnection(options.signal);
   const [isSignedIn, catalog, trustConfig] = await Promise.all([
-    readIsSignedIn(connection),
+    checkAccountSignIn(connection),
     readCatalog(connection),
     options.isDirectoryTrusted ? createTrustConfig(adapter.daemon, cwd) : {},
   ]);
@@ -115,7 +115,7 @@ export async function startSession(
     const { signInCommand } = AGENT_DESCRIPTORS.codex;
     throw new HostError(
       'agent_signed_out',
-      `Codex isn’t signed in on this computer. Sign in with: ${signInCommand}`,
+      `Codex is signed out. Sign in on the computer with “${signInCommand}”. On a Mac, also run “porthole start” at the desk.`,
     );
   }
 
@@ -162,11 +162,12 @@ export async function attachSession(
 
   try {
     const session = await resumeThread({ ...adapter, connection, catalog }, options, subscription =>
-      subscription.join(),
+      subscription.joinThread(),
     );
     // Only another client keeps an idle thread loaded. A running turn's prompt shows who started it.
     const { translator, subscription } = session;
-    if (thread.status.type !== 'active' || options.origin === 'terminal') {
+    const isIdle = thread.status.type !== 'active' && !translator.isAnyTurnRunning;
+    if (isIdle || options.origin === 'terminal') {
       subscription.emitUpdates(translator.markTerminal());
     }
     subscription.unsubscribeIfIdle();

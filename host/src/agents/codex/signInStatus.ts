@@ -6,7 +6,7 @@ import type { SharedDaemon } from './sharedDaemon';
 
 const CUSTOM_PROVIDER_PATTERN = /^\s*model_provider\s*=/m;
 
-export async function readIsSignedIn(connection: AppServerConnection): Promise<boolean> {
+export async function checkAccountSignIn(connection: AppServerConnection): Promise<boolean> {
   const { account, requiresOpenaiAuth } = await connection.sendRequest('account/read', {});
   return Boolean(account) || !requiresOpenaiAuth;
 }
@@ -22,8 +22,8 @@ async function hasCustomProvider({ codexHome }: SharedDaemon): Promise<boolean> 
  */
 export async function checkSignIn(daemon: SharedDaemon): Promise<boolean> {
   const connection = await daemon.findConnection();
-  if (connection) return readIsSignedIn(connection);
-  if (await hasCustomProvider(daemon)) return readIsSignedIn(await daemon.getConnection());
+  if (connection) return checkAccountSignIn(connection);
+  if (await hasCustomProvider(daemon)) return checkAccountSignIn(await daemon.getConnection());
   return daemon.runCommand(['login', 'status']).then(
     () => true,
     () => false,

@@ -2,7 +2,12 @@ import { getErrorMessage } from '@porthole/protocol';
 import type { AgentSessionOptions, AgentUpdate } from '@porthole/protocol/sessions';
 import { type AppServerConnection, CONNECTION_LOST_MESSAGE } from './appServerConnection';
 import type { ThreadMessage, ThreadOverrides, ThreadStartResponse } from './messageTypes';
-import { listTurnsAfter, TURNS_PAGE_PARAMS } from './threadHistory';
+import {
+  joinRunningSubagents,
+  listTurnsAfter,
+  subscribeToThread,
+  waitForRepeatedRequests,
+} from './threadHistory';
 import { getResponseSettings, translateSettings } from './threadSettings';
 import type { ThreadTranslator } from './threadTranslator';
 import type { CodexModel, ThreadSettings, ThreadStatus } from './threadTypes';
@@ -26,6 +31,7 @@ export interface ThreadDependencies {
  */
 export class ThreadSubscription {
   private settings: ThreadSettings | undefined;
+  private status: ThreadStatus | undefined;
   private isSubscribed = false;
   private historyCursor: string | undefined;
   /** Holds the messages that arrive while earlier history is being read. */
@@ -58,17 +64,18 @@ export class ThreadSubscription {
   /** Takes over the subscription that `thread/start` or `thread/resume` made. */
   adoptResponse(response: ThreadStartResponse): void {
     this.isSubscribed = true;
+    this.status ??= response.thread.status;
     this.recordSettings(getResponseSettings(response));
   }
 
   /** Loads the thread from disk with `overrides` and subscribes, without replaying its history. */
-  async load(overrides: ThreadOverrides): Promise<void> {
+  async loadThread(overrides: ThreadOverrides): Promise<void> {
     const params = { ...overrides, threadId: this.threadId, excludeTurns: true as const };
     this.adoptResponse(await this.dependencies.connection.sendRequest('thread/resume', params));
   }
 
   /** Subscribes to the loaded thread, and emits its history after the cursor and its pending requests. */
-  join(): Promise<void> {
+  joinThread(): Promise<void> {
     return this.runInOrder(() => this.subscribe());
   }
 
@@ -82,8 +89,9 @@ export class ThreadSubscription {
 
   unsubscribeIfIdle(): void {
     this.runInBackground(async () => {
-      const { hasTerminal, turnIdsByThreadId } = this.translator;
-      if (hasTerminal && turnIdsByThreadId.size === 0) await this.unsubscribe();
+      // The status changes before `turn/started` and before `turn/completed`, so both are checked.
+      const isBusy = this.status?.type === 'active' || this.translator.isAnyTurnRunning;
+      if (this.translator.hasTerminal && !isBusy) await this.unsubscribe();
     });
   }
 
@@ -134,11 +142,7 @@ export class ThreadSubscription {
   private async subscribe(): Promise<void> {
     if (this.isSubscribed) return;
     const { connection } = this.dependencies;
-    const resumeParams = { threadId: this.threadId, excludeTurns: true as const };
-    const response = await connection.sendRequest('thread/resume', {
-      ...resumeParams,
-      initialTurnsPage: TURNS_PAGE_PARAMS,
-    });
+    const response = await subscribeToThread(connection, this.threadId);
     const isRejoining = this.settings !== undefined;
     this.adoptResponse(response);
 
@@ -155,9 +159,11 @@ export class ThreadSubscription {
       // A turn that ended before the first subscription is history, and must not alert the user.
       const isTurnNew = isRejoining || this.translator.isTurnRunning;
       this.emitUpdates(updates.filter(update => isTurnNew || update.type !== 'turnStarted'));
-      // Codex repeats pending requests after its response. A second response comes after all of them.
-      if (this.translator.isTurnRunning)
-        await connection.sendRequest('thread/resume', resumeParams);
+      if (this.translator.isTurnRunning) await waitForRepeatedRequests(connection, this.threadId);
+      if (isRejoining) return;
+      for (const { threadId, turn } of await joinRunningSubagents(connection, this.threadId)) {
+        this.emitUpdates(this.translator.replaySubagentTurn(threadId, turn));
+      }
     } finally {
       this.deferredMessages = undefined;
       deferredMessages.forEach(message => this.receiveMessage(message));
@@ -167,9 +173,12 @@ export class ThreadSubscription {
   private async unsubscribe(): Promise<void> {
     if (!this.isSubscribed) return;
     this.isSubscribed = false;
-    await this.dependencies.connection.sendRequest('thread/unsubscribe', {
-      threadId: this.threadId,
-    });
+    const { connection } = this.dependencies;
+    await Promise.all(
+      [...this.translator.threadIds].map(threadId =>
+        connection.sendRequest('thread/unsubscribe', { threadId }),
+      ),
+    );
   }
 
   private recordSettings(settings: ThreadSettings): void {
@@ -182,25 +191,25 @@ export class ThreadSubscription {
     if (!this.translator.threadIds.has(message.params.threadId)) return;
 
     if (message.params.threadId === this.threadId) {
-      if (message.method === 'thread/status/changed')
-        return this.handleStatus(message.params.status);
-      if (message.method === 'thread/settings/updated')
-        return this.recordSettings(message.params.threadSettings);
+      const { method, params } = message;
+      if (method === 'thread/status/changed') return this.handleStatus(params.status);
+      if (method === 'thread/settings/updated') return this.recordSettings(params.threadSettings);
     }
     this.emitUpdates(this.translator.translateMessage(message));
     if (message.method === 'turn/completed') this.unsubscribeIfIdle();
   }
 
   private handleStatus(status: ThreadStatus): void {
-    // Until the first response, a status describes an earlier load of the thread.
+    this.status = status;
+    // Until the first response, an unloading belongs to an earlier load of the thread.
     if (!this.settings) return;
     if (status.type === 'notLoaded') {
       this.dispose();
       this.emitUpdates([{ type: 'closed' }]);
-    } else if (status.type === 'active' && !this.isSubscribed) {
-      this.runInBackground(() => this.subscribe());
-      this.unsubscribeIfIdle();
+      return;
     }
+    if (status.type === 'active') this.runInBackground(() => this.subscribe());
+    this.unsubscribeIfIdle();
   }
 
   private handleConnectionLoss(): void {

@@ -52,7 +52,7 @@ function createRunningThread() {
   }
 
   function answer(requestId: string | undefined, selectedChoiceNumbers: number[], text?: string) {
-    return translator.requests.answer(requestId ?? '', { selectedChoiceNumbers, text });
+    return translator.requests.answerCard(requestId ?? '', { selectedChoiceNumbers, text });
   }
 
   function requestCommandApproval(params: object = {}): AgentUpdate[] {
@@ -270,6 +270,14 @@ describe('turns', () => {
         text: 'Out of context.\nSend /compact to free up context.',
       },
       { type: 'turnEnded', outcome: 'failed' },
+    ]);
+  });
+
+  test('a retry says why the turn is waiting', () => {
+    const error = { message: 'Reconnecting... 1/5', additionalDetails: 'Connection refused' };
+
+    expect(createRunningThread().receive('error', { error, willRetry: true })).toMatchObject([
+      { type: 'notice', text: 'Codex is trying again: Connection refused' },
     ]);
   });
 

@@ -6,26 +6,24 @@ import {
   type FollowUpActions,
   PLAN_CARD_KEY,
 } from './followUpCards';
-import { translateEndedTurn, translateItem, translateTurnEnd } from './itemTranslation';
+import {
+  translateEndedTurn,
+  translateItem,
+  translateRetry,
+  translateTurnEnd,
+} from './itemTranslation';
 import type {
-  RpcId,
   ThreadMessage,
   ThreadNotification,
-  ThreadRequest,
   ThreadTokenUsage,
   TurnPlanStep,
 } from './messageTypes';
 import { OpenRequests } from './openRequests';
-import { createRequestForm } from './requestForms';
+import { type RequestActions, translateRequest } from './requestTranslation';
 import type { FileUpdateChange, ThreadItem, ThreadItemOf, Turn } from './threadTypes';
 import { isOwnMessage, listQuestionReplies } from './userMessages';
 
-export interface ThreadActions extends FollowUpActions {
-  sendResponse(id: RpcId, result: object): void;
-  refuseRequest(request: ThreadRequest): void;
-  /** Adds `text` to the turn that asked, which reads it with the response. */
-  sendNote(threadId: string, turnId: string, text: string): Promise<void>;
-}
+export type ThreadActions = RequestActions & FollowUpActions;
 
 function translateTask({ step, status }: TurnPlanStep): Task {
   return { text: step, status: status === 'inProgress' ? 'in_progress' : status };
@@ -58,6 +56,11 @@ export class ThreadTranslator {
     return this.turnIdsByThreadId.has(this.threadId);
   }
 
+  /** Includes the turns of subagents. */
+  get isAnyTurnRunning(): boolean {
+    return this.turnIdsByThreadId.size > 0;
+  }
+
   markTerminal(): AgentUpdate[] {
     if (this.hasTerminal) return [];
     this.hasTerminal = true;
@@ -71,12 +74,16 @@ export class ThreadTranslator {
 
   translateMessage(message: ThreadMessage): AgentUpdate[] {
     if (message.id === undefined) return this.translateNotification(message);
-    try {
-      return this.translateRequest(message);
-    } catch {
-      // A newer Codex has changed the params of a known request.
-      return this.translateUnsupportedRequest(message);
-    }
+    const { actions, changesByItemId, cwd, hasTerminal, requests } = this;
+    const isSubagent = message.params.threadId !== this.threadId;
+    return translateRequest(message, {
+      actions,
+      changesByItemId,
+      cwd,
+      hasTerminal,
+      isSubagent,
+      requests,
+    });
   }
 
   /** Translates `turns`, oldest first. The last one is treated as live, so its open cards can be answered. */
@@ -101,6 +108,14 @@ export class ThreadTranslator {
     );
   }
 
+  replaySubagentTurn(threadId: string, turn: Turn): AgentUpdate[] {
+    this.threadIds.add(threadId);
+    this.beginTurn(threadId, turn.id);
+    return turn.items.flatMap(item =>
+      this.translateLiveItem(threadId, item, item.completedAtMs !== null),
+    );
+  }
+
   private translateNotification({ method, params }: ThreadNotification): AgentUpdate[] {
     const isSubagent = params.threadId !== this.threadId;
     switch (method) {
@@ -113,13 +128,15 @@ export class ThreadTranslator {
         return this.translateLiveItem(params.threadId, params.item, method === 'item/completed');
       case 'item/agentMessage/delta':
         return isSubagent ? [] : [{ type: 'textDelta', text: params.delta }];
+      case 'error':
+        return params.willRetry ? [translateRetry(params.turnId, params.error)] : [];
       case 'turn/plan/updated':
         return isSubagent ? [] : [{ type: 'tasks', tasks: params.plan.map(translateTask) }];
       case 'thread/tokenUsage/updated':
         return isSubagent ? [] : this.recordTokenUsage(params.tokenUsage);
       case 'serverRequest/resolved':
         // The requests of an interrupted turn are resolved after it has ended.
-        return this.requests.close(
+        return this.requests.closeGroup(
           String(params.requestId),
           this.turnIdsByThreadId.has(params.threadId),
         );
@@ -131,7 +148,7 @@ export class ThreadTranslator {
   private beginTurn(threadId: string, turnId: string): AgentUpdate[] {
     this.turnIdsByThreadId.set(threadId, turnId);
     if (threadId !== this.threadId) return [];
-    return [...this.requests.close(PLAN_CARD_KEY, false), { type: 'turnStarted' }];
+    return [...this.requests.closeGroup(PLAN_CARD_KEY, false), { type: 'turnStarted' }];
   }
 
   private endTurn(threadId: string, turn: Turn): AgentUpdate[] {
@@ -142,7 +159,7 @@ export class ThreadTranslator {
 
     // Approving a plan starts a turn, so its card waits for the end of this one.
     const planUpdates = this.proposedPlan
-      ? this.requests.open(createPlanCard(this.proposedPlan, this.actions))
+      ? this.requests.openGroup(createPlanCard(this.proposedPlan, this.actions))
       : [];
     this.proposedPlan = undefined;
     return [...planUpdates, ...translateTurnEnd(turn)];
@@ -173,12 +190,12 @@ export class ThreadTranslator {
     }
     if (item.type === 'agentMessage' && item.questions?.length) {
       return createAsyncQuestionCards(item, this.actions).flatMap(group =>
-        this.requests.open(group),
+        this.requests.openGroup(group),
       );
     }
     if (item.type === 'userMessage') {
       const closings = listQuestionReplies(item).flatMap(reply =>
-        this.requests.close(reply.questionItemId, true),
+        this.requests.closeGroup(reply.questionItemId, true),
       );
       return isOwnMessage(item) ? closings : [...this.markTerminal(), ...closings, ...updates];
     }
@@ -196,50 +213,5 @@ export class ThreadTranslator {
     }
     this.runningItemIds.add(item.id);
     if (item.type === 'fileChange') this.changesByItemId.set(item.id, item.changes);
-  }
-
-  private translateRequest(request: ThreadRequest): AgentUpdate[] {
-    const form = createRequestForm(request, this.cwd, this.changesByItemId);
-    if (!form) return this.translateUnsupportedRequest(request);
-
-    const { threadId, turnId } = request.params;
-    return this.requests.open({
-      key: String(request.id),
-      scope: turnId ?? undefined,
-      cards: form.cards,
-      outlivesTurn: threadId !== this.threadId,
-      submitAnswers: async answers => {
-        const { result, note } = form.createResponse(answers);
-        try {
-          if (note && turnId) await this.actions.sendNote(threadId, turnId, note);
-        } finally {
-          this.actions.sendResponse(request.id, result);
-        }
-      },
-    });
-  }
-
-  /** The first response from any client settles a request, so one that a terminal can answer is left to it. */
-  private translateUnsupportedRequest(request: ThreadRequest): AgentUpdate[] {
-    if (!this.hasTerminal) {
-      this.actions.refuseRequest(request);
-      const text = `Codex asked for something that Porthole can’t show (${request.method}), so it was refused.`;
-      return [{ type: 'notice', severity: 'error', text }];
-    }
-    // The terminal runs its own tools without asking its user.
-    if (request.method === 'item/tool/call') return [];
-    return this.requests.open({
-      key: String(request.id),
-      scope: request.params.turnId ?? undefined,
-      cards: [
-        {
-          kind: 'question',
-          text: 'Codex is waiting for an answer.',
-          choices: [],
-          isTerminalOnly: true,
-        },
-      ],
-      submitAnswers: async () => this.actions.refuseRequest(request),
-    });
   }
 }
