@@ -2,9 +2,17 @@ import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect } from 'vitest';
+import type { AgentHost } from './agentHost';
 import { claudeFixture } from './claudeFixture';
 import { getReceivedText, LONG_REPLY_TEXT } from './modelScript';
 import { describeRealAgentContract } from './realAgentContract';
+
+async function createChatWithCommand(host: AgentHost) {
+  const cwd = await host.sandbox.createProjectDirectory();
+  await mkdir(join(cwd, '.claude/commands'), { recursive: true });
+  await writeFile(join(cwd, '.claude/commands/ship.md'), 'Release version $ARGUMENTS');
+  return host.createChat({ cwd, shouldTrustDirectory: true });
+}
 
 const test = describeRealAgentContract(claudeFixture);
 
@@ -45,10 +53,7 @@ describe('Claude Code', () => {
   });
 
   test('lists and runs a command that the project defines', async ({ host }) => {
-    const cwd = await host.sandbox.createProjectDirectory();
-    await mkdir(join(cwd, '.claude/commands'), { recursive: true });
-    await writeFile(join(cwd, '.claude/commands/ship.md'), 'Release version $ARGUMENTS');
-    const chat = await host.createChat({ cwd, shouldTrustDirectory: true });
+    const chat = await createChatWithCommand(host);
     host.model.scriptTurn('Release version 2.0', []);
 
     const { commands } = await host.client.listCommands({ sessionId: chat.sessionId });
@@ -57,6 +62,17 @@ describe('Claude Code', () => {
 
     expect(commands).toContainEqual(expect.objectContaining({ name: 'ship' }));
     expect(host.model.listRequests('Release version 2.0')).toHaveLength(1);
+  });
+
+  test('shows a custom command once after its history is replayed', async ({ host }) => {
+    const chat = await createChatWithCommand(host);
+    await chat.sendMessage('/ship 3.0');
+    await chat.waitForTurnEnd();
+
+    await host.restartDaemon();
+    await chat.runTurn('Announce the release');
+
+    expect(await chat.listTexts('user')).toEqual(['/ship 3.0', 'Announce the release']);
   });
 
   test('reports a crash in the middle of a turn, and resumes on the next message', async ({

@@ -18,11 +18,7 @@ export function createUnsupportedNotice(subject: string): AgentUpdate {
 export class PendingPrompts {
   private readonly resolvers = new Map<string, (answer: RequestAnswer | undefined) => void>();
 
-  constructor(
-    private readonly emitUpdates: EmitUpdates,
-    /** True when a background subagent can keep asking after the turn has ended. */
-    private readonly outlivesTurn = false,
-  ) {}
+  constructor(private readonly emitUpdates: EmitUpdates) {}
 
   /** Resolves once every request of `ask` is answered; to `undefined` when it is aborted or cannot be shown. */
   async requestDecision(
@@ -35,9 +31,8 @@ export class PendingPrompts {
 
     const entries = prompt.requests.map(request => ({ requestId: randomUUID(), request }));
     const pendingAnswers = entries.map(({ requestId }) => this.waitForAnswer(requestId, signal));
-    this.emitUpdates(
-      entries.map(entry => ({ type: 'request', ...entry, outlivesTurn: this.outlivesTurn })),
-    );
+    // A background subagent can ask after the turn has ended, so only `signal` withdraws a request.
+    this.emitUpdates(entries.map(entry => ({ type: 'request', ...entry, outlivesTurn: true })));
 
     const answers = await Promise.all(pendingAnswers);
     return answers.every(answer => answer !== undefined) ? prompt.createResult(answers) : undefined;

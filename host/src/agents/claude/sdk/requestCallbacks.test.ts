@@ -1,6 +1,9 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { PermissionUpdate } from '@anthropic-ai/claude-agent-sdk/core';
 import type { AgentUpdate } from '@porthole/protocol/sessions';
 import { describe, expect, test, vi } from 'vitest';
+import { createTestDirectory } from '../../../../../dev/host/testFixtures';
 import { PendingPrompts } from '../permissions/pendingPrompts';
 import { createRequestCallbacks } from './requestCallbacks';
 
@@ -116,15 +119,13 @@ describe('approvals', () => {
 
   test('shows replacement patterns in a proposed edit literally', async () => {
     const { canUseTool, waitForRequest } = createCallbacks();
+    const path = join(await createTestDirectory(), 'price.txt');
+    await writeFile(path, 'price: 5\n');
 
-    void canUseTool(
-      'Edit',
-      { file_path: import.meta.filename, old_string: 'import type', new_string: '$& $1' },
-      CALL_OPTIONS,
-    );
+    void canUseTool('Edit', { file_path: path, old_string: '5', new_string: '$&' }, CALL_OPTIONS);
 
     expect((await waitForRequest()).request).toMatchObject({
-      approvalDetail: expect.stringContaining('\n+$& $1 {'),
+      approvalDetail: expect.stringContaining('-price: 5\n+price: $&'),
     });
   });
 

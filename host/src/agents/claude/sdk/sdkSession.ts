@@ -35,6 +35,8 @@ export interface SdkSessionParts {
 export class SdkSession implements AgentSession {
   private isClosing = false;
   private backgroundTaskCount = 0;
+  /** The commands that work only in a terminal, which Claude Code names when a turn starts. */
+  private terminalCommandNames: string[] = [];
   private reportedModelId: string | undefined;
 
   constructor(private readonly parts: SdkSessionParts) {
@@ -67,7 +69,7 @@ export class SdkSession implements AgentSession {
   async listCommands(): Promise<SlashCommand[]> {
     const commands = await this.query.supportedCommands();
     return commands
-      .filter(({ name }) => !name.startsWith('_'))
+      .filter(({ name }) => !name.startsWith('_') && !this.terminalCommandNames.includes(name))
       .map(({ name, description, argumentHint }) => ({
         name,
         description,
@@ -143,7 +145,10 @@ export class SdkSession implements AgentSession {
 
     if (message.type === 'result') void this.reportContextUsage();
     if (message.type !== 'system') return;
-    if (message.subtype === 'init') this.reportModel(message.model);
+    if (message.subtype === 'init') {
+      this.terminalCommandNames = message.terminal_slash_commands ?? [];
+      this.reportModel(message.model);
+    }
     if (message.subtype === 'background_tasks_changed')
       this.backgroundTaskCount = message.tasks.length;
   }

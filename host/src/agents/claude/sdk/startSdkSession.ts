@@ -48,7 +48,7 @@ export async function startSdkSession(
   const { cwd, model, emitUpdates } = options;
   const resumedId = await findResumableId(context, options);
   const taskList = resumedId ? await loadTaskList(context, resumedId) : new TaskList();
-  const prompts = new PendingPrompts(emitUpdates, true);
+  const prompts = new PendingPrompts(emitUpdates);
 
   // The SDK's messages do not carry the effort level in use; the input of a hook does.
   const reportEffort: HookCallback = async input => {

@@ -47,7 +47,7 @@ export class TerminalDialogs {
     private readonly emitUpdates: EmitUpdates,
     private entry: RegistryEntry,
   ) {
-    this.prompts = new PendingPrompts(emitUpdates, true);
+    this.prompts = new PendingPrompts(emitUpdates);
   }
 
   /** Shows the hook's own input, and resolves once either side has answered. */
