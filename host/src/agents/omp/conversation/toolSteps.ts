@@ -103,7 +103,6 @@ export function listFinishedSteps(
   }
 
   // OMP reports an exit code only when it is not 0.
-  const successExitCode = call.name === 'bash' && !result.isError ? 0 : undefined;
-  const exitCode = bashDetailsSchema.safeParse(result.details).data?.exitCode ?? successExitCode;
+  const exitCode = bashDetailsSchema.safeParse(result.details).data?.exitCode;
   return [{ ...step, exitCode, output: getContentText(result.content) }];
 }

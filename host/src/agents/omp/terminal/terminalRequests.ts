@@ -44,7 +44,7 @@ export class TerminalRequests {
 
   /** Shows what only the terminal can answer: forms, and without the extension also approvals. */
   syncWithTranscript(hasExtension: boolean): AgentUpdate[] {
-    const { conversation, callIdsAwaitingApproval } = this.transcript;
+    const { conversation, callIdsAwaitingApproval, answeredCallIds } = this.transcript;
     const calls = conversation
       .listRunningCalls()
       .filter(
@@ -56,7 +56,7 @@ export class TerminalRequests {
     const closedUpdates = previousIds
       .filter(id => !this.transcriptRequestIds.includes(id))
       .map((requestId): AgentUpdate => {
-        const isAnswered = !callIdsAwaitingApproval.has(requestId);
+        const isAnswered = answeredCallIds.has(requestId);
         return {
           type: 'requestClosed',
           requestId,

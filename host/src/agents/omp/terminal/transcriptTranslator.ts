@@ -37,6 +37,8 @@ export class TranscriptTranslator {
   readonly conversation: Conversation;
   /** The tool calls whose approval the terminal is showing. */
   readonly callIdsAwaitingApproval = new Set<string>();
+  /** The tool calls since the last prompt whose approval or form was answered, rather than abandoned. */
+  readonly answeredCallIds = new Set<string>();
   isTurnRunning = false;
   /** `history` dates each update. `turns` also reports the turns, which otherwise the extension does. */
   mode: 'history' | 'content' | 'turns' = 'history';
@@ -81,7 +83,11 @@ export class TranscriptTranslator {
   }
 
   private translateMessage(message: OmpMessage, createdAt: string | undefined): AgentUpdate[] {
-    if (message.role === 'toolResult') this.callIdsAwaitingApproval.delete(message.toolCallId);
+    if (message.role === 'user') this.answeredCallIds.clear();
+    if (message.role === 'toolResult') {
+      this.callIdsAwaitingApproval.delete(message.toolCallId);
+      if (!message.isError) this.answeredCallIds.add(message.toolCallId);
+    }
     const updates = [
       ...(message.role === 'toolResult' ? [] : this.startTurn()),
       ...this.translateUserMessage(message, createdAt),
@@ -102,7 +108,10 @@ export class TranscriptTranslator {
     const toolCallId = toolCallReferenceSchema.safeParse(data).data?.toolCallId;
     if (toolCallId === undefined) return [];
     if (customType === 'tool_approval_requested') this.callIdsAwaitingApproval.add(toolCallId);
-    if (customType === 'tool_approval_resolved') this.callIdsAwaitingApproval.delete(toolCallId);
+    if (customType === 'tool_approval_resolved') {
+      this.callIdsAwaitingApproval.delete(toolCallId);
+      this.answeredCallIds.add(toolCallId);
+    }
     return [];
   }
 
