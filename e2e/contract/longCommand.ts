@@ -9,9 +9,10 @@ export interface LongCommand {
 
 /** Returns a command that sleeps in a child shell. A random duration tells its process from any other. */
 export function createLongCommand(): LongCommand {
-  const sleepCommand = `sleep 1000.${randomInt(1e9)}`;
+  // With absolute paths, because OMP runs a bare `sh` and `sleep` inside its own process.
+  const sleepCommand = `/bin/sleep 1000.${randomInt(1e9)}`;
   return {
-    command: `sh -c '${sleepCommand}; echo ended'`,
+    command: `/bin/sh -c '${sleepCommand}; echo ended'`,
     async isRunning() {
       const { stdout } = await promisify(execFile)('ps', ['-A', '-o', 'args='], {
         maxBuffer: Infinity,
