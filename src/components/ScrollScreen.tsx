@@ -1,6 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import {
   createStyleHook,
   FORM_WIDTH,
@@ -21,6 +24,7 @@ interface ScrollScreenProps extends Pick<ScreenHeaderProps, 'title' | 'leading' 
   footer?: ReactNode;
   isTab?: boolean;
   maxWidth?: number;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A header over a centred column that scrolls and keeps the focused field above the keyboard. */
@@ -29,6 +33,7 @@ export function ScrollScreen({
   footer,
   isTab = false,
   maxWidth = FORM_WIDTH,
+  scrollRef,
   ...headerProps
 }: ScrollScreenProps) {
   const styles = useStyles();
@@ -43,6 +48,7 @@ export function ScrollScreen({
     <View style={styles.screen}>
       <ScreenHeader {...headerProps} />
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -5,11 +5,10 @@ import { ButtonRow } from '../components/ButtonRow';
 import { useFeedback } from '../components/FeedbackProvider';
 import { Sheet } from '../components/Sheet';
 import { TextField } from '../components/TextField';
+import { findBannerLink } from '../connection/bannerLink';
 import type { LoginBanner, LoginPrompt } from '../connection/userPrompts';
 import { useActions, useServices } from '../hooks/useApp';
 import { useLoginBanner, useLoginPrompt } from '../hooks/useHosts';
-
-const HTTPS_LINK_PATTERN = /https:\/\/\S*[^\s.,;:)]/;
 
 function LoginPromptForm({ prompt }: { prompt: LoginPrompt }) {
   const { answerLoginPrompt } = useActions();
@@ -49,7 +48,7 @@ function LoginBannerContent({ banner }: { banner: LoginBanner }) {
   const { dismissLoginBanner } = useActions();
   const { openUrl } = useServices();
   const { showError } = useFeedback();
-  const link = HTTPS_LINK_PATTERN.exec(banner.text)?.[0];
+  const link = findBannerLink(banner.text);
   return (
     <>
       <AppText variant="code" selectable>
