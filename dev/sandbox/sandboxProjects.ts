@@ -1,10 +1,5 @@
-import { execFile } from 'node:child_process';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
-
-/** File contents by relative path; null deletes the file. */
-type FileTree = Record<string, string | null>;
+import { createGitRepository, type FileTree, writeFileTree } from '../host/gitRepository';
 
 const COMMITTED_FILES: FileTree = {
   'README.md': '# API\n\nRun `npm start`, then open http://localhost:3000.\n',
@@ -50,28 +45,11 @@ const PLAIN_PROJECT_FILES: FileTree = {
   'website/content/pricing.md': '# Pricing\n\nFree for personal use.\n',
 };
 
-async function writeFileTree(directory: string, files: FileTree): Promise<void> {
-  for (const [relativePath, content] of Object.entries(files)) {
-    const filePath = path.join(directory, relativePath);
-    await mkdir(path.dirname(filePath), { recursive: true });
-    await (content === null ? rm(filePath) : writeFile(filePath, content));
-  }
-}
-
 /** Creates the projects under `~/code`. `api` is a git repository with uncommitted changes. */
 export async function createSandboxProjects(homeDirectory: string): Promise<void> {
   const codeDirectory = path.join(homeDirectory, 'code');
   const repositoryDirectory = path.join(codeDirectory, 'api');
-  const runGit = (...args: string[]) =>
-    promisify(execFile)('git', ['-c', 'user.name=Sandbox', '-c', 'user.email=', ...args], {
-      cwd: repositoryDirectory,
-      env: { PATH: process.env.PATH, HOME: homeDirectory, GIT_CONFIG_NOSYSTEM: '1' },
-    });
-
   await writeFileTree(codeDirectory, PLAIN_PROJECT_FILES);
-  await writeFileTree(repositoryDirectory, COMMITTED_FILES);
-  await runGit('init', '--initial-branch=main');
-  await runGit('add', '.');
-  await runGit('commit', '--message=Add session handling');
+  await createGitRepository(repositoryDirectory, COMMITTED_FILES);
   await writeFileTree(repositoryDirectory, UNCOMMITTED_CHANGES);
 }

@@ -17,6 +17,7 @@ export const hostErrorCodeSchema = z.enum([
   'directory_not_readable',
   'directory_not_trusted',
   'file_not_found',
+  'git_failed',
   'storage_failed',
   'internal_error',
   // Raised by the client itself; the host never sends these.

@@ -2,7 +2,10 @@ import { hostname } from 'node:os';
 import { AGENT_KINDS, type AgentKind } from '@porthole/protocol';
 import type { ComputerHandlers, SessionManager } from '@porthole/protocol/sessions';
 import type Database from 'better-sqlite3';
+import { FileSearch } from '../files/fileSearch';
+import { getFileDiff, listChangedFiles } from '../files/gitChanges';
 import { listDirectory } from '../files/listDirectory';
+import { resolveDirectory } from '../files/resolveDirectory';
 import { HOST_VERSION, type Installation } from '../installation';
 import { searchMessages } from '../storage/searchMessages';
 
@@ -18,6 +21,9 @@ export function createComputerHandlers({
   manager,
 }: ComputerDependencies): Partial<ComputerHandlers> {
   const { homeDirectory } = installation;
+  const fileSearch = new FileSearch(installation.stateDirectory);
+  const getSessionDirectory = (sessionId: string) =>
+    resolveDirectory(manager.getSession(sessionId).cwd, homeDirectory);
 
   /** An agent whose check fails counts as ready: its chat then shows the cause, and the others stay usable. */
   async function describeAgent(kind: AgentKind) {
@@ -38,6 +44,13 @@ export function createComputerHandlers({
       agents: await Promise.all(AGENT_KINDS.map(describeAgent)),
     }),
     listDirectory: ({ path }) => listDirectory(path, homeDirectory),
+    listChangedFiles: async ({ sessionId }) =>
+      listChangedFiles(await getSessionDirectory(sessionId)),
+    getFileDiff: async ({ sessionId, path }) =>
+      getFileDiff(await getSessionDirectory(sessionId), path),
+    searchFiles: async ({ sessionId, query }) => ({
+      paths: await fileSearch.searchFiles(await getSessionDirectory(sessionId), query),
+    }),
     searchMessages: ({ query }) => ({ results: searchMessages(database, query) }),
   };
 }

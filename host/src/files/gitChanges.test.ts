@@ -1,0 +1,193 @@
+import { existsSync } from 'node:fs';
+import { readFile, symlink, utimes } from 'node:fs/promises';
+import { join } from 'node:path';
+import { MAX_FILE_DIFF_BYTES } from '@porthole/protocol';
+import { expect, test } from 'vitest';
+import {
+  createGitRepository,
+  type FileTree,
+  runGitCommand,
+  writeFileTree,
+} from '../../../dev/host/gitRepository';
+import { createTestDirectory } from '../../../dev/host/testFixtures';
+import { getFileDiff, listChangedFiles } from './gitChanges';
+
+async function createChangedRepository(
+  committedFiles: FileTree,
+  changes: FileTree = {},
+): Promise<string> {
+  const directory = await createTestDirectory();
+  await createGitRepository(directory, committedFiles);
+  await writeFileTree(directory, changes);
+  return directory;
+}
+
+test('lists modified, deleted, untracked and binary files with their counts', async () => {
+  const directory = await createChangedRepository(
+    { 'edited.txt': 'a\nb\n', 'deleted.txt': 'a\n', 'image.png': '\0a' },
+    {
+      'edited.txt': 'a\nc\nd\n',
+      'deleted.txt': null,
+      'image.png': '\0b',
+      'new/file.txt': 'x\ny',
+      'new/data.bin': '\0',
+    },
+  );
+
+  expect(await listChangedFiles(directory)).toMatchObject({
+    repositoryState: 'ready',
+    branch: 'main',
+    files: [
+      { path: 'deleted.txt', status: 'deleted', removedLineCount: 1 },
+      { path: 'edited.txt', status: 'modified', addedLineCount: 2, removedLineCount: 1 },
+      { path: 'image.png', status: 'modified', isBinary: true },
+      { path: 'new/data.bin', status: 'untracked', isBinary: true },
+      { path: 'new/file.txt', status: 'untracked', addedLineCount: 2 },
+    ],
+  });
+});
+
+test('lists a rename with its previous path', async () => {
+  const directory = await createChangedRepository({ 'old.txt': 'a\nb\n' });
+  await runGitCommand(directory, 'mv', 'old.txt', 'new.txt');
+
+  expect((await listChangedFiles(directory)).files).toMatchObject([
+    { path: 'new.txt', previousPath: 'old.txt', status: 'renamed' },
+  ]);
+});
+
+test('marks a file with a merge conflict', async () => {
+  const directory = await createChangedRepository(
+    { 'a b.txt': 'base\n' },
+    { 'a b.txt': 'stashed\n' },
+  );
+  await runGitCommand(directory, '-c', 'user.email=sandbox@localhost', 'stash');
+  await writeFileTree(directory, { 'a b.txt': 'committed\n' });
+  await runGitCommand(directory, 'commit', '--all', '--message=Change');
+  await expect(runGitCommand(directory, 'stash', 'pop')).rejects.toThrow();
+
+  expect((await listChangedFiles(directory)).files).toMatchObject([
+    { path: 'a b.txt', status: 'conflicted' },
+  ]);
+});
+
+test('a file whose timestamp alone changed is not listed', async () => {
+  const directory = await createChangedRepository({ 'a.txt': 'a\n', 'b.png': '\0' });
+  await utimes(join(directory, 'a.txt'), 1, 1);
+  await utimes(join(directory, 'b.png'), 1, 1);
+
+  expect((await listChangedFiles(directory)).files).toEqual([]);
+});
+
+test('leaves the index untouched', async () => {
+  const directory = await createChangedRepository(
+    { 'a.txt': 'a\n', 'b.txt': 'b\n' },
+    { 'b.txt': 'c\n' },
+  );
+  await utimes(join(directory, 'a.txt'), 1, 1);
+  const indexBefore = await readFile(join(directory, '.git/index'));
+
+  await getFileDiff(directory, 'b.txt');
+
+  expect(await readFile(join(directory, '.git/index'))).toEqual(indexBefore);
+});
+
+test('reports a directory that is not a repository', async () => {
+  expect(await listChangedFiles(await createTestDirectory())).toMatchObject({
+    repositoryState: 'not_repository',
+  });
+});
+
+test('lists the files of a repository without commits', async () => {
+  const directory = await createTestDirectory();
+  await writeFileTree(directory, { 'staged.txt': 'a\n', 'untracked.txt': 'b\n' });
+  await runGitCommand(directory, 'init');
+  await runGitCommand(directory, 'add', 'staged.txt');
+
+  expect(await listChangedFiles(directory)).toMatchObject({
+    repositoryState: 'no_commits',
+    files: [{ status: 'added' }, { status: 'untracked' }],
+  });
+});
+
+test('lists the whole repository from a subdirectory', async () => {
+  const directory = await createChangedRepository(
+    { 'app/a.txt': 'a\n', 'b.txt': 'b\n' },
+    { 'b.txt': 'c\n' },
+  );
+
+  expect((await listChangedFiles(join(directory, 'app'))).files).toMatchObject([{ path: 'b.txt' }]);
+});
+
+test.each(['it’s $HOME [x] 日本.txt', '--output=x', ':(glob)*', 'tab\tand\nnewline', '-'])(
+  'diffs a tracked file named %j',
+  async name => {
+    const directory = await createChangedRepository(
+      { [name]: 'old\n', other: 'a\n' },
+      { [name]: 'new\n', other: 'b\n' },
+    );
+
+    expect((await getFileDiff(directory, name)).diff).toMatch(/@@\n-old\n\+new\n$/);
+  },
+);
+
+test.each(['new.txt', '-'])('diffs an untracked file named %j as added lines', async name => {
+  const directory = await createChangedRepository({ 'a.txt': 'a\n' }, { [name]: 'one\ntwo\n' });
+
+  expect((await getFileDiff(directory, name)).diff).toContain('@@ -0,0 +1,2 @@\n+one\n+two\n');
+});
+
+test('shows an untracked link’s target name, not the target’s content', async () => {
+  const directory = await createChangedRepository({ 'a.txt': 'content\n' });
+  await symlink('a.txt', join(directory, 'link'));
+
+  expect((await getFileDiff(directory, 'link')).diff).toContain('+a.txt');
+});
+
+test('cuts a diff past the limit at the end of a line', async () => {
+  const directory = await createChangedRepository(
+    { 'a.txt': '' },
+    { 'a.txt': 'a line\n'.repeat(MAX_FILE_DIFF_BYTES / 4) },
+  );
+
+  const { diff, isTruncated } = await getFileDiff(directory, 'a.txt');
+
+  expect(isTruncated).toBe(true);
+  expect(diff.endsWith('+a line\n')).toBe(true);
+});
+
+test.each(['.env', '../outside.txt'])(
+  'refuses to diff %s, which is not a changed file',
+  async path => {
+    const directory = await createChangedRepository(
+      { '.gitignore': '.env\n' },
+      { '.env': 'secret\n' },
+    );
+
+    await expect(getFileDiff(directory, path)).rejects.toMatchObject({ code: 'file_not_found' });
+  },
+);
+
+test.each([
+  'diff.external',
+  'diff.custom.command',
+  'diff.custom.textconv',
+  'core.fsmonitor',
+  'filter.custom.clean',
+  'filter.custom.process',
+  'filter.a=b.clean',
+])('does not run the program that %s names', async key => {
+  const attributes = `* diff=custom filter=${key.includes('=') ? 'a=b' : 'custom'}\n`;
+  const directory = await createChangedRepository(
+    { '.gitattributes': attributes, 'a.txt': 'a\n' },
+    { 'a.txt': 'b\n', 'new.txt': 'c\n' },
+  );
+  const markerPath = join(await createTestDirectory(), 'marker');
+  await runGitCommand(directory, 'config', key, `touch '${markerPath}'; true`);
+  await runGitCommand(directory, 'config', 'filter.custom.required', 'true');
+
+  await getFileDiff(directory, 'a.txt');
+  await getFileDiff(directory, 'new.txt');
+
+  expect(existsSync(markerPath)).toBe(false);
+});
