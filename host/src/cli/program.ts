@@ -23,6 +23,16 @@ function parseChoiceNumbers(value: string): number[] {
   return value.split(',').map(parseWholeNumber);
 }
 
+function parsePort(value: string): number {
+  const port = parseWholeNumber(value);
+  if (port < 1 || port > 65535) throw new InvalidArgumentError('Enter a port between 1 and 65535.');
+  return port;
+}
+
+function createPortOption(): Option {
+  return new Option('--port <port>', "the SSH server's port").argParser(parsePort).default(22);
+}
+
 function addSetupCommands(program: Command, installation: Installation): void {
   program.commandsGroup('Set-up:');
   program
@@ -39,6 +49,17 @@ function addSetupCommands(program: Command, installation: Installation): void {
     .command('status')
     .description('show whether the session manager is running')
     .action(() => runStatus(installation));
+  program
+    .command('doctor')
+    .description('check the SSH server, the agents and the rest of the set-up')
+    .addOption(createPortOption())
+    .action(async options => (await import('./doctorCommand')).runDoctor(installation, options));
+  program
+    .command('pair')
+    .description('show a QR code that adds this computer to the app')
+    .option('--address <address>', 'the address that the phone reaches this computer at')
+    .addOption(createPortOption())
+    .action(async options => (await import('./pairCommand')).runPair(options));
   program
     .command('hooks')
     .description('let the phone answer sessions started in a terminal')
