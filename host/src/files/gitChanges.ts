@@ -139,7 +139,7 @@ export async function getFileDiff(
   const changedFile =
     repository && (await readChanges(repository)).files.find(file => file.path === path);
   if (!repository || !changedFile)
-    throw new HostError('file_not_found', `${path} no longer has changes.`);
+    throw new HostError('file_not_found', `path ${path} has no changes`);
 
   const { rootDirectory, config } = repository;
   const [file = changedFile] = await addUntrackedLineCounts(rootDirectory, [changedFile]);
