@@ -45,7 +45,7 @@ Sandbox host (“Add sandbox host” in the preview fills these in):
   }
 
   let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
     // This runs before Vite's handler, which would exit at once. npm can forward a signal twice.
     process.prependListener(signal, () => (stopping ??= stopDevelopment()));
   }

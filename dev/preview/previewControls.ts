@@ -9,6 +9,7 @@ export interface PreviewFaults extends FakeSshFaults {
 /** What the toolbar, the screenshot scenes and the browser tests can do to the simulated device. */
 export interface PreviewControls {
   setFaults(changes: Partial<PreviewFaults>): void;
+  setSystemAppearance(scheme: 'light' | 'dark'): void;
   openLink(link: string): void;
   /** Delivers a push: to the app while it is in the foreground, and otherwise straight to a banner. */
   sendPush(payload: PushPayload): void;

@@ -8,6 +8,7 @@ import { browserKeychain, browserStorage } from './browserStorage';
 import type { PreviewControls } from './previewControls';
 import { PreviewMenu } from './PreviewMenu';
 import { createPreviewSshClient } from './previewSshClient';
+import { simulateSystemAppearance } from './simulatedAppearance';
 
 export function createPreviewServices(bridgeUrl: string) {
   const lifecycle = createFakeLifecycle();
@@ -46,6 +47,7 @@ export function createPreviewServices(bridgeUrl: string) {
       if (isNetworkOff) dropBridgeConnections();
       else lifecycle.changeNetwork();
     },
+    setSystemAppearance: simulateSystemAppearance(),
     openLink: lifecycle.openLink,
     sendPush(payload) {
       if (lifecycle.isForeground()) pushChannel.emitMessage(payload);

@@ -6,6 +6,10 @@ import { Toolbar, type Appearance } from './Toolbar';
 
 const STAGE_MARGIN = 56;
 
+function getBrowserAppearance(): Appearance {
+  return matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light';
+}
+
 /** Returns the factor that fits a device into the stage element, and never enlarges it. */
 function useFittingScale(deviceName: DeviceName) {
   const stageRef = useRef<HTMLElement>(null);
@@ -31,7 +35,7 @@ function useFittingScale(deviceName: DeviceName) {
 function Workbench() {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [deviceName, setDeviceName] = useState<DeviceName>('phone');
-  const [appearance, setAppearance] = useState<Appearance>('light');
+  const [appearance, setAppearance] = useState(getBrowserAppearance);
   const [faults, setFaults] = useState<Partial<PreviewFaults>>({});
   const { stageRef, scale } = useFittingScale(deviceName);
   const { width, height, cornerRadius } = DEVICES[deviceName];
@@ -41,6 +45,17 @@ function Workbench() {
   function changeFaults(changes: Partial<PreviewFaults>) {
     setFaults({ ...faults, ...changes });
     getControls()?.setFaults(changes);
+  }
+
+  function changeAppearance(scheme: Appearance) {
+    setAppearance(scheme);
+    getControls()?.setSystemAppearance(scheme);
+  }
+
+  /** A reloaded device starts from the defaults. */
+  function resetToolbar() {
+    setFaults({});
+    setAppearance(getBrowserAppearance());
   }
 
   function resetApp() {
@@ -57,7 +72,7 @@ function Workbench() {
         faults={faults}
         getControls={getControls}
         onDeviceChange={setDeviceName}
-        onAppearanceChange={setAppearance}
+        onAppearanceChange={changeAppearance}
         onFaultsChange={changeFaults}
         onReset={resetApp}
       />
@@ -67,10 +82,8 @@ function Workbench() {
           title="Porthole"
           src="./device.html"
           allow="clipboard-write"
-          // A reloaded device starts without faults.
-          onLoad={() => setFaults({})}
-          // The frame's `prefers-color-scheme` follows its element's `color-scheme`.
-          style={{ width, height, scale, borderRadius: cornerRadius, colorScheme: appearance }}
+          onLoad={resetToolbar}
+          style={{ width, height, scale, borderRadius: cornerRadius }}
         />
       </main>
     </>

@@ -12,7 +12,7 @@ import { SCENES } from './scenes';
 
 /** Long enough for a sheet or a swipe to come to rest. */
 const ANIMATION_DURATION_MS = 600;
-const SCENE_TIMEOUT_MS = 20_000;
+const SCENE_TIMEOUT_MS = 45_000;
 const PIXEL_RATIO = 2;
 
 type Appearance = 'light' | 'dark';
