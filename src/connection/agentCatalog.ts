@@ -10,12 +10,17 @@ interface AgentCatalogOptions {
   reportError(error: unknown): void;
 }
 
+/** Returns the model that a new chat starts with. */
+export function findEffectiveModel(defaults: AgentDefaults, models: Model[]): Model | undefined {
+  const chosenModel = models.find(({ value }) => value === defaults.model);
+  return chosenModel ?? models.find(({ isDefault }) => isDefault) ?? models[0];
+}
+
 /** Returns the part of `defaults` that `models` offers. */
 function selectOfferedDefaults(defaults: AgentDefaults, models: Model[]): AgentDefaults {
-  const chosenModel = models.find(({ value }) => value === defaults.model);
-  const effectiveModel = chosenModel ?? models.find(({ isDefault }) => isDefault) ?? models[0];
+  const effectiveModel = findEffectiveModel(defaults, models);
   return {
-    model: chosenModel?.value,
+    model: effectiveModel?.value === defaults.model ? defaults.model : undefined,
     effort: effectiveModel?.effortLevels.find(level => level === defaults.effort),
   };
 }

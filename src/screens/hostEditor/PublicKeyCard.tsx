@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { CopyButton } from '../../components/code/CopyButton';
+import { Row } from '../../components/Row';
+import { SPACING } from '../../theme';
+
+/** The leading line break protects an `authorized_keys` file whose last line has none. */
+function formatAuthorizeCommand(publicKey: string): string {
+  return [
+    'mkdir -p -m 700 ~/.ssh',
+    `printf '\\n%s\\n' '${publicKey} porthole' >> ~/.ssh/authorized_keys`,
+    'chmod 600 ~/.ssh/authorized_keys',
+  ].join(' && ');
+}
+
+interface CopyableTextProps {
+  title: string;
+  text: string;
+  copyLabel: string;
+}
+
+function CopyableText({ title, text, copyLabel }: CopyableTextProps) {
+  return (
+    <View style={styles.block}>
+      <View style={styles.blockHeader}>
+        <AppText variant="caption" weight="semibold" color="mutedText" style={styles.blockTitle}>
+          {title}
+        </AppText>
+        <CopyButton label={copyLabel} getText={() => text} />
+      </View>
+      <AppText variant="code" numberOfLines={8} style={styles.code}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+interface PublicKeyCardProps {
+  publicKey: string;
+  /** False for a generated key, which reaches the keychain when the host is saved. */
+  isStored: boolean;
+  onReplace(): void;
+}
+
+export function PublicKeyCard({ publicKey, isStored, onReplace }: PublicKeyCardProps) {
+  return (
+    <Card>
+      <Row
+        icon="key-outline"
+        label={isStored ? 'Saved key' : 'New Ed25519 key'}
+        description="The private half never leaves this device."
+      />
+      <CopyableText title="Public key" text={publicKey} copyLabel="Copy public key" />
+      <CopyableText
+        title="To allow it, run this on the computer"
+        text={formatAuthorizeCommand(publicKey)}
+        copyLabel="Copy command"
+      />
+      <Row
+        icon="swap-horizontal-outline"
+        label="Use another key"
+        hasChevron={false}
+        onPress={onReplace}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { paddingLeft: SPACING.lg, paddingBottom: 14 },
+  blockHeader: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  blockTitle: { flex: 1 },
+  code: { paddingRight: SPACING.lg },
+});

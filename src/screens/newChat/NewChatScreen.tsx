@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { CloseButton } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { isOffline } from '../../connection/connectionState';
+import { useHostRequest } from '../../hooks/useHostRequest';
+import { useConnectedHostIds, useConnection, useHostInfo, useHosts } from '../../hooks/useHosts';
+import type { RootScreenProps } from '../../navigation/routes';
+import type { Host } from '../../storage/host';
+import { RequestState } from '../changes/RequestState';
+import { NoHostsState } from '../hosts/NoHostsState';
+import { HostCard } from './HostCard';
+import { NewChatForm } from './NewChatForm';
+
+function HostNewChat({ host, onSelectHost }: { host: Host; onSelectHost(hostId: string): void }) {
+  const connection = useConnection(host.id);
+  const knownHostInfo = useHostInfo(host.id);
+  // The background refresh has no loading or error state, which a host's first answer needs.
+  const firstRequest = useHostRequest(host.id, 'getHostInfo', knownHostInfo ? undefined : {});
+  const hostInfo = knownHostInfo ?? firstRequest.data;
+  const hostCard = <HostCard host={host} onSelect={onSelectHost} />;
+
+  if (hostInfo && !isOffline(connection)) {
+    return <NewChatForm hostId={host.id} hostInfo={hostInfo} hostCard={hostCard} />;
+  }
+  return (
+    <ScrollScreen title="New chat" leading={<CloseButton />}>
+      {hostCard}
+      <RequestState hostId={host.id} subject="this host’s agents" result={firstRequest} />
+    </ScrollScreen>
+  );
+}
+
+export function NewChatScreen({ route }: RootScreenProps<'NewChat'>) {
+  const hosts = useHosts();
+  const connectedHostIds = useConnectedHostIds();
+  const firstConnectedHost = hosts.find(
+    ({ id, isDemo }) => !isDemo && connectedHostIds.includes(id),
+  );
+  const [hostId, setHostId] = useState(route.params?.hostId ?? firstConnectedHost?.id);
+  const host = hosts.find(({ id }) => id === hostId) ?? hosts[0];
+
+  if (host) return <HostNewChat key={host.id} host={host} onSelectHost={setHostId} />;
+  return (
+    <ScrollScreen title="New chat" leading={<CloseButton />}>
+      <NoHostsState />
+    </ScrollScreen>
+  );
+}
