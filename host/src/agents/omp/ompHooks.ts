@@ -2,7 +2,7 @@ import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { AgentContext, TerminalHooks } from '../agentContext';
 import { getExtensionSocketPath, getOmpDirectories } from './ompDirectories';
-import { statIfExists } from './optionalFiles';
+import { statIfExists } from '../optionalFiles';
 
 /** The build copies this source beside the bundle. OMP runs TypeScript as it is. */
 const SOURCE_URL = new URL('./portholeExtension.ts', import.meta.url);

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { listNamesIfExists, statIfExists } from './optionalFiles';
+import { listNamesIfExists, statIfExists } from '../optionalFiles';
 
 const LSP_FILE_NAMES = ['lsp', '.lsp'].flatMap(name =>
   ['json', 'yaml', 'yml'].map(extension => `${name}.${extension}`),

@@ -16,7 +16,7 @@ import { getAgentExecutable } from '../../findExecutable';
 import { Conversation } from '../conversation/conversation';
 import { formatPromptText } from '../conversation/promptText';
 import { parseContextBreakdown } from '../ompModels';
-import { statIfExists } from '../optionalFiles';
+import { statIfExists } from '../../optionalFiles';
 import { isToolAllowedByMode, PLAN_MODE } from '../permissionModes';
 import { RpcDialogs, uiRequestSchema } from './rpcDialogs';
 import { EVENT_FILTER_COMMAND, type RpcEvent, rpcEventSchema } from './rpcEvents';

@@ -1,5 +1,5 @@
 import type { DiscoveredSession } from '@porthole/protocol/sessions';
-import { statIfExists } from '../optionalFiles';
+import { statIfExists } from '../../optionalFiles';
 import type { OpenTerminal, TerminalRegistry } from './terminalRegistry';
 import { readTranscriptSummary } from './transcriptFiles';
 

@@ -8,7 +8,7 @@ import {
   processTable,
 } from '../../../processes/processTable';
 import type { OmpDirectories } from '../ompDirectories';
-import { listNamesIfExists, readTextIfExists, statIfExists } from '../optionalFiles';
+import { listNamesIfExists, readTextIfExists, statIfExists } from '../../optionalFiles';
 import { hasExitRecord, parseSessionId } from './transcriptFiles';
 
 /** Linux counts a process's start in ticks of 10 ms since the boot. */

@@ -3,7 +3,7 @@ import type { DiscoveredSession } from '@porthole/protocol/sessions';
 import { z } from 'zod';
 import { readTranscript } from '../../transcriptReader';
 import { getContentText, isTypedByUser, ompMessageSchema } from '../conversation/ompMessages';
-import { listNamesIfExists, statIfExists } from '../optionalFiles';
+import { listNamesIfExists, statIfExists } from '../../optionalFiles';
 
 /** A transcript is named `<time>_<session id>.jsonl`. */
 const FILE_NAME_PATTERN = /^[^_]+_(.+)\.jsonl$/;

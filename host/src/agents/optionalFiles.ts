@@ -1,6 +1,6 @@
 import type { Stats } from 'node:fs';
 import { readdir, readFile, stat } from 'node:fs/promises';
-import { hasSystemErrorCode } from '../../systemErrors';
+import { hasSystemErrorCode } from '../systemErrors';
 
 function ignoreMissingPath(error: unknown): undefined {
   if (hasSystemErrorCode(error, 'ENOENT', 'ENOTDIR')) return undefined;
