@@ -4,7 +4,7 @@ import type { AgentProfile } from './agentFixture';
 import type { ChatDriver } from './chatDriver';
 import type { ScriptedModel } from './modelScript';
 
-export type ChatOptions = Partial<Omit<MethodParams<'createSession'>, 'agent' | 'idempotencyKey'>>;
+type ChatOptions = Partial<Omit<MethodParams<'createSession'>, 'agent' | 'idempotencyKey'>>;
 
 /** A host with one agent under test. */
 export interface ContractHost {

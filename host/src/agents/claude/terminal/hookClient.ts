@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 2000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 
 export const HOOK_ACKNOWLEDGEMENT = 'accepted';
 

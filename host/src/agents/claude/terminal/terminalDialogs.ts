@@ -6,7 +6,7 @@ import type { HookConnection } from './hookServer';
 import { isWaitingForAnswer, type RegistryEntry } from './sessionRegistry';
 
 /** The longest expected gap between a hook's start and its dialog, in either order. */
-export const HOOK_DIALOG_GAP_MS = 5000;
+export const HOOK_DIALOG_GAP_MS = 10_000;
 
 interface OpenHook {
   connection: HookConnection;

@@ -74,7 +74,7 @@ class TerminalSession implements AgentSession {
   async start(hookServer: HookServer): Promise<void> {
     await this.follower.readPendingLines();
     this.translator.isLive = true;
-    if (isTurnActive(this.entry)) this.emitUpdates([{ type: 'turnStarted' }]);
+    if (this.showsUnfinishedTurn(this.entry)) this.emitUpdates([{ type: 'turnStarted' }]);
     await this.handleEntry(this.entry);
 
     const registry = watchRegistry(this.context, entries => this.handleEntries(entries));
@@ -150,7 +150,7 @@ class TerminalSession implements AgentSession {
 
   private async handleEntry(entry: RegistryEntry): Promise<void> {
     const hasHooks = await createClaudeHooks(this.context).isEnabled();
-    const hasTurnStarted = isTurnActive(entry) && !isTurnActive(this.entry);
+    const hasTurnStarted = this.showsUnfinishedTurn(entry) && !isTurnActive(this.entry);
     this.entry = entry;
 
     const updates: AgentUpdate[] = [
@@ -165,10 +165,18 @@ class TerminalSession implements AgentSession {
     if (!this.isTurnRunning) return;
     this.turnTimer = isTurnActive(this.entry)
       ? setTimeout(() => this.refreshRegistry?.(), LIVENESS_INTERVAL_MS)
-      : setTimeout(
-          () => this.emitUpdates([{ type: 'turnEnded', outcome: 'completed' }]),
-          TRANSCRIPT_LAG_MS,
-        );
+      : setTimeout(() => this.endUnrecordedTurn(), TRANSCRIPT_LAG_MS);
+  }
+
+  /** A built-in command, or a turn that is cancelled before any output, leaves no end in the transcript. */
+  private async endUnrecordedTurn(): Promise<void> {
+    await this.follower.readPendingLines();
+    if (!isTurnActive(this.entry)) this.emitUpdates([{ type: 'turnEnded', outcome: 'completed' }]);
+  }
+
+  /** The transcript can record the end of a short turn before its busy status has been handled. */
+  private showsUnfinishedTurn(entry: RegistryEntry): boolean {
+    return isTurnActive(entry) && entry.statusUpdatedAt >= this.translator.turnEndedAtMs;
   }
 }
 

@@ -25,10 +25,16 @@ export type TranscriptOptions = Pick<
   'cwd' | 'agentSessionId' | 'historyCursor'
 >;
 
+function getRecordTimeMs({ timestamp }: TranscriptRecord): number {
+  return timestamp === undefined ? 0 : Date.parse(timestamp);
+}
+
 /** Turns the lines of one transcript into updates. */
 export class TranscriptTranslator {
   /** False while old lines are replayed, whose turns must not count as running or newly finished. */
   isLive = false;
+  /** When the latest turn ended, in epoch milliseconds; 0 while it has not. */
+  turnEndedAtMs = 0;
   /** Called with each tool call that gets its result, and the time of that result. */
   onCallClosed: ((call: ToolCall, closedAtMs: number) => void) | undefined;
   private readonly conversation: ConversationTranslator;
@@ -74,7 +80,7 @@ export class TranscriptTranslator {
       case 'attachment':
         return [{ type: 'userText', text: record.attachment.prompt, ...source }];
       case 'system':
-        if (record.subtype === 'turn_duration') return this.endTurn('completed');
+        if (record.subtype === 'turn_duration') return this.endTurn('completed', record);
         if (record.subtype !== 'compact_boundary') return [];
         return [{ type: 'notice', severity: 'info', text: COMPACTED_NOTICE_TEXT, ...source }];
     }
@@ -87,14 +93,14 @@ export class TranscriptTranslator {
         : [],
     );
     const updates = this.conversation.translateMessage(record, record.timestamp);
-    closedCalls.forEach(call => this.onCallClosed?.(call, Date.parse(record.timestamp ?? '')));
+    closedCalls.forEach(call => this.onCallClosed?.(call, getRecordTimeMs(record)));
     return updates;
   }
 
   private translateUserInput(record: MessageRecord): AgentUpdate[] {
     const input = parseUserInput(record);
     if (!input) return [];
-    if (input.type === 'interruption') return this.endTurn('interrupted');
+    if (input.type === 'interruption') return this.endTurn('interrupted', record);
 
     const userText: AgentUpdate = {
       type: 'userText',
@@ -102,6 +108,7 @@ export class TranscriptTranslator {
       sourceId: record.uuid,
       createdAt: record.timestamp,
     };
+    this.turnEndedAtMs = 0;
     this.conversation.openCalls.clear();
     // Replaying the daemon's own turns must not undo a setting that the user has changed since.
     if (!isFromTerminal(record)) return [userText];
@@ -116,7 +123,7 @@ export class TranscriptTranslator {
     if (isFiller) return [];
 
     const updates = this.conversation.translateMessage(record, record.timestamp);
-    if (record.error) return [...updates, ...this.endTurn('failed')];
+    if (record.error) return [...updates, ...this.endTurn('failed', record)];
     if (!model || !isFromTerminal(record)) return updates;
     return [
       ...updates,
@@ -124,7 +131,8 @@ export class TranscriptTranslator {
     ];
   }
 
-  private endTurn(outcome: TurnOutcome): AgentUpdate[] {
+  private endTurn(outcome: TurnOutcome, record: TranscriptRecord): AgentUpdate[] {
+    this.turnEndedAtMs = getRecordTimeMs(record);
     this.conversation.openCalls.clear();
     return this.isLive ? [{ type: 'turnEnded', outcome }] : [];
   }
