@@ -43,3 +43,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A native multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -58,9 +58,9 @@ function createFaultScene(
   });
 }
 
-/** Attaches a screenshot of the page itself. */
+/** Attaches a screenshot of a part of the page. */
 async function attachImage(page: Page): Promise<void> {
-  const buffer = await page.screenshot();
+  const buffer = await page.screenshot({ clip: { x: 0, y: 40, width: 320, height: 240 } });
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Attach images');
   await (await fileChooser).setFiles({ name: 'screenshot.png', mimeType: 'image/png', buffer });

@@ -7,7 +7,10 @@ import { AppText } from '../AppText';
 import { HighlightedCode } from '../code/HighlightedCode';
 import { Touchable } from '../Touchable';
 
-const DIGIT_WIDTH = 8;
+const FONT_SIZE = 12;
+const CHARACTER_WIDTH = 0.61 * FONT_SIZE;
+/** Up to this much indentation becomes padding, so that a wrapped line stays indented. */
+const HANGING_INDENT_PATTERN = /^ {0,12}/;
 /** A generated file can have a megabyte on one line, which no text view can lay out. */
 const MAX_LINE_LENGTH = 4000;
 
@@ -32,7 +35,7 @@ export const DiffLineRow = memo(function DiffLineRow({
   onPress,
 }: DiffLineRowProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const characterWidth = CHARACTER_WIDTH * useWindowDimensions().fontScale;
   const text = revealInvisibleCharacters(line.text.slice(0, MAX_LINE_LENGTH));
 
   if (line.type === 'file' || line.type === 'hunk' || line.type === 'note') {
@@ -41,7 +44,7 @@ export const DiffLineRow = memo(function DiffLineRow({
         variant="code"
         color={line.type === 'file' ? 'text' : 'mutedText'}
         weight={line.type === 'file' ? 'semibold' : undefined}
-        style={styles.remark}
+        style={[styles.text, styles.remark]}
       >
         {line.type === 'hunk' ? `··· ${text}` : text}
       </AppText>
@@ -49,6 +52,8 @@ export const DiffLineRow = memo(function DiffLineRow({
   }
 
   const { marker, color, label } = SOURCE_LINE_TYPES[line.type];
+  const code = text.replace(HANGING_INDENT_PATTERN, '');
+  const paddingLeft = (text.length - code.length) * characterWidth;
   const hiddenLength = line.text.length - MAX_LINE_LENGTH;
   const rowProps = {
     'aria-label': `${label} ${line.lineNumber ?? ''}: ${text}`,
@@ -59,15 +64,15 @@ export const DiffLineRow = memo(function DiffLineRow({
       <AppText
         variant="code"
         color="mutedText"
-        style={[styles.lineNumber, { minWidth: digitCount * DIGIT_WIDTH * fontScale }]}
+        style={[styles.text, styles.lineNumber, { minWidth: digitCount * characterWidth }]}
       >
         {line.lineNumber}
       </AppText>
-      <AppText variant="code" color={color} style={{ minWidth: DIGIT_WIDTH * fontScale }}>
+      <AppText variant="code" color={color} style={[styles.text, { minWidth: characterWidth }]}>
         {marker}
       </AppText>
-      <AppText variant="code" style={styles.code}>
-        <HighlightedCode code={text} language={language} />
+      <AppText variant="code" style={[styles.text, styles.code, { paddingLeft }]}>
+        <HighlightedCode code={code} language={language} />
         {hiddenLength > 0 && ` … ${hiddenLength.toLocaleString()} more characters`}
       </AppText>
     </>
@@ -95,6 +100,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   context: {},
   added: { backgroundColor: colors.diffAddedFill },
   removed: { backgroundColor: colors.diffRemovedFill },
+  text: { fontSize: FONT_SIZE },
   lineNumber: { textAlign: 'right' },
   code: { flex: 1 },
   remark: {

@@ -13,8 +13,8 @@ const ColumnWidthsContext = createContext<number[]>([]);
 
 /** A Chinese, Japanese or Korean character counts as two. */
 function getTextLength(node: ASTNode): number {
-  const ownLength = node.content.replace(/[\u2e80-\ud7af]/g, '..').length;
-  return node.children.reduce((length, child) => length + getTextLength(child), ownLength);
+  if (node.children.length === 0) return node.content.replace(/[\u2e80-\ud7af]/g, '..').length;
+  return node.children.reduce((length, child) => length + getTextLength(child), 0);
 }
 
 function estimateColumnWidths(table: ASTNode, fontScale: number): number[] {

@@ -12,16 +12,19 @@ import { useConnection } from '../../hooks/useHosts';
 export function ChatBanner({ chat, transcript }: { chat: Chat; transcript: Transcript }) {
   const { reloadChat } = useActions();
   const connection = useConnection(chat.hostId);
-  const connectionStep = useConnectionStep(chat.hostId, connection);
+  // The last failure stays during a retry, so that the banner keeps its height.
+  const [outcome, setOutcome] = useState(connection);
+  if (connection.status !== 'connecting' && connection !== outcome) setOutcome(connection);
+  const connectionStep = useConnectionStep(chat.hostId, outcome);
   const [isHooksHintDismissed, setIsHooksHintDismissed] = useState(false);
 
   if (isOffline(connection)) {
-    const { label, message, tone } = describeConnection(connection);
+    const { message, tone } = describeConnection(outcome);
     return (
       <Banner
         tone={tone}
         icon={tone === 'danger' ? 'warning-outline' : 'cloud-offline-outline'}
-        title={label}
+        title={describeConnection(connection).label}
         message={message || 'Your draft is kept until the computer answers.'}
         action={connectionStep}
       />

@@ -33,7 +33,7 @@ function getBadges(chat: Chat | undefined): ChatBadge[] {
   }
   if (chat?.skipsApprovals) {
     badges.push({
-      label: chat.permissionModeLabel ?? 'Skips approvals',
+      label: `Permissions: ${chat.permissionModeLabel ?? 'skips approvals'}`,
       icon: 'flash',
       tone: 'danger',
     });
@@ -105,7 +105,9 @@ export function ChatHeader({ chat }: { chat: Chat | undefined }) {
 
   return (
     <View style={[styles.header, { height }]}>
-      {badges.length > 0 && <EdgeFade edge="top" />}
+      <View style={styles.fade}>
+        <EdgeFade edge="top" />
+      </View>
       <ScreenHeader
         leading={!isSplit && <BackButton />}
         trailing={chat && <ChatMenu chat={chat} />}
@@ -130,6 +132,15 @@ export function ChatHeader({ chat }: { chat: Chat | undefined }) {
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  // The bar's own fade would let a dark bubble show through the second line of the title.
+  fade: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    bottom: -SPACING.xl,
+    pointerEvents: 'none',
+  },
   splitTitle: { paddingLeft: SPACING.md },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   detailsText: { flexShrink: 1 },

@@ -1,6 +1,7 @@
 import { AGENT_DESCRIPTORS } from '@porthole/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { splitPath } from '../../chat/changeSummary';
 import type { Chat, ChatReference } from '../../chat/chat';
 import type { Transcript } from '../../chat/transcript';
 import { Button } from '../../components/Button';
@@ -41,7 +42,7 @@ function NewChatState({ chat }: { chat: Chat }) {
     <EmptyState
       icon="sparkles-outline"
       title={`${AGENT_DESCRIPTORS[chat.agentKind].name} is ready`}
-      description={`Say what to do in ${chat.workingDirectory}. Type / for commands and @ for files.`}
+      description={`Say what to do in “${splitPath(chat.workingDirectory).name}”. Type / for commands and @ for files.`}
     >
       {isDemo &&
         SAMPLE_MESSAGES.map(message => (
@@ -130,7 +131,7 @@ const styles = StyleSheet.create({
     maxWidth: READING_WIDTH,
     alignSelf: 'center',
     gap: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.xl,
     paddingHorizontal: SPACING.listGutter,
   },
   skeletonBubble: { alignItems: 'flex-end' },

@@ -37,7 +37,6 @@ export function RenameForm({ chat, onClose }: { chat: Chat; onClose(): void }) {
         maxLength={MAX_TITLE_LENGTH}
         autoCapitalize="sentences"
         returnKeyType="done"
-        autoFocus
         selectTextOnFocus
       />
       <ButtonRow>

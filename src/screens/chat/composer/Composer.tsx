@@ -98,7 +98,11 @@ export function Composer({ children, ...options }: ComposerProps) {
       <ComposerField
         inputRef={inputRef}
         text={draft.text}
-        placeholder={getPlaceholder(chat, intent.kind, transcript.events.length === 0)}
+        placeholder={getPlaceholder(
+          chat,
+          intent.kind,
+          transcript.status === 'live' && transcript.events.length === 0,
+        )}
         action={isEmpty && chat.state === 'working' ? 'stop' : 'send'}
         canSend={isConnected && !isEmpty && !isAnswering}
         isAttaching={isAttaching}

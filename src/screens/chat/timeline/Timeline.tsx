@@ -49,14 +49,17 @@ export function Timeline(props: TimelineProps) {
     [reference, streamedReply, expandedKeys, stopFollowing, onTypeAnswer],
   );
 
-  if (rows.length === 0) return placeholder;
+  // The list must not open on the activity line alone, before the messages above it have loaded.
+  const isLoading = transcript.status !== 'live' && transcript.events.length === 0;
+  const hasUnsentMessage = isLoading && rows.some(row => row.kind === 'outboxMessage');
+  if (rows.length === 0 || (isLoading && !hasUnsentMessage)) return placeholder;
   return (
     <TimelineContext value={context}>
       <OpenBlockContext value={openBlock}>
         <TimelineList
           // The list reads its initial index once, and the focused event can arrive after the cache.
           key={focusIndex >= 0 ? 'focus' : 'end'}
-          ref={listRef}
+          listRef={listRef}
           rows={rows}
           transcript={transcript}
           focusSeq={focusSeq}

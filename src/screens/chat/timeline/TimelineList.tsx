@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, type Ref } from 'react';
+import { memo, useCallback, useEffect, useState, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { isRowOfEvent, type TimelineRow } from '../../../chat/timelineRows';
 import type { Transcript } from '../../../chat/transcript';
@@ -17,9 +17,10 @@ const PAGING_THRESHOLD = 1.5;
 const MIN_ROW_COUNT = 12;
 /** The space above a focused message, for the text that leads to it. */
 const FOCUS_MARGIN = 80;
+const FADE_HEIGHT = 64;
 
 interface TimelineListProps {
-  ref: Ref<FlashListRef<TimelineRow>>;
+  listRef: RefObject<FlashListRef<TimelineRow> | null>;
   rows: TimelineRow[];
   transcript: Transcript;
   focusSeq: number | undefined;
@@ -38,12 +39,17 @@ function getRowType({ kind }: TimelineRow): string {
 }
 
 export const TimelineList = memo(function TimelineList(props: TimelineListProps) {
-  const { ref, rows, transcript, focusSeq, focusIndex, topInset, controls } = props;
+  const { listRef, rows, transcript, focusSeq, focusIndex, topInset, controls } = props;
   const { status, hasOlderEvents, hasNewerEvents, isLoadingPage, errorMessage } = transcript;
   const { reference } = useTimelineContext();
   const { loadOlderEvents, loadNewerEvents } = useActions();
 
-  const canLoadPage = status === 'live' && !isLoadingPage && errorMessage === undefined;
+  const hasFocus = focusIndex >= 0;
+  // A page that arrived during the scroll to `focusIndex` would shift that index.
+  const [isPositioned, setIsPositioned] = useState(!hasFocus);
+
+  const canLoadPage =
+    isPositioned && status === 'live' && !isLoadingPage && errorMessage === undefined;
   const needsMoreRows = canLoadPage && hasOlderEvents && rows.length < MIN_ROW_COUNT;
   useEffect(() => {
     if (needsMoreRows) void loadOlderEvents(reference);
@@ -59,21 +65,29 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
     [focusSeq],
   );
 
-  const hasFocus = focusIndex >= 0;
+  /** The initial index is placed by estimated row heights; this corrects it with measured ones. */
+  async function revealFocusedRow() {
+    await listRef.current?.scrollToIndex({
+      index: focusIndex,
+      viewOffset: -topInset - FOCUS_MARGIN,
+    });
+    setIsPositioned(true);
+  }
+
   return (
     <>
       <FlashList
-        ref={ref}
+        ref={listRef}
         testID="timeline"
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         initialScrollIndex={hasFocus ? focusIndex : rows.length - 1}
-        initialScrollIndexParams={{ viewOffset: hasFocus ? -topInset - FOCUS_MARGIN : 0 }}
-        onStartReached={() => hasOlderEvents && loadOlderEvents(reference)}
+        onLoad={hasFocus ? revealFocusedRow : undefined}
+        onStartReached={canLoadPage && hasOlderEvents ? () => loadOlderEvents(reference) : null}
         onStartReachedThreshold={PAGING_THRESHOLD}
-        onEndReached={() => hasNewerEvents && loadNewerEvents(reference)}
+        onEndReached={canLoadPage && hasNewerEvents ? () => loadNewerEvents(reference) : null}
         onEndReachedThreshold={PAGING_THRESHOLD}
         onScroll={controls.handleScroll}
         onContentSizeChange={hasNewerEvents ? undefined : controls.handleContentSizeChange}
@@ -82,7 +96,7 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
         keyboardShouldPersistTaps="handled"
         scrollIndicatorInsets={{ top: topInset }}
         automaticallyAdjustsScrollIndicatorInsets={false}
-        contentContainerStyle={{ paddingTop: topInset }}
+        contentContainerStyle={{ paddingTop: topInset + SPACING.sm }}
         ListHeaderComponent={<TimelineStart transcript={transcript} />}
         ListFooterComponent={hasNewerEvents ? <PageSpinner label="Loading later messages" /> : null}
       />
@@ -98,8 +112,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 0,
-    height: SPACING.md,
+    // Only its translucent end reaches above the dock.
+    bottom: SPACING.lg - FADE_HEIGHT,
+    height: FADE_HEIGHT,
     pointerEvents: 'none',
   },
 });

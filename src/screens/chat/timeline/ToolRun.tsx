@@ -19,16 +19,22 @@ interface ToolRunProps {
 export function ToolRun({ runKey, steps }: ToolRunProps) {
   const styles = useStyles();
   const [isExpanded, toggleExpansion] = useExpansion(runKey);
+  const summary = summarizeToolRun(steps);
   const mainType = (['command', 'edit'] as const).find(type =>
     steps.some(step => step.type === type),
   );
 
   return (
     <View style={isExpanded ? styles.expandedRun : styles.collapsedRun}>
-      <Touchable aria-expanded={isExpanded} onPress={toggleExpansion} style={styles.summary}>
+      <Touchable
+        aria-label={summary}
+        aria-expanded={isExpanded}
+        onPress={toggleExpansion}
+        style={styles.summary}
+      >
         <Icon name={STEP_ICONS[mainType ?? 'read']} size={16} color="mutedText" />
         <AppText variant="subhead" color="mutedText" style={styles.summaryText}>
-          {summarizeToolRun(steps)}
+          {summary}
         </AppText>
         <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={14} color="mutedText" />
       </Touchable>

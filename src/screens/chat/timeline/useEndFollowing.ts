@@ -22,8 +22,9 @@ export function useEndFollowing(isInitiallyFollowing: boolean) {
     let lastScroll = { offset: 0, endOffset: 0 };
 
     function updatePosition() {
-      if (viewportHeight === 0) return;
       const endOffset = Math.max(0, contentHeight - viewportHeight);
+      lastScroll.offset = Math.min(lastScroll.offset, endOffset);
+      if (viewportHeight === 0) return;
       const isFollowing = isFollowingRef.current;
       if (isFollowing) listRef.current?.scrollToOffset({ offset: endOffset, animated: false });
       setIsFarFromEnd(!isFollowing && endOffset - lastScroll.offset > JUMP_BUTTON_DISTANCE);
@@ -56,6 +57,7 @@ export function useEndFollowing(isInitiallyFollowing: boolean) {
       },
       startFollowing() {
         isFollowingRef.current = true;
+        setIsFarFromEnd(false);
         updatePosition();
       },
     };

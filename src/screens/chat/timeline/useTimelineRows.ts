@@ -24,7 +24,7 @@ export function useTimelineRows(reference: ChatReference, { state }: Chat, trans
 
   const folded = useMemo(() => {
     const rows = foldTimeline({ events, pendingRequests, queuedMessages, hasNewerEvents });
-    const isTurnRunning = state === 'working' || state === 'needs_input';
+    const isTurnRunning = state === 'working' || rows.requestRows.length > 0;
     return { ...rows, historyRows: addReplyActions(rows.historyRows, isTurnRunning) };
   }, [events, pendingRequests, queuedMessages, hasNewerEvents, state]);
 
