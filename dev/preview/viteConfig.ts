@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
-import { transformAsync } from '@babel/core';
-import type { InlineConfig, Rolldown } from 'vite';
+import type { InlineConfig } from 'vite';
+import { createWorkletsPlugin } from './workletsPlugin';
 
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
-const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const CACHE_DIRECTORY = fileURLToPath(new URL('../../node_modules/.vite/', import.meta.url));
 
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 const EXTENSIONS = [
@@ -12,44 +12,19 @@ const EXTENSIONS = [
   '.json',
 ];
 
-const WORKLET_PACKAGES =
-  /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@gorhom\/bottom-sheet)\//;
-const WORKLET_SOURCE = /worklet|react-native-reanimated|react-native-gesture-handler/;
-
-/** Reanimated reads each worklet's closure, which only its Babel plugin records. */
-function createWorkletsPlugin(): Rolldown.Plugin {
-  return {
-    name: 'worklets',
-    transform: {
-      filter: { id: /\.[jt]sx?$/, code: WORKLET_SOURCE },
-      async handler(code, id) {
-        if (id.includes('node_modules/') && !WORKLET_PACKAGES.test(id)) return null;
-        const result = await transformAsync(code, {
-          filename: id,
-          cwd: PROJECT_DIRECTORY,
-          babelrc: false,
-          configFile: false,
-          parserOpts: { plugins: id.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'] },
-          plugins: ['react-native-worklets/plugin'],
-        });
-        return result?.code ?? null;
-      },
-    },
-  };
-}
-
 export function createViteConfig(mode: 'development' | 'production'): InlineConfig {
   // React Native packages publish JSX in `.js` files.
   const moduleTypes = { '.js': 'jsx' } as const;
+  const workletsPlugin = createWorkletsPlugin(`${CACHE_DIRECTORY}worklets`);
   return {
     configFile: false,
     mode,
     root: PREVIEW_DIRECTORY,
-    cacheDir: `${PROJECT_DIRECTORY}node_modules/.vite/preview`,
+    cacheDir: `${CACHE_DIRECTORY}preview`,
     appType: 'mpa',
     logLevel: 'warn',
     clearScreen: false,
-    plugins: [createWorkletsPlugin()],
+    plugins: [workletsPlugin],
     oxc: { jsx: { runtime: 'automatic' } },
     define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
     resolve: {
@@ -60,7 +35,7 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
         moduleTypes,
-        plugins: [createWorkletsPlugin()],
+        plugins: [workletsPlugin],
       },
     },
     build: {
@@ -69,6 +44,8 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
         input: [`${PREVIEW_DIRECTORY}index.html`, `${PREVIEW_DIRECTORY}device.html`],
+        // The libraries' 'use client' directives mean nothing in a browser bundle.
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
         moduleTypes,
       },
     },

@@ -26,7 +26,7 @@ iframe {
   left: 50%;
   translate: -50% -50%;
   border: 0;
-  background: Canvas;
+  background: #1c1c1e;
   box-shadow:
     0 0 0 9px #1c1c1e,
     0 0 0 10px #55565b,
