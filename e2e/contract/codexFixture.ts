@@ -131,7 +131,8 @@ export const codexFixture: AgentFixture = {
       join(homeDirectory, '.codex/app-server-daemon/settings.json'),
       JSON.stringify({ shutdownGraceSeconds: 0, updater: { autoUpdateEnabled: false } }),
     );
-    return { MOCK_API_KEY: 'mock-key' };
+    // No setting stops the terminal interface from downloading announcements; the mock refuses to proxy that.
+    return { MOCK_API_KEY: 'mock-key', HTTPS_PROXY: modelUrl };
   },
 
   async readDefaultSettings({ homeDirectory }) {

@@ -21,7 +21,7 @@ const UNUSED_NOTIFICATION_METHODS = [
 export const CONNECTION_LOST_MESSAGE =
   'Codex’s background server stopped. Send a message to continue.';
 
-export interface ConnectionListener {
+interface ConnectionListener {
   onMessage(message: ThreadMessage): void;
   onClose(): void;
 }

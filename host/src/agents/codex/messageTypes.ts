@@ -160,7 +160,7 @@ export interface CommandApprovalParams {
   availableDecisions?: ApprovalDecision[] | null;
 }
 
-export interface FileChangeApprovalParams {
+interface FileChangeApprovalParams {
   itemId: string;
   reason?: string | null;
 }

@@ -16,7 +16,7 @@ export interface FileUpdateChange {
   diff: string;
 }
 
-export interface AsyncUserInputQuestion {
+interface AsyncUserInputQuestion {
   title: string;
   options: string[] | null;
 }
