@@ -20,25 +20,27 @@ export function Banner({ tone = 'neutral', icon, title, message, action, style }
   return (
     <View style={[styles.banner, { backgroundColor: colors[TONE_COLORS[tone].fill] }, style]}>
       <Icon name={icon} size={20} color={color} />
-      <View accessible role="alert" style={styles.texts}>
-        {title !== undefined && (
-          <AppText variant="subhead" weight="semibold" color={color}>
-            {title}
-          </AppText>
-        )}
-        {message !== undefined && (
-          <AppText variant="caption" color="secondaryText">
-            {message}
-          </AppText>
+      <View style={styles.content}>
+        <View accessible role="alert" style={styles.texts}>
+          {title !== undefined && (
+            <AppText variant="subhead" weight="semibold" color={color}>
+              {title}
+            </AppText>
+          )}
+          {message !== undefined && (
+            <AppText variant="caption" color="secondaryText">
+              {message}
+            </AppText>
+          )}
+        </View>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText variant="subhead" weight="semibold" color={color} isCentered>
+              {action.label}
+            </AppText>
+          </Touchable>
         )}
       </View>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="subhead" weight="semibold" color={color} isCentered>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -51,11 +53,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADII.button,
   },
-  texts: { flex: 1, gap: 1, paddingVertical: SPACING.md },
+  // The action wraps below the text where it would leave less than `flexBasis` for it.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 1 },
   action: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
-    maxWidth: '32%',
+    // The target reaches into the banner's padding.
+    marginVertical: -SPACING.sm,
     justifyContent: 'center',
   },
 });

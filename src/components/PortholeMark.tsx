@@ -1,5 +1,6 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../theme';
+import { MARK_PROMPT, MARK_RING } from '../theme/markGeometry';
 
 /** The mark's shapes on a 100 × 100 canvas, for use inside a larger drawing. */
 export function MarkShapes() {
@@ -9,16 +10,16 @@ export function MarkShapes() {
       <Circle
         cx={50}
         cy={50}
-        r={46}
+        r={MARK_RING.radius}
         fill={colors.surface}
         stroke={colors.primary}
-        strokeWidth={8}
+        strokeWidth={MARK_RING.strokeWidth}
       />
       <Path
-        d="M33 39 46 50 33 61M53 62H68"
+        d={MARK_PROMPT.path}
         fill="none"
         stroke={colors.primary}
-        strokeWidth={5.5}
+        strokeWidth={MARK_PROMPT.strokeWidth}
         strokeLinecap="round"
         strokeLinejoin="round"
       />

@@ -49,6 +49,7 @@ export function Sidebar({ state, navigation }: SidebarProps) {
             <Touchable
               key={name}
               role="tab"
+              aria-label={name}
               aria-selected={isSelected}
               feedback="highlight"
               onPress={() => navigation.dispatch(createShowTabAction(name))}

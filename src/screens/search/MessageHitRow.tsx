@@ -6,6 +6,11 @@ import { Touchable } from '../../components/Touchable';
 import type { MessageSearchHit } from '../../hooks/useHostRequest';
 import { createStyleHook, SPACING } from '../../theme';
 
+/** An excerpt is the message's source on one line, where heading, bold and code marks are noise. */
+function removeMarkdownMarks(text: string): string {
+  return text.replace(/#{2,6} |\*\*|`+/g, '');
+}
+
 interface MessageHitRowProps {
   hit: MessageSearchHit;
   chat: Chat;
@@ -35,12 +40,12 @@ export function MessageHitRow({ hit, chat, hostName, now, onPress }: MessageHitR
           {details.join(' · ')}
         </AppText>
       </View>
-      <AppText variant="subhead" color="secondaryText">
-        {excerpt.slice(0, matchIndex)}
+      <AppText variant="subhead" color="secondaryText" numberOfLines={3}>
+        {removeMarkdownMarks(excerpt.slice(0, matchIndex))}
         <AppText variant="subhead" weight="semibold" color="attention" style={styles.match}>
           {excerpt.slice(matchIndex, matchEndIndex)}
         </AppText>
-        {excerpt.slice(matchEndIndex)}
+        {removeMarkdownMarks(excerpt.slice(matchEndIndex))}
       </AppText>
     </Touchable>
   );

@@ -13,7 +13,7 @@ test('the first launch says what the computer needs', async () => {
   await renderApp();
 
   expect(await screen.findByRole('heading', { name: /Your coding agents/ })).toBeOnTheScreen();
-  expect(screen.getByText('The Porthole session manager')).toBeOnTheScreen();
+  expect(screen.getByText('Porthole session manager')).toBeOnTheScreen();
 });
 
 test.each([

@@ -21,17 +21,17 @@ export const WELCOME_PAGES: WelcomePageContent[] = [
       {
         icon: 'key-outline',
         label: 'SSH turned on',
-        description: 'Remote Login on a Mac, OpenSSH on Linux',
+        description: 'Remote Login, or OpenSSH',
       },
       {
         icon: 'terminal-outline',
-        label: 'The Porthole session manager',
-        description: 'Keeps chats going while you’re away',
+        label: 'Porthole session manager',
+        description: 'Keeps chats going without you',
       },
       {
         icon: 'sparkles-outline',
         label: 'A coding agent',
-        description: 'Claude Code, Codex or OMP, on your account',
+        description: 'Claude Code, Codex or OMP',
       },
     ],
   },
@@ -42,18 +42,18 @@ export const WELCOME_PAGES: WelcomePageContent[] = [
     rows: [
       {
         icon: 'lock-closed-outline',
-        label: 'Sign in with a password or key',
-        description: 'It stays in this device’s keychain',
+        label: 'Use a password or key',
+        description: 'Kept in this device’s keychain',
       },
       {
         icon: 'finger-print-outline',
         label: 'Trust your computer once',
-        description: 'If its key ever changes, nothing is sent',
+        description: 'A changed key blocks sign-in',
       },
       {
         icon: 'qr-code-outline',
         label: 'Skip the typing',
-        description: 'Run “porthole pair” and scan the code',
+        description: 'Scan the “porthole pair” code',
       },
     ],
   },
@@ -65,17 +65,17 @@ export const WELCOME_PAGES: WelcomePageContent[] = [
       {
         icon: 'git-network-outline',
         label: 'Join it on both devices',
-        description: 'Then use the computer’s name as its address',
+        description: 'Then connect by name',
       },
       {
         icon: 'shield-checkmark-outline',
         label: 'No ports to open',
-        description: 'Your computer stays off the public internet',
+        description: 'Nothing faces the internet',
       },
       {
         icon: 'wifi-outline',
         label: 'On the same Wi-Fi?',
-        description: 'That works too, with nothing to install',
+        description: 'That works with no setup',
       },
     ],
   },
