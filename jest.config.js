@@ -30,7 +30,11 @@ module.exports = {
   // The first test of a cold run also pays for transforming React Native.
   testTimeout: 300_000,
   projects: [
-    createProject('ios', ['**/*.test.{ts,tsx}']),
-    createProject('android', ['**/*.test.tsx']),
+    createProject('ios', ['**/*.test.{ts,tsx}', '!**/*.android.test.ts']),
+    createProject('android', [
+      '**/*.test.tsx',
+      '**/platform/native/*.test.ts',
+      '!**/*.ios.test.ts',
+    ]),
   ],
 };
