@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseJsonLine } from '@porthole/protocol';
-import { hasSystemErrorCode } from '../../systemErrors';
 import type { AgentContext } from '../agentContext';
+import { listNamesIfExists, readTextIfExists } from '../optionalFiles';
 
 export type HomeContext = Pick<AgentContext, 'environment' | 'homeDirectory'>;
 
@@ -15,26 +14,12 @@ export function getConfigPath(context: HomeContext, ...segments: string[]): stri
 
 /** Returns the paths of the entries of `directory`; none when it is missing or is a file. */
 export async function listEntryPaths(directory: string): Promise<string[]> {
-  try {
-    return (await readdir(directory)).map(name => join(directory, name));
-  } catch (error) {
-    if (hasSystemErrorCode(error, 'ENOENT', 'ENOTDIR')) return [];
-    throw error;
-  }
-}
-
-export async function readOptionalFile(path: string): Promise<string | undefined> {
-  try {
-    return await readFile(path, 'utf8');
-  } catch (error) {
-    if (hasSystemErrorCode(error, 'ENOENT')) return undefined;
-    throw error;
-  }
+  return (await listNamesIfExists(directory)).map(name => join(directory, name));
 }
 
 /** Returns `undefined` for a file that is missing or is not JSON, such as a half-written one. */
 export async function readJsonFile(path: string): Promise<unknown> {
-  return parseJsonLine((await readOptionalFile(path)) ?? '');
+  return parseJsonLine((await readTextIfExists(path)) ?? '');
 }
 
 /** Returns the path at which a session started in `cwd` creates its transcript. */

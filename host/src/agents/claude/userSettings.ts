@@ -4,7 +4,8 @@ import { mkdir, realpath, rename, stat, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { HostError, parseJsonLine } from '@porthole/protocol';
 import { z } from 'zod';
-import { getConfigPath, type HomeContext, readOptionalFile } from './claudeFiles';
+import { readTextIfExists } from '../optionalFiles';
+import { getConfigPath, type HomeContext } from './claudeFiles';
 
 const userSettingsSchema = z.record(z.string(), z.unknown());
 export type UserSettings = z.infer<typeof userSettingsSchema>;
@@ -12,7 +13,7 @@ export type UserSettings = z.infer<typeof userSettingsSchema>;
 /** Rejects when the file is invalid, so that a later write cannot replace what the user typed. */
 export async function readUserSettings(context: HomeContext): Promise<UserSettings> {
   const path = getConfigPath(context, 'settings.json');
-  const text = (await readOptionalFile(path))?.trim() || '{}';
+  const text = (await readTextIfExists(path))?.trim() || '{}';
   const settings = userSettingsSchema.safeParse(parseJsonLine(text)).data;
   if (settings) return settings;
   throw new HostError('agent_failed', `${path} isn’t valid JSON. Fix it, then try again.`);
