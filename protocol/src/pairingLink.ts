@@ -24,10 +24,20 @@ export function formatPairingLink({
   return LINK_PREFIX + query.toString();
 }
 
+/** React Native's `URLSearchParams` throws on a malformed escape, unlike the standard one. */
+function parseQuery(queryText: string): URLSearchParams | undefined {
+  try {
+    return new URLSearchParams(queryText);
+  } catch {
+    return undefined;
+  }
+}
+
 /** Returns `undefined` when `link` is not a valid `porthole://add-host` link. */
 export function parsePairingLink(link: string): PairingDetails | undefined {
   if (!link.startsWith(LINK_PREFIX)) return undefined;
-  const query = new URLSearchParams(link.slice(LINK_PREFIX.length));
+  const query = parseQuery(link.slice(LINK_PREFIX.length));
+  if (!query) return undefined;
   return pairingDetailsSchema.safeParse({
     name: query.get('name'),
     address: query.get('address'),

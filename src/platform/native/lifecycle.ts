@@ -21,7 +21,7 @@ function onForegroundChange(listener: (isForeground: boolean) => void): () => vo
 /** Omits details such as signal strength, which change without affecting a connection. */
 function getNetworkId({ type, isConnected, details }: NetInfoState): string {
   if (!isConnected) return 'offline';
-  const ipAddress = 'ipAddress' in details ? details.ipAddress : '';
+  const ipAddress = details && 'ipAddress' in details ? details.ipAddress : '';
   return `${type} ${ipAddress}`;
 }
 
