@@ -20,8 +20,7 @@ import {
 
 export interface RpcServerOptions {
   version: string;
-  /** A method without a handler is answered with `unknown_method`. */
-  handlers: Partial<RequestHandlers>;
+  handlers: RequestHandlers;
   writeText(text: string): void;
   /** Called with each failure that is not a `HostError`. */
   reportError(error: unknown): void;
@@ -53,11 +52,7 @@ function createErrorResponse(id: JSONRPCID, error: unknown): JSONRPCErrorRespons
   return createJSONRPCErrorResponse(id, jsonRpcCode, message, { code, ...details });
 }
 
-function callHandler(
-  handlers: Partial<RequestHandlers>,
-  method: MethodName,
-  params: unknown,
-): unknown {
+function callHandler(handlers: RequestHandlers, method: MethodName, params: unknown): unknown {
   const parsed = METHODS[method].params.safeParse(params ?? {});
   if (!parsed.success) {
     throw new HostError(
@@ -90,7 +85,7 @@ export function startRpcServer({
   });
   server.mapErrorToJSONRPCErrorResponse = createErrorResponse;
   for (const method of METHOD_NAMES) {
-    if (handlers[method]) server.addMethod(method, params => callHandler(handlers, method, params));
+    server.addMethod(method, params => callHandler(handlers, method, params));
   }
 
   function writeError(id: JSONRPCID, error: HostError): void {

@@ -5,6 +5,7 @@ import {
   type CheckResult,
   checkSshServer,
 } from './doctorChecks';
+import { checkRelays } from './doctorRelayCheck';
 import { EXIT_FAILURE } from './exitCodes';
 import { printResult } from './output';
 import { formatTable } from './terminalText';
@@ -28,6 +29,7 @@ export async function runDoctor(
     await checkSshServer(port),
     await checkLauncher(installation),
     ...(await checkDaemonAndAgents(installation)),
+    ...(await checkRelays(installation)),
   ];
 
   const hasFailure = results.some(({ status }) => status === 'failed');

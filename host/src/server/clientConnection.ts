@@ -1,6 +1,10 @@
 import type { Socket } from 'node:net';
-import { formatNotification, type RequestHandlers, startRpcServer } from '@porthole/protocol';
-import { createSessionHandlers, type SessionManager } from '@porthole/protocol/sessions';
+import { formatNotification, startRpcServer } from '@porthole/protocol';
+import {
+  type ComputerHandlers,
+  createSessionHandlers,
+  type SessionManager,
+} from '@porthole/protocol/sessions';
 import { HOST_VERSION } from '../installation';
 import type { DaemonLog } from './daemonLog';
 
@@ -8,7 +12,7 @@ const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
 
 export interface ConnectionDependencies {
   manager: SessionManager;
-  computerHandlers: Partial<RequestHandlers>;
+  computerHandlers: ComputerHandlers;
   log: DaemonLog;
 }
 

@@ -7,19 +7,22 @@ import { getFileDiff, listChangedFiles } from '../files/gitChanges';
 import { listDirectory } from '../files/listDirectory';
 import { resolveDirectory } from '../files/resolveDirectory';
 import { HOST_VERSION, type Installation } from '../installation';
+import type { RegistrationStore } from '../notifications/registrationStore';
 import { searchMessages } from '../storage/searchMessages';
 
 interface ComputerDependencies {
   installation: Installation;
   database: Database.Database;
   manager: SessionManager;
+  registrations: RegistrationStore;
 }
 
 export function createComputerHandlers({
   installation,
   database,
   manager,
-}: ComputerDependencies): Partial<ComputerHandlers> {
+  registrations,
+}: ComputerDependencies): ComputerHandlers {
   const { homeDirectory } = installation;
   const fileSearch = new FileSearch(installation.stateDirectory);
   const getSessionDirectory = (sessionId: string) =>
@@ -52,5 +55,13 @@ export function createComputerHandlers({
       paths: await fileSearch.searchFiles(await getSessionDirectory(sessionId), query),
     }),
     searchMessages: ({ query }) => ({ results: searchMessages(database, query) }),
+    setNotificationConfig(config) {
+      registrations.saveRegistration(config);
+      return {};
+    },
+    removeNotificationConfig({ deviceId }) {
+      registrations.removeDevice(deviceId);
+      return {};
+    },
   };
 }

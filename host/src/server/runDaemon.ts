@@ -10,6 +10,8 @@ import {
 import { watchPath } from '../agents/watchPath';
 import { resolveDirectory } from '../files/resolveDirectory';
 import { HOST_VERSION, type Installation } from '../installation';
+import { startPushNotifier } from '../notifications/pushNotifier';
+import { RegistrationStore } from '../notifications/registrationStore';
 import { terminateRecordedProcesses } from '../processes/processRecords';
 import { openDatabase } from '../storage/database';
 import { createSqliteSessionStore } from '../storage/sqliteSessionStore';
@@ -66,14 +68,22 @@ async function startServices(
     reportError: log.reportError,
   });
   inhibitSleepDuringTurns(manager, log);
+  const registrations = new RegistrationStore(database);
+  const stopPushNotifier = startPushNotifier({ manager, registrations, log });
   void manager.reconcileSessions();
 
-  const computerHandlers = createComputerHandlers({ installation, database, manager });
+  const computerHandlers = createComputerHandlers({
+    installation,
+    database,
+    manager,
+    registrations,
+  });
   const closeServer = await startSocketServer({ manager, computerHandlers, log });
   void manager.startDiscovery();
 
   return async () => {
     closeServer();
+    stopPushNotifier();
     await Promise.race([manager.close(), sleep(SESSION_CLOSE_TIMEOUT_MS)]);
     await terminateRecordedProcesses(stateDirectory).catch(log.reportError);
     database.close();

@@ -29,6 +29,14 @@ const MIGRATIONS = [
 
   CREATE TABLE trusted_directories (path TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
 
+  -- A reinstalled app can bring its old token under a new device_id, and then replaces the old row.
+  CREATE TABLE push_registrations (
+    device_id TEXT PRIMARY KEY,
+    token TEXT NOT NULL UNIQUE,
+    expires_at_ms INTEGER NOT NULL,
+    json TEXT NOT NULL
+  ) STRICT;
+
   -- The text of user and agent messages; rowid is events.id.
   CREATE VIRTUAL TABLE message_index USING fts5(text, tokenize = 'trigram', columnsize = 0);
   `,
