@@ -1,12 +1,16 @@
 /** Builds the release JavaScript of both platforms, checks its modules and compiles it with Hermes. */
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { z } from 'zod';
-import { findForbiddenModules, type Platform } from './forbiddenModules';
+import {
+  getBundlePaths,
+  listModulePaths,
+  OUTPUT_DIRECTORY,
+  PROJECT_ROOT,
+  type Platform,
+} from './bundleFiles';
+import { findForbiddenModules } from './forbiddenModules';
 
-const PROJECT_ROOT = path.resolve(__dirname, '../..');
-const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/bundles');
 const HERMES_COMPILER_PATH = path.join(
   PROJECT_ROOT,
   'node_modules/hermes-compiler/hermesc',
@@ -14,21 +18,12 @@ const HERMES_COMPILER_PATH = path.join(
   'hermesc',
 );
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
-
 function runCommand(command: string, commandArguments: string[]): void {
   execFileSync(command, commandArguments, { cwd: PROJECT_ROOT, stdio: 'inherit' });
 }
 
-function listModulePaths(sourceMapPath: string): string[] {
-  const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(sourceMapPath, 'utf8')));
-  return sources.map(source => path.relative(PROJECT_ROOT, source));
-}
-
 function buildBundle(platform: Platform): void {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
-  const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
+  const { bundlePath, sourceMapPath, bytecodePath } = getBundlePaths(platform);
 
   // The options of the Xcode and Gradle builds, which leave minification to Hermes.
   runCommand('react-native', [
@@ -41,7 +36,7 @@ function buildBundle(platform: Platform): void {
     `--sourcemap-output=${sourceMapPath}`,
   ]);
 
-  const modulePaths = listModulePaths(sourceMapPath);
+  const modulePaths = listModulePaths(platform);
   if (!modulePaths.includes('index.js')) {
     throw new Error(`the paths in ${sourceMapPath} are not inside ${PROJECT_ROOT}`);
   }

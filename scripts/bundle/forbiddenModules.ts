@@ -1,4 +1,4 @@
-export type Platform = 'ios' | 'android';
+import type { Platform } from './bundleFiles';
 
 const DEVELOPMENT_PATTERNS = [
   /^(dev|e2e|bench|integration|scripts|host|relay)\//,
