@@ -87,7 +87,12 @@ export function RootStack() {
       <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
       <Stack.Screen name="NewChat" component={NewChatScreen} />
       <Stack.Screen name="ResumeSession" component={ResumeSessionScreen} />
-      <Stack.Screen name="HostEditor" component={HostEditorScreen} />
+      <Stack.Screen
+        name="HostEditor"
+        component={HostEditorScreen}
+        // The sidebar can open another host meanwhile, which must not get this form's values.
+        getId={({ params }) => params?.hostId ?? 'new'}
+      />
       <Stack.Screen name="HostKeyReview" component={HostKeyReviewScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />

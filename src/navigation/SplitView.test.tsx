@@ -58,3 +58,14 @@ test('Settings in the sidebar replaces the open chat', async () => {
   expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   expect(await findChatRow('Fix login redirect')).not.toBeSelected();
 });
+
+test('the sidebar switches back and forth between Hosts and Settings', async () => {
+  await renderTablet();
+
+  for (const name of ['Hosts', 'Settings', 'Hosts']) {
+    await fireEvent.press(await screen.findByRole('tab', { name }));
+
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name })).toBeSelected();
+  }
+});

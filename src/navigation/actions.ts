@@ -9,9 +9,12 @@ function createRoute(name: keyof RootStackParamList, params?: object): RootRoute
 }
 
 /** Keeps the mounted tabs, and so their scroll positions. After Welcome there are none yet. */
+function getTabsRoute(state: NavigationState): RootRoute {
+  return state.routes.find(({ name }) => name === 'Tabs') ?? createRoute('Tabs');
+}
+
 function resetAboveTabs(state: NavigationState, route: RootRoute) {
-  const tabsRoute = state.routes.find(({ name }) => name === 'Tabs') ?? createRoute('Tabs');
-  return CommonActions.reset({ ...state, index: 1, routes: [tabsRoute, route] });
+  return CommonActions.reset({ ...state, index: 1, routes: [getTabsRoute(state), route] });
 }
 
 export function getRouteChat({ name, params }: RootRoute): ChatReference | undefined {
@@ -41,5 +44,8 @@ export function createOpenChatAction({ hostId, chatId }: ChatReference) {
 
 /** A root stack action that closes every screen above the tabs and selects `tab`. */
 export function createShowTabAction(tab: keyof TabParamList) {
-  return CommonActions.navigate('Tabs', { screen: tab }, { pop: true });
+  return (state: NavigationState) => {
+    const tabsRoute = { ...getTabsRoute(state), params: { screen: tab } };
+    return CommonActions.reset({ ...state, index: 0, routes: [tabsRoute] });
+  };
 }
