@@ -53,6 +53,7 @@ export class AgentTerminal {
     const tmux = await openTmuxTerminal(host.testHost, cwd, command);
     onTestFinished(() => tmux.close());
     await tmux.waitForScreen(driver.readyPattern);
+    await driver.waitUntilSubmitEnabled?.(tmux);
     return new AgentTerminal(host, driver, cwd, tmux);
   }
 

@@ -1,5 +1,20 @@
+import { vi } from 'vitest';
 import { ompFixture } from '../contract/ompFixture';
 import type { TerminalDriver } from './terminalDriver';
+import type { TmuxTerminal } from './tmuxTerminal';
+
+/** OMP ignores Enter until it has started, so a command without effect is submitted until the composer clears. */
+async function waitUntilSubmitEnabled(terminal: TmuxTerminal): Promise<void> {
+  await terminal.submitText('/fast status');
+  await vi.waitUntil(
+    async () => {
+      const isInComposer = (await terminal.readScreen()).includes('╰─ /fast status');
+      if (isInComposer) await terminal.pressKeys(['Enter']);
+      return !isInComposer;
+    },
+    { timeout: 90_000, interval: 250 },
+  );
+}
 
 export const ompDriver: TerminalDriver = {
   fixture: ompFixture,
@@ -7,6 +22,7 @@ export const ompDriver: TerminalDriver = {
   launchArguments: ['--approval-mode', 'always-ask'],
   // The status line names the model.
   readyPattern: /mock-(large|small)/,
+  waitUntilSubmitEnabled,
   approvalPattern: /Allow tool: bash/,
   approveKeys: ['Enter'],
   exitCommand: '/exit',

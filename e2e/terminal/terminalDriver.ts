@@ -1,4 +1,5 @@
 import type { AgentFixture, AgentHome } from '../contract/agentFixture';
+import type { TmuxTerminal } from './tmuxTerminal';
 
 /** How the terminal suite operates one agent's own terminal interface. */
 export interface TerminalDriver {
@@ -9,6 +10,8 @@ export interface TerminalDriver {
   prepareDirectory?(home: AgentHome, cwd: string): Promise<void>;
   /** On the screen once a prompt can be typed, in a new and in a resumed session. */
   readyPattern: RegExp;
+  /** For a program that shows `readyPattern` while it still ignores Enter. */
+  waitUntilSubmitEnabled?(terminal: TmuxTerminal): Promise<void>;
   /** On the screen only while the dialog for approving a command is open. */
   approvalPattern: RegExp;
   /** The tmux key names that approve the command in that dialog. */
