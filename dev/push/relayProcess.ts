@@ -1,8 +1,11 @@
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { bundleRelay } from '../../relay/scripts/bundle.js';
 
-const RELAY_DIRECTORY = join(import.meta.dirname, '../../relay');
+const BUILD_DIRECTORY = join(import.meta.dirname, '../../relay/build');
 const LISTENING_PATTERN = /Server listening at (http:[^"]+)"/;
 
 export interface RelayProcess {
@@ -14,15 +17,14 @@ export interface RelayProcess {
   stop(): Promise<number | null>;
 }
 
-/** Runs what `npm start -w relay` runs, with only `environment`. Rejects with the output if the relay exits instead. */
+/** Builds and runs the relay with only `environment`. Rejects with the output if the relay exits instead. */
 export async function startRelayProcess(
   environment: Record<string, string>,
 ): Promise<RelayProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
-    cwd: RELAY_DIRECTORY,
-    env: environment,
-  });
-  const closed = once(child, 'close');
+  const entryPath = join(BUILD_DIRECTORY, `${randomUUID()}.js`);
+  await bundleRelay(entryPath);
+  const child = spawn(process.execPath, [entryPath], { env: environment });
+  const closed = once(child, 'close').finally(() => rm(entryPath));
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (chunk: string) => (output += chunk));

@@ -6,7 +6,7 @@ import { createFcmProvider } from './fcmProvider';
 import { createServer, type PushProviders } from './server';
 
 /** Longer than a push can take: one token request and one provider request. */
-const SHUTDOWN_TIMEOUT_MS = 15_000;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function startRelay(): Promise<void> {
   const config = readConfig(process.env);

@@ -1,6 +1,6 @@
 import type { RelayRequest } from '@porthole/protocol';
 
-export const PROVIDER_TIMEOUT_MS = 5000;
+export const PROVIDER_TIMEOUT_MS = 10_000;
 
 /** How long a provider keeps a push for a device that is offline. */
 export const PUSH_LIFETIME_SECONDS = 24 * 60 * 60;

@@ -12,7 +12,7 @@ import {
 } from '@porthole/protocol';
 
 /** Longer than the relay's own timeouts, so that a slow provider does not cause a duplicate push. */
-const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 25_000;
 const TOKEN_UNREGISTERED_STATUS = 410;
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
 

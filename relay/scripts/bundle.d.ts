@@ -1,0 +1,1 @@
+export function bundleRelay(outputPath: string): Promise<void>;
