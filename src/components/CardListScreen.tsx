@@ -40,7 +40,7 @@ export function CardListScreen<Item>({
   const styles = useStyles();
   const paddingTop = useHeaderHeight() + SPACING.xs;
   const bottomInset = useBottomInset();
-  const paddingBottom = SPACING.xl + (footer ? 0 : bottomInset);
+  const paddingBottom = SPACING.sm + (footer ? SPACING.xl : bottomInset);
 
   function renderSegment(content: ReactNode, rowIndex: number) {
     const isFirst = rowIndex === 0 && !cardHeader;
@@ -77,9 +77,7 @@ export function CardListScreen<Item>({
       </View>
       {footer && (
         <View style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>
-          <View style={styles.fade}>
-            <EdgeFade edge="bottom" />
-          </View>
+          <EdgeFade edge="bottom" />
           {footer}
         </View>
       )}
@@ -97,7 +95,7 @@ const useStyles = createStyleHook(({ colors, isDark }) => ({
     overflow: 'hidden',
     borderWidth: 1,
     borderTopWidth: 0,
-    borderColor: isDark ? colors.mutedSurface : colors.separator,
+    borderColor: isDark ? colors.mutedSurface : colors.border,
     backgroundColor: colors.surface,
   },
   firstSegment: {
@@ -106,13 +104,6 @@ const useStyles = createStyleHook(({ colors, isDark }) => ({
     borderTopRightRadius: RADII.card,
   },
   lastSegment: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-  footer: { paddingHorizontal: SPACING.xl },
-  fade: {
-    position: 'absolute',
-    top: -SPACING.md,
-    left: 0,
-    right: 0,
-    height: SPACING.md,
-    pointerEvents: 'none',
-  },
+  // The top padding overlaps the list, whose rows fade out there.
+  footer: { marginTop: -SPACING.xl, paddingTop: SPACING.xl, paddingHorizontal: SPACING.xl },
 }));

@@ -39,7 +39,7 @@ export function DeleteHostButton({ host, onDeleted }: { host: Host; onDeleted():
       label="Delete host"
       variant="danger"
       isLoading={isDeleting}
-      onPress={confirmAndDelete}
+      onPress={() => void confirmAndDelete()}
     />
   );
 }

@@ -81,6 +81,20 @@ test('a failed save is shown and keeps the typed text', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Studio Mac');
 });
 
+test('a host opened from the sidebar does not take the values of the open editor', async () => {
+  await renderApp({
+    seed: { hosts: ['studio'] },
+    faults: { isLoginRejected: true },
+    device: 'tablet',
+  });
+  await openNewHostEditor();
+  await fillField('Address', 'other.example');
+
+  await pressButton('Edit host');
+
+  expect(await screen.findByDisplayValue('studio.example')).toBeOnTheScreen();
+});
+
 describe('leaving', () => {
   test('keeps the typed text when the user declines to discard it', async () => {
     await renderApp({ seed: {} });

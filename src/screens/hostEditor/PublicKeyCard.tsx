@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { CopyButton } from '../../components/code/CopyButton';
+import { CopyableText } from '../../components/code/CopyableText';
 import { Row } from '../../components/Row';
-import { SPACING } from '../../theme';
 
 /** The leading line break protects an `authorized_keys` file whose last line has none. */
 function formatAuthorizeCommand(publicKey: string): string {
@@ -12,28 +9,6 @@ function formatAuthorizeCommand(publicKey: string): string {
     `printf '\\n%s\\n' '${publicKey} porthole' >> ~/.ssh/authorized_keys`,
     'chmod 600 ~/.ssh/authorized_keys',
   ].join(' && ');
-}
-
-interface CopyableTextProps {
-  title: string;
-  text: string;
-  copyLabel: string;
-}
-
-function CopyableText({ title, text, copyLabel }: CopyableTextProps) {
-  return (
-    <View style={styles.block}>
-      <View style={styles.blockHeader}>
-        <AppText variant="caption" weight="semibold" color="mutedText" style={styles.blockTitle}>
-          {title}
-        </AppText>
-        <CopyButton label={copyLabel} getText={() => text} />
-      </View>
-      <AppText variant="code" numberOfLines={8} style={styles.code}>
-        {text}
-      </AppText>
-    </View>
-  );
 }
 
 interface PublicKeyCardProps {
@@ -66,10 +41,3 @@ export function PublicKeyCard({ publicKey, isStored, onReplace }: PublicKeyCardP
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  block: { paddingLeft: SPACING.lg, paddingBottom: 14 },
-  blockHeader: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
-  blockTitle: { flex: 1 },
-  code: { paddingRight: SPACING.lg },
-});

@@ -78,11 +78,13 @@ describe('a changed key', () => {
     expect(services.sshClient.getOpenConnectionCount()).toBe(0);
   });
 
-  test('keeps the chat from sending when the second confirmation is dismissed', async () => {
+  test('keeps the chat from sending when the second confirmation is cancelled', async () => {
     await reviewFromChat();
 
     await pressButton('Replace pinned key');
-    await pressButton('Dismiss');
+    await screen.findByText('Replace the pinned key?');
+    await pressButton('Cancel');
+    await screen.findByRole('button', { name: 'Replace pinned key' });
     await pressButton('Cancel');
 
     expect(await screen.findByRole('button', { name: 'Send' })).toBeDisabled();

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Icon } from '../../components/Icon';
+import { InlineCode } from '../../components/markdown/MarkdownText';
 import { CloseButton } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
@@ -13,8 +14,6 @@ import { useHostKeyReview } from '../../hooks/useHosts';
 import { RADII, SPACING, TONE_COLORS, useTheme } from '../../theme';
 import { describeReview } from './describeReview';
 import { FingerprintBox } from './FingerprintBox';
-
-const CHECK_HINT = 'To check, run “porthole pair” on that computer and compare the fingerprint.';
 
 export function HostKeyReviewScreen() {
   const { colors } = useTheme();
@@ -35,23 +34,8 @@ export function HostKeyReviewScreen() {
     if (isConfirmed) answerHostKeyReview(true);
   }
 
-  const footer = (
-    <>
-      {mismatch ? (
-        <Button label={trustLabel} variant="danger" onPress={() => setReviewToConfirm(review)} />
-      ) : (
-        <Button label={trustLabel} onPress={() => answerHostKeyReview(true)} />
-      )}
-      <Button
-        label="Cancel"
-        variant={mismatch ? 'primary' : 'secondary'}
-        onPress={() => answerHostKeyReview(false)}
-      />
-    </>
-  );
-
   return (
-    <ScrollScreen title="Review host key" leading={<CloseButton />} footer={footer}>
+    <ScrollScreen title="Review host key" leading={<CloseButton />}>
       <View style={styles.summary}>
         <View style={[styles.iconCircle, { backgroundColor: colors[TONE_COLORS[tone].fill] }]}>
           <Icon
@@ -74,15 +58,31 @@ export function HostKeyReviewScreen() {
           ))}
         </Section>
       )}
-      <Section
-        title={mismatch ? 'Key it shows now' : 'Fingerprint'}
-        footnote={review.kind === 'pairing_match' ? undefined : CHECK_HINT}
-      >
+      <Section title={mismatch ? 'Key it shows now' : 'Fingerprint'}>
         <FingerprintBox
           fingerprint={review.presentedFingerprint}
           color={mismatch ? 'danger' : 'text'}
         />
+        {review.kind !== 'pairing_match' && (
+          <AppText variant="caption" color="mutedText" style={styles.hint}>
+            To check, run <InlineCode code="porthole pair" /> on that computer and compare the
+            fingerprint.
+          </AppText>
+        )}
       </Section>
+      {/* These scroll with the content, so that no window shows them before the fingerprints. */}
+      <View style={styles.buttons}>
+        {mismatch ? (
+          <Button label={trustLabel} variant="danger" onPress={() => setReviewToConfirm(review)} />
+        ) : (
+          <Button label={trustLabel} onPress={() => answerHostKeyReview(true)} />
+        )}
+        <Button
+          label="Cancel"
+          variant={mismatch ? 'primary' : 'secondary'}
+          onPress={() => answerHostKeyReview(false)}
+        />
+      </View>
       <ConfirmationSheet
         confirmation={isConfirming ? mismatch?.confirmation : undefined}
         onAnswer={handleConfirmation}
@@ -93,6 +93,8 @@ export function HostKeyReviewScreen() {
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
+  hint: { paddingHorizontal: SPACING.xs },
+  buttons: { marginTop: 'auto', gap: SPACING.sm },
   iconCircle: {
     width: 64,
     height: 64,

@@ -25,9 +25,12 @@ export function HostRow({ host, onPress }: { host: Host; onPress(): void }) {
         <Icon name={host.isDemo ? 'flask-outline' : 'desktop-outline'} />
       </View>
       <View style={styles.details}>
-        <AppText weight="medium" numberOfLines={2}>
-          {host.name}
-        </AppText>
+        <View style={styles.nameLine}>
+          <AppText weight="medium" numberOfLines={2} style={styles.wrappingText}>
+            {host.name}
+          </AppText>
+          {host.isDemo && <Badge label="Simulated" />}
+        </View>
         <AppText variant="caption" color="mutedText" numberOfLines={1}>
           {address}
         </AppText>
@@ -37,13 +40,12 @@ export function HostRow({ host, onPress }: { host: Host; onPress(): void }) {
             variant="caption"
             weight="medium"
             color={TONE_COLORS[tone].text}
-            style={styles.statusLabel}
+            style={styles.wrappingText}
           >
             {label}
           </AppText>
         </View>
       </View>
-      {host.isDemo && <Badge label="Simulated" />}
       <Icon name="chevron-forward" size={18} color="mutedText" />
     </Touchable>
   );
@@ -66,6 +68,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.mutedSurface,
   },
   details: { flex: 1, gap: 1 },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  statusLabel: { flexShrink: 1 },
+  wrappingText: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Row } from '../../components/Row';
 import { SPACING } from '../../theme';
 import { RequestState } from '../changes/RequestState';
@@ -22,14 +23,26 @@ export function DirectoryPlaceholder({ hostId, browser }: DirectoryPlaceholderPr
       />
     );
   }
+  if (listing.errorMessage !== undefined) {
+    return (
+      <Banner
+        tone="danger"
+        icon="alert-circle-outline"
+        message={listing.errorMessage}
+        action={{ label: 'Retry', onPress: listing.retry }}
+        style={styles.error}
+      />
+    );
+  }
   if (!listing.data) return <RequestState hostId={hostId} subject="this folder" result={listing} />;
   return (
     <AppText variant="subhead" color="mutedText" isCentered style={styles.message}>
-      {query === '' ? 'No folders inside. You can start here.' : `No folder matches “${query}”.`}
+      {query === '' ? 'No folders inside this one.' : `No folder matches “${query}”.`}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
+  error: { margin: SPACING.sm },
   message: { padding: SPACING.xxl },
 });

@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CardListScreen } from '../../components/CardListScreen';
 import { CloseButton } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import type { HostInfo } from '../../connection/connectionTestReport';
 import { useActions } from '../../hooks/useApp';
@@ -15,6 +16,7 @@ import { DirectoryPlaceholder } from './DirectoryPlaceholder';
 import { getInitialDirectory, joinPath } from './directoryPaths';
 import { DirectoryRow } from './DirectoryRow';
 import { DirectoryToolbar } from './DirectoryToolbar';
+import { NoAgentsState } from './NoAgentsState';
 import { RecentDirectories } from './RecentDirectories';
 import { useChatStart } from './useChatStart';
 import { useDirectoryBrowser } from './useDirectoryBrowser';
@@ -43,33 +45,40 @@ export function NewChatForm({ hostId, hostInfo, hostCard }: NewChatFormProps) {
     readyAgents.find(({ kind }) => kind === lastAgentKind) ??
     readyAgents[0] ??
     installedAgents[0];
-  const canStart = isConnected && agent?.status === 'ready' && browser.listing.data !== undefined;
+
+  if (!agent) {
+    return (
+      <ScrollScreen title="New chat" leading={<CloseButton />}>
+        {hostCard}
+        <NoAgentsState hostId={hostId} />
+      </ScrollScreen>
+    );
+  }
+
+  const chatOptions = { hostId, agentKind: agent.kind, workingDirectory: browser.path };
+  const canStart = isConnected && agent.status === 'ready' && browser.listing.data !== undefined;
   // Without the header, the matches appear above the keyboard.
   const isFiltering = browser.filterText !== undefined;
 
   function createChatHere() {
-    if (!agent) return;
-    const options = { hostId, agentKind: agent.kind, workingDirectory: browser.path };
-    void startChat(shouldTrustDirectory => createChat({ ...options, shouldTrustDirectory }));
+    void startChat(shouldTrustDirectory => createChat({ ...chatOptions, shouldTrustDirectory }));
   }
 
   const header = (
     <>
       {hostCard}
       <Section title="Agent">
-        {agent && (
-          <AgentSelector
-            agentKinds={installedAgents.map(({ kind }) => kind)}
-            value={agent.kind}
-            onChange={setChosenAgentKind}
-          />
-        )}
-        {agent?.status !== 'ready' && (
+        <AgentSelector
+          agentKinds={installedAgents.map(({ kind }) => kind)}
+          value={agent.kind}
+          onChange={setChosenAgentKind}
+        />
+        {agent.status === 'signed_out' && (
           <Banner
             tone="attention"
             icon="alert-circle-outline"
-            title={agent ? 'Sign in first' : 'No agent is installed'}
-            message={(agent ? [agent] : agents).map(describeAgentStatus).join('\n')}
+            title="Sign in first"
+            message={describeAgentStatus(agent)}
             action={{ label: 'Recheck', onPress: () => refreshHostInfo(hostId) }}
           />
         )}

@@ -30,16 +30,26 @@ function HostNewChat({ host, onSelectHost }: { host: Host; onSelectHost(hostId: 
   );
 }
 
-export function NewChatScreen({ route }: RootScreenProps<'NewChat'>) {
+export function NewChatScreen({ route, navigation }: RootScreenProps<'NewChat'>) {
   const hosts = useHosts();
   const connectedHostIds = useConnectedHostIds();
   const firstConnectedHost = hosts.find(
     ({ id, isDemo }) => !isDemo && connectedHostIds.includes(id),
   );
-  const [hostId, setHostId] = useState(route.params?.hostId ?? firstConnectedHost?.id);
+  // Fixed at the first render, so that a host which connects later does not replace the form.
+  const [defaultHostId] = useState((firstConnectedHost ?? hosts[0])?.id);
+  const hostId = route.params?.hostId ?? defaultHostId;
   const host = hosts.find(({ id }) => id === hostId) ?? hosts[0];
 
-  if (host) return <HostNewChat key={host.id} host={host} onSelectHost={setHostId} />;
+  if (host) {
+    return (
+      <HostNewChat
+        key={host.id}
+        host={host}
+        onSelectHost={id => navigation.setParams({ hostId: id })}
+      />
+    );
+  }
   return (
     <ScrollScreen title="New chat" leading={<CloseButton />}>
       <NoHostsState />

@@ -18,7 +18,7 @@ export function useChatStart() {
       title: 'Trust this folder?',
       message: [
         'These files make the agent run programs on your computer without asking:',
-        configPaths.join('\n'),
+        configPaths.map(path => `•  ${path}`).join('\n'),
         'Continue only if you know where they came from.',
       ].join('\n\n'),
       confirmLabel: 'Trust folder',

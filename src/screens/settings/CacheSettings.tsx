@@ -30,7 +30,7 @@ export function CacheSettings() {
           label="Clear conversation cache"
           value={cacheSize}
           hasChevron={false}
-          onPress={() => confirmAndClear().catch(showError)}
+          onPress={() => void confirmAndClear().catch(showError)}
         />
       </Card>
     </Section>

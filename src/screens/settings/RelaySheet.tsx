@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -7,6 +8,7 @@ import { TextField } from '../../components/TextField';
 import { describeError } from '../../connection/describeError';
 import { useActions, useServices } from '../../hooks/useApp';
 import { useSettings } from '../../hooks/useSettings';
+import { SPACING } from '../../theme';
 
 interface RelayFormProps {
   onClose(): void;
@@ -33,7 +35,7 @@ function RelayForm({ onClose, onAddressSaved }: RelayFormProps) {
 
   return (
     <>
-      <AppText variant="callout" color="secondaryText">
+      <AppText variant="callout" color="secondaryText" style={styles.explanation}>
         Your computer sends notifications through a relay, which forwards them and stores nothing.
       </AppText>
       <TextField
@@ -66,3 +68,7 @@ export function RelaySheet({ isOpen, ...formProps }: RelayFormProps & { isOpen: 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  explanation: { marginBottom: SPACING.sm },
+});
