@@ -17,6 +17,7 @@ export function OptionRow({ label, description, isSelected, onPress }: OptionRow
   return (
     <Touchable
       role="radio"
+      aria-label={[label, description].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       feedback="highlight"
       onPress={onPress}

@@ -44,13 +44,14 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, isDark }) => ({
   track: {
     flexDirection: 'row',
     padding: SPACING.xs,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
-    boxShadow: SHADOWS.card,
+    // On a dark sheet a shadow does not show, so a line marks the track.
+    boxShadow: isDark ? `inset 0 0 0 1px ${colors.border}` : SHADOWS.card,
   },
   segment: {
     flexGrow: 1,
