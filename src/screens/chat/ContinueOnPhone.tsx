@@ -40,7 +40,7 @@ export function ContinueOnPhone({ chat }: { chat: Chat }) {
         icon="phone-portrait-outline"
         isDisabled={isTurnRunning || chat.state === 'disconnected'}
         isLoading={isTakingOver}
-        onPress={confirmTakeOver}
+        onPress={() => void confirmTakeOver()}
       />
     </View>
   );

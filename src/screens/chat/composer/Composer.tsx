@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { useWindowDimensions, type TextInput } from 'react-native';
 import type { Chat } from '../../../chat/chat';
 import { applyCompletion, findCompletionTarget } from '../../../chat/completion';
 import type { ComposerIntent } from '../../../chat/composerIntent';
@@ -8,6 +8,7 @@ import { useFeedback } from '../../../components/FeedbackProvider';
 import { useActions, useServices } from '../../../hooks/useApp';
 import { useDraft } from '../../../hooks/useComposer';
 import { useIsConnected } from '../../../hooks/useHosts';
+import { useLayout } from '../../../theme';
 import { DockScrollView } from '../DockScrollView';
 import { AnswerNotice } from './AnswerNotice';
 import { ComposerField } from './ComposerField';
@@ -16,20 +17,19 @@ import { SuggestionList } from './SuggestionList';
 import { useDraftSubmission, type DraftSubmissionOptions } from './useDraftSubmission';
 import { useSuggestions, type Suggestion } from './useSuggestions';
 
+/** In a narrower pane the full placeholder would wrap. */
+const FULL_HINT_MIN_WIDTH = 350;
+
 export interface ComposerProps extends DraftSubmissionOptions {
   /** Shown above the field, except while it has suggestions. */
   children: ReactNode;
 }
 
-function getPlaceholder(
-  { state }: Chat,
-  intentKind: ComposerIntent['kind'],
-  isEmptyChat: boolean,
-): string {
+function getPlaceholder({ state }: Chat, intentKind: ComposerIntent['kind'], hint: string): string {
   if (intentKind === 'textAnswer') return 'Type your answer';
   if (intentKind === 'refusal') return 'Say what to do instead';
   if (state === 'working') return 'Queue a follow-up';
-  return isEmptyChat ? 'Ask, or / for commands' : 'Reply, or / for commands';
+  return hint;
 }
 
 export function Composer({ children, ...options }: ComposerProps) {
@@ -37,6 +37,8 @@ export function Composer({ children, ...options }: ComposerProps) {
   const { setDraftText, attachImages, interruptChat, sendText } = useActions();
   const { openSystemSettings } = useServices();
   const { showError } = useFeedback();
+  const { paneWidth } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const draft = useDraft(chat);
   const isConnected = useIsConnected(chat.hostId);
   const { intent, isAnswering, submitDraft, sendAsMessage } = useDraftSubmission(options, draft);
@@ -48,6 +50,8 @@ export function Composer({ children, ...options }: ComposerProps) {
 
   const target = findCompletionTarget(draft.text, caretIndex ?? draft.text.length);
   const suggestions = useSuggestions(chat, target);
+  const verb = transcript.status === 'live' && transcript.events.length === 0 ? 'Ask' : 'Reply';
+  const hint = paneWidth / fontScale < FULL_HINT_MIN_WIDTH ? verb : `${verb}, or / for commands`;
   const isEmpty = draft.text.trim() === '' && draft.attachments.length === 0;
 
   useEffect(() => {
@@ -98,11 +102,7 @@ export function Composer({ children, ...options }: ComposerProps) {
       <ComposerField
         inputRef={inputRef}
         text={draft.text}
-        placeholder={getPlaceholder(
-          chat,
-          intent.kind,
-          transcript.status === 'live' && transcript.events.length === 0,
-        )}
+        placeholder={getPlaceholder(chat, intent.kind, hint)}
         action={isEmpty && chat.state === 'working' ? 'stop' : 'send'}
         canSend={isConnected && !isEmpty && !isAnswering}
         isAttaching={isAttaching}

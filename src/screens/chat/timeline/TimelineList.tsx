@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useState, type RefObject } from 'react';
+import { memo, useCallback, useEffect, useLayoutEffect, useState, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { isRowOfEvent, type TimelineRow } from '../../../chat/timelineRows';
 import type { Transcript } from '../../../chat/transcript';
@@ -17,6 +17,8 @@ const PAGING_THRESHOLD = 1.5;
 const MIN_ROW_COUNT = 12;
 /** The space above a focused message, for the text that leads to it. */
 const FOCUS_MARGIN = 80;
+/** The list then opens at its very end, whatever its rows turn out to measure. */
+const PAST_THE_END = { viewOffset: 10_000 };
 const FADE_HEIGHT = 64;
 
 interface TimelineListProps {
@@ -55,6 +57,10 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
     if (needsMoreRows) void loadOlderEvents(reference);
   }, [needsMoreRows, rows, loadOlderEvents, reference]);
 
+  useLayoutEffect(() => {
+    if (hasFocus) controls.stopFollowing();
+  }, [hasFocus, controls]);
+
   const renderRow = useCallback<ListRenderItem<TimelineRow>>(
     ({ item }) => (
       <TimelineRowView
@@ -65,11 +71,12 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
     [focusSeq],
   );
 
-  /** The initial index is placed by estimated row heights; this corrects it with measured ones. */
+  /** `initialScrollIndex` would rely on the estimated heights of the rows above. */
   async function revealFocusedRow() {
     await listRef.current?.scrollToIndex({
       index: focusIndex,
       viewOffset: -topInset - FOCUS_MARGIN,
+      animated: false,
     });
     setIsPositioned(true);
   }
@@ -83,7 +90,8 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        initialScrollIndex={hasFocus ? focusIndex : rows.length - 1}
+        initialScrollIndex={hasFocus ? undefined : rows.length - 1}
+        initialScrollIndexParams={PAST_THE_END}
         onLoad={hasFocus ? revealFocusedRow : undefined}
         onStartReached={canLoadPage && hasOlderEvents ? () => loadOlderEvents(reference) : null}
         onStartReachedThreshold={PAGING_THRESHOLD}
@@ -96,7 +104,7 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
         keyboardShouldPersistTaps="handled"
         scrollIndicatorInsets={{ top: topInset }}
         automaticallyAdjustsScrollIndicatorInsets={false}
-        contentContainerStyle={{ paddingTop: topInset + SPACING.sm }}
+        ListHeaderComponentStyle={{ paddingTop: topInset + SPACING.sm }}
         ListHeaderComponent={<TimelineStart transcript={transcript} />}
         ListFooterComponent={hasNewerEvents ? <PageSpinner label="Loading later messages" /> : null}
       />

@@ -49,7 +49,7 @@ export function UnsentMessage({ message }: { message: OutboxMessage }) {
   }
 
   function getStatus(): MessageStatus | undefined {
-    const discard = { label: 'Discard', onPress: confirmDiscard };
+    const discard = { label: 'Discard', onPress: () => void confirmDiscard() };
     if (message.status === 'failed') {
       const retry = { label: 'Retry', onPress: () => retryOutboxMessage(messageId) };
       const label = `Not sent. ${message.errorMessage ?? ''}`.trim();
