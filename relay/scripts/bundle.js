@@ -10,6 +10,8 @@ export async function bundleRelay(outputPath) {
     packages: 'external',
     // The protocol package holds only TypeScript, so it cannot stay external.
     alias: { '@porthole/protocol': join(import.meta.dirname, '../../protocol/src/index.ts') },
+    // The app's tsconfig.json extends a package that `npm ci -w relay` does not install.
+    tsconfig: join(import.meta.dirname, '../tsconfig.json'),
     format: 'esm',
     platform: 'node',
     target: 'node20',

@@ -38,7 +38,13 @@ async function startTurn(origin: 'app' | 'desk', relayStatus = 204) {
       chat.agent.emit({
         type: 'request',
         requestId: command,
-        request: { ...APPROVAL, approvalDetail: command },
+        request: {
+          kind: 'approval',
+          text: 'Run this command?',
+          approvalDetail: command,
+          approvalDetailType: 'command',
+          choices: APPROVAL.choices,
+        },
       });
     },
     /** Advances the clock, then returns the text of every request so far. */
