@@ -1,9 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
-
-export const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+import { PROJECT_ROOT } from '../bundle/bundleFiles';
 
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)([.-].*)?$/i;
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(.*\/node_modules\/)?(@[^/]+\/)?[^/]+/;
@@ -19,7 +17,7 @@ const manifestSchema = z.object({
 });
 
 export function readManifest(directory: string) {
-  const path = join(PROJECT_DIRECTORY, directory, 'package.json');
+  const path = join(PROJECT_ROOT, directory, 'package.json');
   return manifestSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
 }
 
@@ -46,7 +44,7 @@ export function splitParagraphs(text: string): string[] {
 function readPackage(directory: string) {
   const { name, version, license: declaredLicense, licenses } = readManifest(directory);
   const license = declaredLicense ?? licenses?.[0]?.type ?? 'See the license text';
-  const absoluteDirectory = join(PROJECT_DIRECTORY, directory);
+  const absoluteDirectory = join(PROJECT_ROOT, directory);
   const texts = readdirSync(absoluteDirectory, { withFileTypes: true })
     .filter(entry => entry.isFile() && LICENSE_FILE_PATTERN.test(entry.name))
     .map(entry => entry.name)
@@ -58,7 +56,7 @@ function readPackage(directory: string) {
 
 /** Describes the packages in `directories`. Most licenses repeat, so each paragraph is stored once. */
 export function createLicenseData(directories: string[]) {
-  const missingDirectory = directories.find(path => !existsSync(join(PROJECT_DIRECTORY, path)));
+  const missingDirectory = directories.find(path => !existsSync(join(PROJECT_ROOT, path)));
   if (missingDirectory) {
     throw new Error(`directory ${missingDirectory} does not exist; run "npm run licenses"`);
   }

@@ -78,7 +78,7 @@ describe('defaults', () => {
     await openSettings({ seed: { hosts: ['studio'] } });
 
     await chooseDefault(/^Default model/, /^Opus/);
-    await chooseDefault(/^Default effort/, /^Max/);
+    await chooseDefault(/^Default effort/, 'Max');
 
     expect(await findRow('Default model, Opus')).toBeOnTheScreen();
     expect(await findRow('Default effort, Max')).toBeOnTheScreen();
@@ -97,7 +97,7 @@ describe('defaults', () => {
 
   test('an effort that the new model lacks reads as automatic', async () => {
     await openSettings({ seed: { hosts: ['studio'] } });
-    await chooseDefault(/^Default effort/, /^High/);
+    await chooseDefault(/^Default effort/, 'High');
 
     await chooseDefault(/^Default model/, /^Haiku/);
 
