@@ -50,15 +50,10 @@ function findRowText(page: Page, text: string): Locator {
   return page.getByTestId('timeline').getByText(text, { exact: true });
 }
 
-/** Scrolls up in steps, as a finger would, until `text` is in view. */
-async function scrollUpTo(page: Page, text: string): Promise<Locator> {
-  const element = findRowText(page, text);
+async function scrollUp(page: Page, distance: number): Promise<void> {
   await page.mouse.move(DEVICES.phone.width / 2, DEVICES.phone.height / 2);
-  while ((await element.count()) === 0 || !(await isInView(element))) {
-    await page.mouse.wheel(0, -500);
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
-  return element;
+  await page.mouse.wheel(0, -distance);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
 test('a long chat opens at its end and follows a new reply', async () => {
@@ -75,7 +70,8 @@ test('the jump button returns to the end after scrolling into an earlier page', 
   const page = await launchApp();
   await openChat(page, 'Long history');
   await findRowText(page, 'Question 300').waitFor();
-  await scrollUpTo(page, 'Question 195');
+  const earlierPageRows = page.getByText(/^Question 1?\d{1,2}$/);
+  while ((await earlierPageRows.count()) === 0) await scrollUp(page, 1500);
 
   await pressButton(page, 'Jump to the end');
 
@@ -87,7 +83,11 @@ test('text that streams below does not move what the user has scrolled to', asyn
   await openChat(page, 'Long history');
   await sendMessage(page, 'Run the tests');
   await page.getByRole('button', { name: '1. Yes', disabled: false }).click();
-  const element = await scrollUpTo(page, 'Question 294');
+  await page.getByLabel(/Answered: Yes$/).waitFor();
+  await expect.poll(() => isInView(findRowText(page, 'Ran 1 command'))).toBe(true);
+  await scrollUp(page, 600);
+  const element = findRowText(page, 'Question 297');
+  await expect.poll(() => isInView(element)).toBe(true);
 
   await page.getByRole('button', { name: 'Send', exact: true }).waitFor();
 

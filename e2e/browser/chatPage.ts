@@ -11,7 +11,7 @@ export function getComposer(page: Page): Locator {
 }
 
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
+  return getButton(page, name).click();
 }
 
 export async function sendMessage(page: Page, text: string): Promise<void> {
@@ -22,4 +22,31 @@ export async function sendMessage(page: Page, text: string): Promise<void> {
 export async function selectMenuAction(page: Page, title: string): Promise<void> {
   await pressButton(page, 'Chat options');
   await page.getByRole('menuitem', { name: title }).click();
+}
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
+/** Finds text in the conversation, and not in the header or in Chats. */
+export function getTimelineText(page: Page, text: string | RegExp): Locator {
+  return page.getByTestId('timeline').getByText(text, { exact: true });
+}
+
+/** Presses a request's first choice, which approves once. */
+export function approveRequest(page: Page): Promise<void> {
+  return pressButton(page, /^1\. /);
+}
+
+/** Waits until the chat shows `replyText` and the agent has stopped working. */
+export async function waitForTurnEnd(page: Page, replyText: string | RegExp): Promise<void> {
+  await getTimelineText(page, replyText).waitFor();
+  await getButton(page, 'Stop').waitFor({ state: 'detached' });
+}
+
+export async function attachImage(page: Page, buffer: Buffer): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Attach images');
+  await (await fileChooser).setFiles({ name: 'image', mimeType: 'image/*', buffer });
+  await page.getByLabel('Remove image 1').waitFor();
 }

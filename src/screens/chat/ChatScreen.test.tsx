@@ -1,8 +1,8 @@
+import type { Task } from '@porthole/protocol';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import {
   getComposer,
   openIdleChat,
-  openSampleChat,
   openWorkingChat,
   selectMenuAction,
   sendMessage,
@@ -197,9 +197,13 @@ describe('a terminal session', () => {
 });
 
 test('the task list shows its progress and opens to the items', async () => {
-  await openSampleChat('Release 2.4 checklist');
+  const tasks: Task[] = [
+    { text: 'Bump the version', status: 'completed' },
+    { text: 'Run the integration tests', status: 'in_progress' },
+  ];
+  await openIdleChat({ tasks });
 
-  await pressButton('Tasks, 3 of 5 done');
+  await pressButton('Tasks, 1 of 2 done');
 
   expect(screen.getByLabelText('In progress: Run the integration tests')).toBeOnTheScreen();
 });

@@ -104,23 +104,16 @@ interface PickerSheetProps {
 export function PickerSheet({ reference, picker }: PickerSheetProps) {
   const { answerRequest } = useActions();
   const { showError } = useFeedback();
-  // The sheet must stay closed even when the host does not get the dismissal.
-  const [dismissedSeq, setDismissedSeq] = useState<number>();
 
   function dismissPicker() {
     if (!picker) return;
-    setDismissedSeq(picker.seq);
     answerRequest(reference, { requestSeq: picker.seq, selectedChoiceNumbers: [] }).catch(
       showError,
     );
   }
 
   return (
-    <Sheet
-      isOpen={picker !== undefined && picker.seq !== dismissedSeq}
-      title={picker?.text}
-      onDismiss={dismissPicker}
-    >
+    <Sheet isOpen={picker !== undefined} title={picker?.text} onDismiss={dismissPicker}>
       {picker && <PickerForm key={picker.seq} reference={reference} picker={picker} />}
     </Sheet>
   );

@@ -51,11 +51,13 @@ describe('an approval card', () => {
 
   test('ignores a tap in its first half second', async () => {
     const { ask } = await openWorkingChat();
-    jest.useFakeTimers();
+    // React schedules its work with `setImmediate`, and would stall if a faked call were dropped.
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
     const onAnswer = await ask(APPROVAL);
 
     await pressButton('1. Yes');
     await act(() => jest.advanceTimersByTimeAsync(500));
+    jest.useRealTimers();
     await pressButton('2. No');
 
     await waitForAnswer(onAnswer, [2]);

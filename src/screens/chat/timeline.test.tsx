@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import {
   openIdleChat,
   openSampleChat,
@@ -109,6 +109,19 @@ describe('a follow-up sent during a turn', () => {
   });
 });
 
+test('a message that the host has not acknowledged can be discarded while offline', async () => {
+  const { services } = await openIdleChat();
+  await act(async () => services.sshClient.setFaults({ isDroppingPackets: true }));
+  await sendMessage('Never mind');
+  await act(async () => services.sshClient.setFaults({ isNetworkOff: true }));
+  await screen.findByText('Sends when connected');
+
+  await pressButton('Discard');
+  await pressButton('Discard message');
+
+  await waitFor(() => expect(screen.queryByText('Never mind')).toBeNull());
+});
+
 describe('scrolling', () => {
   test('up offers a jump to the end, until it is used', async () => {
     await openIdleChat({ history: createReplies(50) });
@@ -122,6 +135,7 @@ describe('scrolling', () => {
 
   test('to the start loads the earlier messages', async () => {
     await openIdleChat({ history: createReplies(210) });
+    expect(screen.getByLabelText('Loading earlier messages')).toBeOnTheScreen();
 
     await scrollTimeline({ rowIndex: 0, rowCount: 202 });
 
