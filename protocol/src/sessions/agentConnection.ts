@@ -45,6 +45,7 @@ export class AgentConnection {
   private link: Link | undefined;
   private lastOperation: Promise<unknown> = Promise.resolve();
   private handoverDeadline = 0;
+  private abortCount = 0;
   /** Called each time an agent has been started or joined. */
   onConnect: (() => void) | undefined;
 
@@ -69,9 +70,11 @@ export class AgentConnection {
 
   /** Joins, resumes or starts the agent. */
   connect(): Promise<AgentSession> {
-    return this.runExclusive(
-      async () => this.agent ?? (await this.attach()) ?? (await this.start()),
-    );
+    const { abortCount } = this;
+    return this.runExclusive(async () => {
+      if (this.abortCount !== abortCount) throw new AgentStartAbortedError();
+      return this.agent ?? (await this.attach()) ?? (await this.start());
+    });
   }
 
   /** Gives way to a terminal that has opened the session. */
@@ -85,7 +88,12 @@ export class AgentConnection {
 
   /** Lets go of the agent, unless `shouldDisconnect` has turned false by the time earlier operations have ended. */
   disconnect(shouldDisconnect = () => true): Promise<void> {
-    return this.runExclusive(async () => (shouldDisconnect() ? this.closeLink() : undefined));
+    return this.runExclusive(async () => {
+      if (!shouldDisconnect()) return;
+      await this.closeLink();
+      // The agent can have begun a turn by itself while it was closing.
+      this.log.commitOrDefer(transaction => endAgentWork(transaction, 'interrupted'));
+    });
   }
 
   /** Lets go of the agent and starts none until a terminal has had time to open the session. */
@@ -94,7 +102,9 @@ export class AgentConnection {
     return this.disconnect();
   }
 
+  /** Aborts the start in progress, and the `connect` calls that wait behind it. */
   abortPendingStart(): void {
+    this.abortCount += 1;
     if (!this.link?.agent) this.link?.abortController.abort();
   }
 

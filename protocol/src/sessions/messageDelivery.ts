@@ -66,8 +66,13 @@ export class MessageDelivery {
     });
   }
 
-  setPaused(isPaused: boolean): void {
-    this.log.commit(transaction => setQueuePaused(transaction, isPaused));
+  /** A full disk must not keep a runaway agent working, so this write may wait. */
+  pause(): void {
+    this.log.commitOrDefer(transaction => setQueuePaused(transaction, true));
+  }
+
+  resume(): void {
+    this.log.commit(transaction => setQueuePaused(transaction, false));
   }
 
   deliverIfReady(): void {

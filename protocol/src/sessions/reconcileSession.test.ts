@@ -86,3 +86,26 @@ test('a mode that skips approvals is dropped on resume when only the agent repor
 
   await expect.poll(() => host.agents[0]?.options.permissionMode).toBe('ask');
 });
+
+test('a message that arrives while a restart closes the lost turn is delivered', async () => {
+  const { createWorkingChat, store } = startTestHost();
+  const { sessionId } = await createWorkingChat();
+  const host = startTestHost({ store });
+  const reconciliation = host.manager.reconcileSessions();
+
+  await Promise.all([host.getChat(sessionId).send('next'), reconciliation]);
+
+  await expect.poll(() => host.agents[0]?.prompts).toMatchObject([{ text: 'next' }]);
+});
+
+test('a queue that is resumed while a restart closes the lost turn is delivered', async () => {
+  const { createWorkingChat, store } = startTestHost();
+  const { sessionId, send } = await createWorkingChat();
+  await send('follow-up');
+  const host = startTestHost({ store });
+  const reconciliation = host.manager.reconcileSessions();
+
+  await Promise.all([host.handlers.resumeQueue({ sessionId }), reconciliation]);
+
+  await expect.poll(() => host.agents[0]?.prompts).toMatchObject([{ text: 'follow-up' }]);
+});

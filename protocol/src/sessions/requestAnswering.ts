@@ -4,6 +4,7 @@ import { assertWithinLimit, MAX_MESSAGE_TEXT_BYTES } from '../limits';
 import type { MethodParams } from '../methods';
 import { getUtf8ByteCount } from '../utf8';
 import type { AgentConnection } from './agentConnection';
+import type { RequestAnswer } from './agentUpdate';
 import { assertAcceptsPrompts } from './messageDelivery';
 import { assertValidAnswer, closeRequest } from './requestRules';
 import type { SessionLog } from './sessionLog';
@@ -56,6 +57,14 @@ export class RequestAnswering {
     return request;
   }
 
+  private storeAnswer(requestSeq: number, answer: RequestAnswer): number {
+    return this.log.commit(transaction => {
+      // A write that waited for disk space can have closed the request just now.
+      this.getPendingRequest(requestSeq);
+      return closeRequest(transaction, requestSeq, answer);
+    });
+  }
+
   private async answerAgent({
     requestSeq,
     selectedChoiceNumbers,
@@ -67,7 +76,7 @@ export class RequestAnswering {
     if (!agent || requestId === undefined) throw createNotPendingError(requestSeq);
 
     const answer = { selectedChoiceNumbers, text };
-    const seq = this.log.commit(transaction => closeRequest(transaction, requestSeq, answer));
+    const seq = this.storeAnswer(requestSeq, answer);
     agent.answerRequest(requestId, answer).catch((error: unknown) => {
       const message = `Your answer didn’t reach the agent: ${getErrorMessage(error)}`;
       this.log.commitOrDefer(transaction => transaction.appendNotice('error', message));
@@ -85,10 +94,7 @@ export class RequestAnswering {
 
     assertAcceptsPrompts(this.log);
     await this.settings.apply(picker.setting, value, scope);
-    this.getPendingRequest(picker.seq);
-    return this.log.commit(transaction =>
-      closeRequest(transaction, picker.seq, { selectedChoiceNumbers }),
-    );
+    return this.storeAnswer(picker.seq, { selectedChoiceNumbers });
   }
 }
 

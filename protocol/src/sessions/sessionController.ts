@@ -8,7 +8,11 @@ import {
 } from '../limits';
 import type { MethodParams, MethodResult } from '../methods';
 import { getUtf8ByteCount } from '../utf8';
-import { AgentConnection, type AgentConnectionDependencies } from './agentConnection';
+import {
+  AgentConnection,
+  type AgentConnectionDependencies,
+  AgentStartAbortedError,
+} from './agentConnection';
 import { assertAcceptsPrompts, MessageDelivery } from './messageDelivery';
 import { type BuiltInCommand, parseBuiltInCommand } from './parseBuiltInCommand';
 import {
@@ -36,6 +40,8 @@ export class SessionController {
   readonly delivery: MessageDelivery;
   readonly answering: RequestAnswering;
   private readonly settings: SessionSettings;
+  /** Set while the work of the previous daemon is being closed. It never rejects. */
+  private recovery: Promise<unknown> | undefined;
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -63,10 +69,16 @@ export class SessionController {
       settleDeliveryAttempt(transaction, 'unconfirmed');
       setQueuePaused(transaction, true);
     });
-    if (hasOpenWork) await this.connection.synchronize();
+    if (!hasOpenWork) return;
+    this.recovery = this.connection.synchronize().catch(this.dependencies.reportError);
+    await this.recovery;
+    this.recovery = undefined;
   }
 
-  sendMessage(params: MethodParams<'sendMessage'>): number {
+  async sendMessage(params: MethodParams<'sendMessage'>): Promise<number> {
+    // Closing a lost turn pauses the queue, which must not hold back a message sent after the restart.
+    if (this.recovery) await this.recovery;
+
     const { messageId, text, attachments = [] } = params;
     const existingSeq = this.log.findMessageSeq(messageId);
     if (existingSeq !== undefined) return existingSeq;
@@ -91,6 +103,7 @@ export class SessionController {
       return messageSeq;
     });
     this.runCommand(command, messageId).catch((error: unknown) => {
+      if (error instanceof AgentStartAbortedError) return;
       this.log.commitOrDefer(transaction =>
         transaction.appendNotice('error', getErrorMessage(error)),
       );
@@ -98,17 +111,21 @@ export class SessionController {
     return seq;
   }
 
+  async resumeQueue(): Promise<void> {
+    if (this.recovery) await this.recovery;
+    this.delivery.resume();
+  }
+
   async interrupt(): Promise<void> {
     assertAcceptsPrompts(this.log);
-    this.delivery.setPaused(true);
+    this.delivery.pause();
     if (!isTurnRunning(this.log.session)) return;
     const agent = await this.connection.synchronize();
     await agent?.interruptTurn();
   }
 
   async forceQuit(): Promise<void> {
-    // A full disk must not keep a runaway agent alive, so these writes may wait.
-    this.log.commitOrDefer(transaction => setQueuePaused(transaction, true));
+    this.delivery.pause();
     this.connection.abortPendingStart();
     await this.connection.synchronize().catch(this.dependencies.reportError);
     await this.connection.terminate('The agent was force quit');

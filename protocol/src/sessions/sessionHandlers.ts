@@ -69,11 +69,11 @@ export function createSessionHandlers(
       getController(params).log.readApprovalDetail(params.requestSeq, params.offset),
     listCommands: async params => ({ commands: await getController(params).listCommands() }),
 
-    sendMessage: params => ({ seq: getController(params).sendMessage(params) }),
+    sendMessage: async params => ({ seq: await getController(params).sendMessage(params) }),
     answerRequest: async params => ({ seq: await getController(params).answering.answer(params) }),
     withdrawMessage: params =>
       acknowledge(getController(params).delivery.withdraw(params.messageId)),
-    resumeQueue: params => acknowledge(getController(params).delivery.setPaused(false)),
+    resumeQueue: params => acknowledge(getController(params).resumeQueue()),
     markSessionRead: params => acknowledge(getController(params).markRead()),
     renameSession: params => acknowledge(getController(params).rename(params.title)),
     interruptSession: params => acknowledge(getController(params).interrupt()),

@@ -40,24 +40,11 @@ export class SessionLog {
     return this.session.record.id;
   }
 
-  /** Runs `write` as one transaction. If it or the store throws, nothing changes. */
+  /** Runs `write` as one transaction, after the deferred ones. If it or the store throws, it changes nothing. */
   commit<Result>(write: Write<Result>): Result {
     if (this.isClosed) throw new HostError('session_not_found', `session ${this.id} is closed`);
-    const previous = this.session;
-    const transaction = new SessionTransaction(this.dependencies.store, previous, this.partialText);
-    const result = write(transaction);
-    const change = transaction.finish();
-    if (change) this.dependencies.store.commitChange(change);
-
-    this.session = transaction.session;
-    this.partialText = transaction.partialText;
-    this.publishChanges(transaction, previous);
-    if (change) {
-      const alertReason = getAlertReason(previous, change);
-      if (alertReason) this.publishAlert(alertReason);
-      this.onChange?.(previous);
-    }
-    return result;
+    this.applyDeferredWrites();
+    return this.applyWrite(write);
   }
 
   /** Commits a write that has no client to report a failure to. While the disk is full, such writes wait in order. */
@@ -69,6 +56,7 @@ export class SessionLog {
 
   close(): void {
     this.isClosed = true;
+    this.deferredWrites.length = 0;
     clearTimeout(this.retryTimer);
   }
 
@@ -149,18 +137,44 @@ export class SessionLog {
     return this.readPage({ afterSeq: seq - 1, beforeSeq: seq + 1 }).events[0];
   }
 
-  private flushDeferredWrites(): void {
+  private applyWrite<Result>(write: Write<Result>): Result {
+    const previous = this.session;
+    const transaction = new SessionTransaction(this.dependencies.store, previous, this.partialText);
+    const result = write(transaction);
+    const change = transaction.finish();
+    if (change) this.dependencies.store.commitChange(change);
+
+    this.session = transaction.session;
+    this.partialText = transaction.partialText;
+    this.publishChanges(transaction, previous);
+    if (change) {
+      const alertReason = getAlertReason(previous, change);
+      if (alertReason) this.publishAlert(alertReason);
+      this.onChange?.(previous);
+    }
+    return result;
+  }
+
+  /** Throws `storage_failed` at the first write that the store refuses, which stays deferred. */
+  private applyDeferredWrites(): void {
     for (let write = this.deferredWrites[0]; write; write = this.deferredWrites[0]) {
       try {
-        this.commit(write);
+        this.applyWrite(write);
       } catch (error) {
+        if (hasErrorCode(error, 'storage_failed')) throw error;
         this.dependencies.reportError(error);
-        if (hasErrorCode(error, 'storage_failed')) {
-          this.retryTimer = setTimeout(() => this.flushDeferredWrites(), STORAGE_RETRY_DELAY_MS);
-          return;
-        }
       }
       this.deferredWrites.shift();
+    }
+  }
+
+  private flushDeferredWrites(): void {
+    clearTimeout(this.retryTimer);
+    try {
+      this.applyDeferredWrites();
+    } catch (error) {
+      this.dependencies.reportError(error);
+      this.retryTimer = setTimeout(() => this.flushDeferredWrites(), STORAGE_RETRY_DELAY_MS);
     }
   }
 

@@ -88,6 +88,19 @@ test('force quit aborts an agent that is still starting', async () => {
   expect(startSignal?.aborted).toBe(true);
 });
 
+test('force quit also cancels a start that waits behind the hanging one', async () => {
+  const startSession = vi.fn(() => new Promise<never>(() => undefined));
+  const { createChat, handlers } = startTestHost({ adapter: { startSession } });
+  const chat = await createChat();
+  await vi.waitUntil(() => startSession.mock.calls.length > 0);
+  await chat.send('/context');
+
+  await handlers.forceQuitSession({ sessionId: chat.sessionId });
+
+  expect(startSession).toHaveBeenCalledOnce();
+  expect(chat.readTexts('system')).toEqual(['The agent was force quit']);
+});
+
 test('an idle agent is stopped, and the next message resumes it with its settings', async () => {
   const { createChat, agents } = startTestHost({ agentIdleTimeoutMs: 1 });
   const chat = await createChat({ model: 'large', effort: 'low' });
@@ -98,6 +111,16 @@ test('an idle agent is stopped, and the next message resumes it with its setting
   await expect
     .poll(() => agents[1]?.options)
     .toMatchObject({ agentSessionId: 'agent-session-1', model: 'large', effort: 'low' });
+});
+
+test('a turn that begins while its idle agent is being stopped does not stay running', async () => {
+  const { createIdleChat, manager } = startTestHost();
+  const chat = await createIdleChat();
+  chat.agent.closeSession = async () => chat.agent.emit({ type: 'turnStarted' });
+
+  await manager.getController(chat.sessionId).connection.disconnect();
+
+  expect(chat.getSession().state).toBe('finished');
 });
 
 test('an idle agent with a running child is kept', async () => {
