@@ -5,6 +5,7 @@ const MIGRATIONS = [
   `
   CREATE TABLE sessions (id TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT;
 
+  -- id grows with the event's createdAt, so a search reads the newest matches first.
   CREATE TABLE events (
     id INTEGER PRIMARY KEY,
     session_id TEXT NOT NULL,

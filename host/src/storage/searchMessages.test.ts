@@ -63,6 +63,33 @@ test('lists imported history by its own date', async () => {
   expect(searchMessages(database, 'match').map(result => result.createdAt)).toEqual(dates);
 });
 
+test.each(['match', 'ma'])(
+  'finds a new message for %s after an import of old ones',
+  async query => {
+    const { database, store } = await openTestStore();
+    const storeMessages = (count: number, createdAt: string) => {
+      const change = createTextChange(createTestSession(), Array(count).fill('a match'));
+      store.commitChange({
+        ...change,
+        events: change.events.map(event => ({ ...event, createdAt })),
+      });
+    };
+    storeMessages(1, '2026-03-01T00:00:00.000Z');
+    storeMessages(MAX_SEARCH_RESULT_COUNT, '2026-01-01T00:00:00.000Z');
+
+    expect(searchMessages(database, query)[0]?.createdAt).toBe('2026-03-01T00:00:00.000Z');
+  },
+);
+
+test.each(['yesterday', '9999-01-01T00:00:00.000Z'])('finds messages dated %s', async createdAt => {
+  const { database, store } = await openTestStore();
+  const change = createTextChange(createTestSession(), ['a match', 'another match']);
+
+  store.commitChange({ ...change, events: change.events.map(event => ({ ...event, createdAt })) });
+
+  expect(searchMessages(database, 'match').map(({ seq }) => seq)).toEqual([2, 1]);
+});
+
 test('refuses a query past the limit', async () => {
   const database = await createDatabase([]);
 

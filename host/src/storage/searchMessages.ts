@@ -37,7 +37,7 @@ function createScanCondition(query: string): Condition {
   return { sql: values.map(() => 'instr(text, ?)').join(' OR '), values };
 }
 
-/** Finds the most recently stored messages that contain `query`, ignoring case, and lists the newest first. */
+/** Finds the newest messages that contain `query`, ignoring case, and lists the newest first. */
 export function searchMessages(database: Database.Database, query: string): MessageSearchResult[] {
   assertWithinLimit('query length', query.length, MAX_QUERY_LENGTH);
   // FTS5 reads its query as a C string.

@@ -4,6 +4,15 @@ import type Database from 'better-sqlite3';
 import { compactMessageIndex } from './indexCompaction';
 import { runWriteTransaction } from './writeTransaction';
 
+/** Each second owns this many event ids, so that ids order imported history by its own date. */
+const EVENT_IDS_PER_SECOND = 1_000_000;
+
+/** A missing, invalid or future `createdAt` counts as now. */
+function getFirstEventId({ createdAt = '' }: SessionEvent): number {
+  const createdAtMs = Math.min(Date.parse(createdAt) || Infinity, Date.now());
+  return Math.floor(createdAtMs / 1000) * EVENT_IDS_PER_SECOND;
+}
+
 function prepareStatements(database: Database.Database) {
   const prepareEventRange = (direction: 'ASC' | 'DESC') =>
     database
@@ -31,7 +40,13 @@ function prepareStatements(database: Database.Database) {
     upsertSession: database.prepare(
       'INSERT INTO sessions (id, json) VALUES (?, ?) ON CONFLICT DO UPDATE SET json = excluded.json',
     ),
-    insertEvent: database.prepare('INSERT INTO events (session_id, seq, json) VALUES (?, ?, ?)'),
+    insertEvent: database.prepare(
+      `INSERT INTO events (id, session_id, seq, json) VALUES (
+         (SELECT coalesce(max(id) + 1, :firstId) FROM events
+          WHERE id >= :firstId AND id < :firstId + ${EVENT_IDS_PER_SECOND}),
+         :sessionId, :seq, :json
+       )`,
+    ),
     insertMessage: database.prepare('INSERT INTO message_index (rowid, text) VALUES (?, ?)'),
     replaceKey: database.prepare('REPLACE INTO event_keys (session_id, key, seq) VALUES (?, ?, ?)'),
     replaceDetail: database.prepare(
@@ -58,11 +73,12 @@ export function createSqliteSessionStore(
   }
 
   function writeEvent(sessionId: string, event: SessionEvent): void {
-    const { lastInsertRowid } = statements.insertEvent.run(
+    const { lastInsertRowid } = statements.insertEvent.run({
+      firstId: getFirstEventId(event),
       sessionId,
-      event.seq,
-      JSON.stringify(event),
-    );
+      seq: event.seq,
+      json: JSON.stringify(event),
+    });
     if (event.kind === 'text' && event.role !== 'system') {
       statements.insertMessage.run(lastInsertRowid, event.text);
     }
