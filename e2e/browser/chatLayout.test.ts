@@ -1,129 +1,75 @@
-import type { Browser, Locator, Page } from 'playwright-core';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { DEVICES, type DeviceName } from '../../dev/preview/devices';
-import { startBuiltPreview, type RunningPreview } from '../../dev/preview/previewServer';
-import { getComposer, openChat, pressButton, sendMessage } from './chatPage';
-import { launchChromium } from './chromium';
-import { openDevicePage } from './devicePage';
+import { expect } from 'vitest';
+import { DEVICES } from '../../dev/preview/devices';
+import { test } from './browserTest';
+import { getButton, getComposer, getTimelineText, openChat } from './chatPage';
+import { type DevicePageOptions, relaunchApp } from './devicePage';
+import { getBox, isInChatView } from './pageLayout';
 
-let preview: RunningPreview;
-let browser: Browser;
+const EDGE_CASES: DevicePageOptions = { seed: { hosts: ['edgeCases'] } };
+const LONG_DRAFT = 'One more line\n'.repeat(40);
+const SMALL_KEYBOARD_HEIGHT = 260;
 
-beforeAll(async () => {
-  preview = await startBuiltPreview();
-  browser = await launchChromium();
-});
-
-afterAll(async () => {
-  await browser.close();
-  await preview.stop();
-});
-
-async function launchApp(device: DeviceName = 'phone'): Promise<Page> {
-  const page = await openDevicePage(browser, preview.url, {
-    device,
-    seed: { hosts: ['edgeCases'] },
-  });
-  onTestFinished(() => page.close());
-  return page;
-}
-
-async function getBox(element: Locator) {
-  const box = await element.boundingBox();
-  if (!box) throw new Error(`element ${element} is not visible`);
-  return box;
-}
-
-/** Returns whether `element` lies between the header and the composer, and within the window's width. */
-async function isInView(element: Locator): Promise<boolean> {
-  const page = element.page();
-  const { x, y, width, height } = await getBox(element);
-  const menuButton = await getBox(page.getByRole('button', { name: 'Chat options' }));
-  const composer = await getBox(getComposer(page));
-  const windowWidth = page.viewportSize()?.width ?? 0;
-  return (
-    y >= menuButton.y + menuButton.height && y + height <= composer.y && x + width <= windowWidth
-  );
-}
-
-function findRowText(page: Page, text: string): Locator {
-  return page.getByTestId('timeline').getByText(text, { exact: true });
-}
-
-async function scrollUp(page: Page, distance: number): Promise<void> {
-  await page.mouse.move(DEVICES.phone.width / 2, DEVICES.phone.height / 2);
-  await page.mouse.wheel(0, -distance);
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-}
-
-test('a long chat opens at its end and follows a new reply', async () => {
-  const page = await launchApp();
-  await openChat(page, 'Long history');
-  await expect.poll(() => isInView(findRowText(page, 'Question 300'))).toBe(true);
-
-  await sendMessage(page, 'Hello');
-
-  await expect.poll(() => isInView(findRowText(page, 'Ask me what to work on'))).toBe(true);
-});
-
-test('the jump button returns to the end after scrolling into an earlier page', async () => {
-  const page = await launchApp();
-  await openChat(page, 'Long history');
-  await findRowText(page, 'Question 300').waitFor();
-  const earlierPageRows = page.getByText(/^Question 1?\d{1,2}$/);
-  while ((await earlierPageRows.count()) === 0) await scrollUp(page, 1500);
-
-  await pressButton(page, 'Jump to the end');
-
-  await expect.poll(() => isInView(findRowText(page, 'Question 300'))).toBe(true);
-});
-
-test('text that streams below does not move what the user has scrolled to', async () => {
-  const page = await launchApp();
-  await openChat(page, 'Long history');
-  await sendMessage(page, 'Run the tests');
-  await page.getByRole('button', { name: '1. Yes', disabled: false }).click();
-  await page.getByLabel(/Answered: Yes$/).waitFor();
-  await expect.poll(() => isInView(findRowText(page, 'Ran 1 command'))).toBe(true);
-  await scrollUp(page, 600);
-  const element = findRowText(page, 'Question 297');
-  await expect.poll(() => isInView(element)).toBe(true);
-
-  await page.getByRole('button', { name: 'Send', exact: true }).waitFor();
-
-  expect(await isInView(element)).toBe(true);
-});
-
-test('a search result is in view when its chat opens', async () => {
-  const page = await launchApp();
-  await pressButton(page, 'Search');
-  await page.getByRole('searchbox').fill('Answer 42.');
-
-  await pressButton(page, /^In /);
-
-  await expect.poll(() => isInView(page.getByTestId('highlighted-row'))).toBe(true);
-});
-
-test('a wide table scrolls sideways to its last column', async () => {
-  const page = await launchApp();
+test('a wide table scrolls sideways to its last column', async ({ launchApp }) => {
+  const page = await launchApp(EDGE_CASES);
   await openChat(page, 'Wide content');
-  const lastCell = findRowText(page, 'Payments');
-  expect(await isInView(lastCell)).toBe(false);
+  const lastCell = getTimelineText(page, 'Payments');
+  await getTimelineText(page, 'Asia').hover();
+  expect(await isInChatView(lastCell)).toBe(false);
 
-  await findRowText(page, 'Asia').hover();
-  await page.mouse.wheel(2000, 0);
+  await page.mouse.wheel(5000, 0);
 
-  await expect.poll(() => isInView(lastCell)).toBe(true);
+  await expect.poll(() => isInChatView(lastCell)).toBe(true);
 });
 
-test('a 40-line draft leaves room for the keyboard on a small phone', async () => {
-  const keyboardHeight = 260;
-  const page = await launchApp('small');
+test('a long line of code scrolls sideways to its end', async ({ launchApp }) => {
+  const page = await launchApp(EDGE_CASES);
+  await openChat(page, 'Wide content');
+  const line = getTimelineText(page, /--last-flag$/);
+  await line.hover({ position: { x: 5, y: 5 } });
+  expect(await isInChatView(line)).toBe(false);
+
+  await page.mouse.wheel(5000, 0);
+
+  await expect.poll(() => isInChatView(line)).toBe(true);
+});
+
+test('a 200 KB reply renders only near its end, and the composer takes input', async ({
+  launchApp,
+}) => {
+  const page = await launchApp(EDGE_CASES);
+  await openChat(page, 'Long reply');
+  await expect
+    .poll(() => isInChatView(getTimelineText(page, 'That is the whole file.')))
+    .toBe(true);
+
+  await getComposer(page).pressSequentially('Split it up');
+
+  expect(await getComposer(page).inputValue()).toBe('Split it up');
+  expect(await page.getByTestId('timeline').textContent()).not.toContain('value3500 ');
+});
+
+test('a 40-line draft leaves room for Send and the keyboard on a small phone', async ({
+  launchApp,
+}) => {
+  const page = await launchApp({ ...EDGE_CASES, device: 'small' });
   await openChat(page, 'Wide content');
 
-  await getComposer(page).fill('One more line\n'.repeat(40));
+  await getComposer(page).fill(LONG_DRAFT);
 
-  const menuButton = await getBox(page.getByRole('button', { name: 'Chat options' }));
+  const menuButton = await getBox(getButton(page, 'Chat options'));
   const composer = await getBox(getComposer(page));
-  expect(composer.y - keyboardHeight).toBeGreaterThan(menuButton.y + menuButton.height);
+  const sendButton = await getBox(getButton(page, 'Send'));
+  expect(composer.y - SMALL_KEYBOARD_HEIGHT).toBeGreaterThan(menuButton.y + menuButton.height);
+  expect(sendButton.y + sendButton.height).toBeLessThanOrEqual(DEVICES.small.height);
+});
+
+test('a 40-line draft is still there after a relaunch', async ({ launchApp }) => {
+  const page = await launchApp({ ...EDGE_CASES, device: 'small' });
+  await openChat(page, 'Wide content');
+  await getComposer(page).fill(LONG_DRAFT);
+
+  await relaunchApp(page);
+  await openChat(page, 'Wide content');
+
+  expect(await getComposer(page).inputValue()).toBe(LONG_DRAFT);
 });

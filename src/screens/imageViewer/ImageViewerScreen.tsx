@@ -5,18 +5,17 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { RootScreenProps } from '../../navigation/routes';
-import { CIRCLE_BUTTON_SIZE, createStyleHook, RADII, SPACING, useLayout } from '../../theme';
+import { CIRCLE_BUTTON_SIZE, createStyleHook, RADII, SPACING } from '../../theme';
 import { ZoomableImage } from './ZoomableImage';
 
 export function ImageViewerScreen({ route, navigation }: RootScreenProps<'ImageViewer'>) {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + SPACING.sm;
-  const { isSplit } = useLayout();
   const [hasFailed, setHasFailed] = useState(false);
 
   return (
     <View style={styles.screen}>
-      {!isSplit && <StatusBar barStyle="light-content" />}
+      <StatusBar barStyle="light-content" />
       {hasFailed ? (
         <AppText color="onViewer" isCentered>
           This image can’t be shown.

@@ -12,7 +12,6 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { useLayout } from '../../theme';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -24,10 +23,9 @@ function clampOffset(offset: number, length: number, scale: number): number {
   return clamp(offset, -maxOffset, maxOffset);
 }
 
-/** Fills its parent. It zooms with a pinch or a double tap, and pans while zoomed. */
+/** Fills the window. It zooms with a pinch or a double tap, and pans while zoomed. */
 export function ZoomableImage({ uri, onError }: { uri: string; onError(): void }) {
-  const { paneWidth } = useLayout();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -40,7 +38,7 @@ export function ZoomableImage({ uri, onError }: { uri: string; onError(): void }
   const pan = usePanGesture({
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
-      offsetX.set(clampOffset(offsetX.get() + changeX, paneWidth, scale.get()));
+      offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
       offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
     },
   });
@@ -55,7 +53,7 @@ export function ZoomableImage({ uri, onError }: { uri: string; onError(): void }
 
   const zoomStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: clampOffset(offsetX.get(), paneWidth, scale.get()) },
+      { translateX: clampOffset(offsetX.get(), width, scale.get()) },
       { translateY: clampOffset(offsetY.get(), height, scale.get()) },
       { scale: scale.get() },
     ],
