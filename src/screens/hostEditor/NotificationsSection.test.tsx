@@ -1,18 +1,21 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { fillField, fillNewHost, openHost } from '../../../dev/testing/formDriver';
 import { createTestServices, pressButton, renderApp } from '../../../dev/testing/renderApp';
 
+// The testing library's role and state queries recognize only the iOS switch.
 async function setNotifications(isOn: boolean) {
-  await fireEvent(
-    await screen.findByRole('switch', { name: 'Notifications' }),
-    'valueChange',
-    isOn,
-  );
+  await fireEvent(await screen.findByLabelText('Notifications'), 'valueChange', isOn);
 }
 
 /** The switch is disabled until the system has answered. */
 function findSettledSwitch(isOn: boolean) {
-  return screen.findByRole('switch', { checked: isOn, disabled: false });
+  return waitFor(() => {
+    const toggle = screen.getByLabelText('Notifications');
+    expect(toggle).toBeEnabled();
+    expect(toggle.props[Platform.OS === 'android' ? 'on' : 'value']).toBe(isOn);
+    return toggle;
+  });
 }
 
 async function openSavedHost(services = createTestServices()) {
