@@ -1,4 +1,5 @@
 import type { PushPayload } from '@porthole/protocol';
+import type { PushToken } from '../../src/platform/pushChannel';
 import type { FakeSshFaults } from '../ssh/fakeSshTypes';
 
 export interface PreviewFaults extends FakeSshFaults {
@@ -15,6 +16,8 @@ export interface PreviewControls {
   sendPush(payload: PushPayload): void;
   /** Shows a banner whatever the app's notification settings are. */
   showNotification(payload: PushPayload): void;
+  /** Sets the token that the push service gives the app. The default is an iOS token. */
+  setPushToken(token: PushToken): void;
   setForeground(isForeground: boolean): void;
 }
 

@@ -54,6 +54,9 @@ export function createPreviewServices(bridgeUrl: string) {
       else void pushChannel.showNotification(payload);
     },
     showNotification: pushChannel.showNotification,
+    setPushToken(token) {
+      pushChannel.token = token;
+    },
     setForeground: lifecycle.setForeground,
   };
 

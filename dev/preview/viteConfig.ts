@@ -13,6 +13,7 @@ const EXTENSIONS = [
 ];
 
 export function createViteConfig(mode: 'development' | 'production'): InlineConfig {
+  const isDevelopment = mode === 'development';
   // React Native packages publish JSX in `.js` files.
   const moduleTypes = { '.js': 'jsx' } as const;
   const workletsPlugin = createWorkletsPlugin(`${CACHE_DIRECTORY}worklets`);
@@ -25,8 +26,13 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
     logLevel: 'warn',
     clearScreen: false,
     plugins: [workletsPlugin],
-    oxc: { jsx: { runtime: 'automatic' } },
-    define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
+    // Both would otherwise follow the NODE_ENV of the calling process, which Vitest sets to `test`.
+    oxc: { jsx: { runtime: 'automatic', development: isDevelopment } },
+    define: {
+      'process.env.NODE_ENV': JSON.stringify(mode),
+      __DEV__: String(isDevelopment),
+      global: 'globalThis',
+    },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,

@@ -37,6 +37,16 @@ export function setFaults(page: Page, changes: Partial<PreviewFaults>): Promise<
   return page.evaluate(faults => window.previewControls.setFaults(faults), changes);
 }
 
+export function setForeground(page: Page, isForeground: boolean): Promise<void> {
+  return page.evaluate(value => window.previewControls.setForeground(value), isForeground);
+}
+
+/** Leaves the app, which makes it save its state, and starts it again with the same storage. */
+export async function relaunchApp(page: Page, faults?: Partial<PreviewFaults>): Promise<void> {
+  await setForeground(page, false);
+  await page.goto(formatDeviceUrl(page.url(), { faults }));
+}
+
 export function openLink(page: Page, link: string): Promise<void> {
   return page.evaluate(text => window.previewControls.openLink(text), link);
 }

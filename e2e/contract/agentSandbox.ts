@@ -1,4 +1,4 @@
-import { mkdtemp, realpath, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, realpath, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -17,6 +17,19 @@ export interface AgentSandbox extends AgentHome {
   dispose(): Promise<void>;
 }
 
+/**
+ * Returns a directory with only the agent of `fixture`, and Bun, which runs OMP. The daemon starts
+ * every agent that it finds, and one without the fixture's configuration would use the network.
+ */
+async function linkPrograms(fixture: AgentFixture, homeDirectory: string): Promise<string> {
+  const directory = join(homeDirectory, '.programs');
+  await mkdir(directory);
+  for (const name of [fixture.executableName, 'bun']) {
+    await symlink(join(AGENT_BIN_DIRECTORY, name), join(directory, name));
+  }
+  return directory;
+}
+
 export async function createAgentSandbox(
   fixture: AgentFixture,
   { isSignedIn = true } = {},
@@ -24,9 +37,10 @@ export async function createAgentSandbox(
   // The prefix is short because Unix socket paths under the home are limited to about 100 bytes.
   const homeDirectory = await realpath(await mkdtemp(join(tmpdir(), 'agent-')));
   const model = await startMockModel(fixture);
+  const programDirectory = await linkPrograms(fixture, homeDirectory);
   const environment = {
     HOME: homeDirectory,
-    PATH: [AGENT_BIN_DIRECTORY, dirname(process.execPath), '/usr/bin', '/bin'].join(delimiter),
+    PATH: [programDirectory, dirname(process.execPath), '/usr/bin', '/bin'].join(delimiter),
     SHELL: '/bin/bash',
     LANG: 'C.UTF-8',
     ...(await fixture.prepareHome({ homeDirectory, modelUrl: model.url, isSignedIn })),

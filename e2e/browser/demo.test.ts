@@ -1,30 +1,10 @@
-import type { Browser } from 'playwright-core';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { startBuiltPreview, type RunningPreview } from '../../dev/preview/previewServer';
-import { launchChromium } from './chromium';
-import { getChatRow, openDevicePage, swipeLeft, type DevicePageOptions } from './devicePage';
+import { expect } from 'vitest';
+import { test } from './browserTest';
+import { approveRequest, openChat } from './chatPage';
+import { getChatRow, swipeLeft } from './devicePage';
 
-let preview: RunningPreview;
-let browser: Browser;
-
-beforeAll(async () => {
-  preview = await startBuiltPreview();
-  browser = await launchChromium();
-});
-
-afterAll(async () => {
-  await browser.close();
-  await preview.stop();
-});
-
-async function launchApp(options?: DevicePageOptions) {
-  const page = await openDevicePage(browser, preview.url, options);
-  onTestFinished(() => page.close());
-  return page;
-}
-
-test('Continue leads through the welcome to the demo chats', async () => {
-  const page = await launchApp();
+test('Continue leads through the welcome to the demo chats', async ({ launchApp }) => {
+  const page = await launchApp({ seed: undefined });
 
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByLabel('Page 2 of 3').waitFor();
@@ -34,7 +14,23 @@ test('Continue leads through the welcome to the demo chats', async () => {
   expect(await getChatRow(page, 'Fix login redirect').textContent()).toContain('Needs input');
 });
 
-test('swiping a row and pressing Pin moves the chat to the top', async () => {
+test('an approval in Demo gets its reply without any network request', async ({ launchApp }) => {
+  const page = await launchApp({ seed: { isDemoVisible: true } });
+  const requestedUrls: string[] = [];
+  page.on('request', request => {
+    // Fonts are part of the app on a phone, and only the preview downloads them.
+    if (request.resourceType() !== 'font') requestedUrls.push(request.url());
+  });
+  page.on('websocket', socket => requestedUrls.push(socket.url()));
+
+  await openChat(page, 'Fix login redirect');
+  await approveRequest(page);
+  await page.getByText('Answering the question').waitFor();
+
+  expect(requestedUrls).toEqual([]);
+});
+
+test('swiping a row and pressing Pin moves the chat to the top', async ({ launchApp }) => {
   const page = await launchApp({ seed: { isDemoVisible: true } });
   const getRowTop = async (title: string) =>
     (await getChatRow(page, title).boundingBox())?.y ?? NaN;
@@ -50,7 +46,9 @@ test('swiping a row and pressing Pin moves the chat to the top', async () => {
     .toBe(true);
 });
 
-test('a tablet in landscape lays the conversation out to the right of the list', async () => {
+test('a tablet in landscape lays the conversation out to the right of the list', async ({
+  launchApp,
+}) => {
   const page = await launchApp({ seed: { isDemoVisible: true }, device: 'tablet' });
 
   await getChatRow(page, 'Fix login redirect').click();
