@@ -23,6 +23,19 @@ test('creates one chat when the first result is lost and the user tries again', 
   expect(computer.manager.listSessions().filter(({ cwd }) => cwd === '/web')).toHaveLength(1);
 });
 
+test('creates a chat again after the one whose result was lost has been deleted', async () => {
+  const { app, computer, hostId } = await startConnectedApp();
+  const listNewSessions = () => computer.manager.listSessions().filter(({ cwd }) => cwd === '/web');
+  app.ssh.setFaults({ isDroppingResponses: true });
+  const firstAttempt = Promise.allSettled([app.actions.createChat({ ...NEW_CHAT, hostId })]);
+  await Promise.all([firstAttempt, advanceTime(15_000)]);
+  await computer.manager.deleteSession(listNewSessions()[0]?.id ?? '');
+
+  await app.actions.createChat({ ...NEW_CHAT, hostId });
+
+  expect(listNewSessions()).toHaveLength(1);
+});
+
 test('creates a second chat in the same directory', async () => {
   const { app, hostId } = await startConnectedApp();
 

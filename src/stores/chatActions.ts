@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@porthole/protocol';
 import { type ChatPreferences, type ChatReference, getChatKey } from '../chat/chat';
 import { DEFAULT_CHAT_PREFERENCES } from '../chat/chatList';
 import { setEntry } from '../storage/recordStore';
@@ -27,21 +28,15 @@ export function createChatActions(modules: AppModules): ChatActions {
     });
   }
 
-  sessionList.onSessionRemoved(chat => {
-    removeChatData(data, chatKey => chatKey === getChatKey(chat)).catch(reportError);
-  });
+  const createChat: ChatActions['createChat'] = async options => {
+    const { hostId, agentKind, workingDirectory, shouldTrustDirectory } = options;
+    const requestKey = JSON.stringify([hostId, agentKind, workingDirectory]);
+    const earlierKey = idempotencyKeys.get(requestKey);
+    const idempotencyKey = earlierKey ?? crypto.randomUUID();
+    idempotencyKeys.set(requestKey, idempotencyKey);
 
-  return {
-    async refreshChats() {
-      await Promise.all(pool.getHostIds().map(sessionList.refreshSessions));
-    },
-
-    async createChat({ hostId, agentKind, workingDirectory, shouldTrustDirectory }) {
-      const requestKey = JSON.stringify([hostId, agentKind, workingDirectory]);
-      const idempotencyKey = idempotencyKeys.get(requestKey) ?? crypto.randomUUID();
-      idempotencyKeys.set(requestKey, idempotencyKey);
-
-      const defaults = await agentCatalog.getOfferedDefaults(hostId, agentKind);
+    const defaults = await agentCatalog.getOfferedDefaults(hostId, agentKind);
+    try {
       const session = await getClient(hostId).createSession({
         ...defaults,
         idempotencyKey,
@@ -52,7 +47,24 @@ export function createChatActions(modules: AppModules): ChatActions {
       idempotencyKeys.delete(requestKey);
       data.settings.setState({ lastAgentKind: agentKind });
       return sessionList.addSession(hostId, session);
+    } catch (error) {
+      if (!earlierKey || !hasErrorCode(error, 'session_not_found')) throw error;
+      // The earlier attempt did create a chat, which has been deleted since.
+      idempotencyKeys.delete(requestKey);
+      return createChat(options);
+    }
+  };
+
+  sessionList.onSessionRemoved(chat => {
+    removeChatData(data, chatKey => chatKey === getChatKey(chat)).catch(reportError);
+  });
+
+  return {
+    async refreshChats() {
+      await Promise.all(pool.getHostIds().map(sessionList.refreshSessions));
     },
+
+    createChat,
 
     async importChat({ hostId, session: { agent, agentSessionId }, shouldTrustDirectory }) {
       const params = { agent, agentSessionId, shouldTrustDirectory };
