@@ -6,7 +6,8 @@ import { parseAddress } from './parseAddress';
 const DEFAULT_PORT = '22';
 const MAX_PORT = 65535;
 const MAX_NAME_LENGTH = 100;
-const ADDRESS_PATTERN = /^[\p{L}\p{N}._:%-]{1,255}$/u;
+/** Only an IPv6 address has colons, and it has at least two. */
+const ADDRESS_PATTERN = /^(?![^:]*:[^:]*$)[\p{L}\p{N}._:%-]{1,255}$/u;
 
 const hostFieldsSchema = z.object({
   /** Empty uses the address. */

@@ -79,5 +79,11 @@ function readPrivateKey(text: string, passphrase: string): KeyObject {
 }
 
 export async function parsePrivateKey(text: string, passphrase: string): Promise<SshKeyPair> {
-  return exportKeyPair(readPrivateKey(text, passphrase));
+  try {
+    return exportKeyPair(readPrivateKey(text, passphrase));
+  } catch (error) {
+    if (error instanceof SshError) throw error;
+    // OpenSSL reads some damaged keys and then fails to export them.
+    throw new SshError('key_unsupported', 'the key holds invalid values');
+  }
 }
