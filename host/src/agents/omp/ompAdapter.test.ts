@@ -9,8 +9,11 @@ import type {
   DiscoveredSession,
   ExistingSessionOptions,
 } from '@porthole/protocol/sessions';
-import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { readTranscript } from '../transcriptReader';
 import { createOmpAdapter } from './ompAdapter';
+
+vi.mock('../transcriptReader', { spy: true });
 
 const HEADER = { type: 'session', cwd: '/project' };
 
@@ -136,6 +139,20 @@ describe('recent sessions', () => {
 });
 
 describe('terminals', () => {
+  test('reads none of 2,000 old transcripts to discover the open one', async () => {
+    for (let index = 0; index < 2000; index += 1) await writeTranscript(`ended-${index}`);
+    const livePath = await writeTranscript('live');
+    await openTerminal(livePath);
+    const onDiscovered = vi.fn();
+    vi.mocked(readTranscript).mockClear();
+
+    onTestFinished(adapter.discoverSessions(onDiscovered));
+
+    await expect.poll(() => onDiscovered.mock.calls).toMatchObject([[{ agentSessionId: 'live' }]]);
+    const readPaths = vi.mocked(readTranscript).mock.calls.map(([path]) => path);
+    expect(new Set(readPaths)).toEqual(new Set([livePath]));
+  });
+
   test('discovers a terminal that opens later, and no ended session', async () => {
     await writeTranscript('ended');
     const sessions: DiscoveredSession[] = [];
