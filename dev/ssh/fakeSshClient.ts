@@ -14,7 +14,7 @@ import type { FakeSshFaults, FakeSshHost, FakeSshRecord } from './fakeSshTypes';
 export const ORIGINAL_FINGERPRINT = 'SHA256:Vx3dR8pLc1WqZ7mYt0KhN5eJb2GsA9uFo4iTnC6yQlE';
 export const CHANGED_FINGERPRINT = 'SHA256:q4ZbV1o8mK2xT7wLd0YcHs5RfJ9aUeN3gPiB6vXkE+M';
 
-export const NO_FAULTS: FakeSshFaults = {
+const NO_FAULTS: FakeSshFaults = {
   isTimingOut: false,
   isLoginRejected: false,
   isHostKeyChanged: false,
