@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { createHostFormValues } from '../../src/connection/hostForm';
+import { createHostFormValues, type HostFormValues } from '../../src/connection/hostForm';
 import type { PlatformServices } from '../../src/platform/platformServices';
 import { createAppStores, type AppStores } from '../../src/stores/createAppStores';
 import { createFakeLifecycle } from './fakeLifecycle';
@@ -13,7 +13,7 @@ export interface SeedOptions {
   isCacheCleared?: boolean;
 }
 
-function waitForState<State>(
+export function waitForState<State>(
   store: StoreApi<State>,
   isExpected: (state: State) => boolean,
 ): Promise<void> {
@@ -28,9 +28,9 @@ function waitForState<State>(
   });
 }
 
-async function addTrustedHost(stores: AppStores, name: SampleHostName): Promise<string> {
-  const values = createHostFormValues({ ...SAMPLE_HOSTS[name], fingerprints: [] });
-  const hostId = await stores.actions.saveHost({ ...values, password: 'sample-password' });
+/** Saves a host and trusts its key. Resolves to its id once its chats are listed. */
+export async function addTrustedHost(stores: AppStores, values: HostFormValues): Promise<string> {
+  const hostId = await stores.actions.saveHost(values);
   await waitForState(stores.keyReviews, reviews => reviews.length > 0);
   stores.actions.answerHostKeyReview(true);
   await waitForState(stores.sessions, sessionsByHost => hostId in sessionsByHost);
@@ -53,7 +53,10 @@ export async function seedApp(
   });
   await stores.start();
   const hostIds: string[] = [];
-  for (const name of hosts) hostIds.push(await addTrustedHost(stores, name));
+  for (const name of hosts) {
+    const values = createHostFormValues({ ...SAMPLE_HOSTS[name], fingerprints: [] });
+    hostIds.push(await addTrustedHost(stores, { ...values, password: 'sample-password' }));
+  }
   stores.actions.updateSettings({ welcomeSeen: true, isDemoVisible });
   if (isCacheCleared) await stores.actions.clearCache();
   await stores.stop();

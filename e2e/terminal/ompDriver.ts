@@ -1,4 +1,4 @@
-import { vi } from 'vitest';
+import pWaitFor from 'p-wait-for';
 import { ompFixture } from '../contract/ompFixture';
 import type { TerminalDriver } from './terminalDriver';
 import type { TmuxTerminal } from './tmuxTerminal';
@@ -6,7 +6,7 @@ import type { TmuxTerminal } from './tmuxTerminal';
 /** OMP ignores Enter until it has started, so a command without effect is submitted until the composer clears. */
 async function waitUntilSubmitEnabled(terminal: TmuxTerminal): Promise<void> {
   await terminal.submitText('/fast status');
-  await vi.waitUntil(
+  await pWaitFor(
     async () => {
       const isInComposer = (await terminal.readScreen()).includes('╰─ /fast status');
       if (isInComposer) await terminal.pressKeys(['Enter']);

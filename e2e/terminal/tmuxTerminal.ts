@@ -2,10 +2,12 @@ import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { expect } from 'vitest';
+import pWaitFor from 'p-wait-for';
 import { isProcessRunning, processTable } from '../../host/src/processes/processTable';
 import { terminateProcessTree } from '../../host/src/processes/processTree';
 import type { AgentHome } from '../contract/agentFixture';
+
+const WAIT_OPTIONS = { timeout: 60_000, interval: 100 };
 
 /** A program in a real terminal. */
 export interface TmuxTerminal {
@@ -60,7 +62,15 @@ export async function openTmuxTerminal(
   const readScreen = () => runTmux('capture-pane', '-p', '-J');
 
   async function waitForScreen(expected: string | RegExp): Promise<void> {
-    await expect.poll(readScreen, { interval: 100 }).toMatch(expected);
+    const isExpected = (screen: string) =>
+      typeof expected === 'string' ? screen.includes(expected) : expected.test(screen);
+    try {
+      await pWaitFor(async () => isExpected(await readScreen()), WAIT_OPTIONS);
+    } catch (error) {
+      throw new Error(`expected ${expected} on the screen:\n${await readScreen()}`, {
+        cause: error,
+      });
+    }
   }
 
   async function pressKeys(keys: string[]): Promise<void> {

@@ -5,7 +5,7 @@ import { rankPaths } from './rankPaths';
 import { assertGitSucceeded, isOutsideRepository, runGit, splitFields } from './runGit';
 
 /** One listing serves the keystrokes of one mention. */
-const LISTING_LIFETIME_MS = 5000;
+export const LISTING_LIFETIME_MS = 5000;
 const LIST_UNTRACKED = ['ls-files', '--others', '--exclude-standard', '-z'];
 
 /** Without a repository there is rarely a `.gitignore` that excludes these large trees. */
