@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const AGENT_KINDS = ['claude', 'codex', 'omp'] as const;
 export const agentKindSchema = z.enum(AGENT_KINDS);

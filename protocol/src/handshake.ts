@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatJsonLine, parseJsonLine } from './lineFraming';
 
 export const PROTOCOL_VERSION = 1;

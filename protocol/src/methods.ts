@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { agentKindSchema, agentStatusSchema, modelSchema, slashCommandSchema } from './agents';
 import { requestEventSchema, sessionEventSchema, textEventSchema } from './events';
 import { resumableSessionSchema, sessionSchema } from './session';

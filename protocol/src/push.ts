@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { notificationConfigSchema } from './methods';
 
 /** The payload limit of both APNs and FCM. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { z } from 'zod';
+import * as z from 'zod';
 import { hostErrorCodeSchema } from './errors';
 import { formatJsonLine, parseJsonLine } from './lineFraming';
 import { METHOD_NAMES } from './methods';

@@ -5,7 +5,7 @@ import {
   type JSONRPCID,
   JSONRPCServer,
 } from 'json-rpc-2.0';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getErrorMessage, HostError, type HostErrorCode } from './errors';
 import { formatHandshake } from './handshake';
 import { MAX_REQUEST_LINE_BYTES } from './limits';

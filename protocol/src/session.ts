@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { agentKindSchema } from './agents';
 
 export const sessionStateSchema = z.enum(['needs_input', 'working', 'finished', 'idle']);

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { delimiter } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { getErrorMessage, parseJsonLine } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Installation } from '../installation';
 import { sendSignal } from '../processes/processTree';
 import type { AgentContext } from './agentContext';

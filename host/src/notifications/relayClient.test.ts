@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createRegistration, SAMPLE_PAYLOAD } from '../../../dev/push/testFixtures';
 import { fetchRelayHealth, postPush } from './relayClient';
 

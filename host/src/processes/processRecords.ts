@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 import { uptime } from 'node:os';
 import { join } from 'node:path';
 import { parseJsonLine } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import { type ProcessTree, terminateProcessTree } from './processTree';
 
 const processRecordSchema = z.object({

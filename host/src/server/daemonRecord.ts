@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseJsonLine } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import { HOST_VERSION, type Installation } from '../installation';
 import { isProcessRunning, processTable } from '../processes/processTable';
 

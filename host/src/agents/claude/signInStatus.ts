@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { type AgentStatus, parseJsonLine } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AgentContext } from '../agentContext';
 import { findExecutable } from '../findExecutable';
 

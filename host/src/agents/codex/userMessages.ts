@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parseJsonLine } from '@porthole/protocol';
 import type { AgentPrompt } from '@porthole/protocol/sessions';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { SkillMetadata, ThreadItemOf, UserInput } from './threadTypes';
 
 // Codex stores the client id of a user message, which tells Porthole's from a terminal's in any replay.

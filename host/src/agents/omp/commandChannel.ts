@@ -1,6 +1,6 @@
 import type { Writable } from 'node:stream';
 import { formatJsonLine, HostError } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const responseSchema = z.object({
   type: z.literal('response'),

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { getErrorMessage, HostError } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AgentContext } from '../agentContext';
 import { getAgentExecutable } from '../findExecutable';
 

@@ -1,6 +1,6 @@
 import type { AgentStep } from '@porthole/protocol/sessions';
 import { createTwoFilesPatch, FILE_HEADERS_ONLY, formatPatch } from 'diff';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getBlockText, type ToolResultBlock } from './messageSchemas';
 import type { StepDescription } from './toolCalls';
 

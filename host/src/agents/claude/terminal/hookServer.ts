@@ -7,7 +7,7 @@ import {
   getErrorMessage,
   parseJsonLine,
 } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AgentContext } from '../../agentContext';
 import type { PermissionAsk } from '../permissions/permissionPrompt';
 import { getHookSocketPath, HOOK_ACKNOWLEDGEMENT } from './hookClient';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const toolArgumentsSchema = z.record(z.string(), z.unknown()).catch({});
 

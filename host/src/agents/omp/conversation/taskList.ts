@@ -1,6 +1,6 @@
 import { type Task, taskSchema } from '@porthole/protocol';
 import type { AgentUpdate } from '@porthole/protocol/sessions';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const todoListSchema = z.object({
   phases: z.array(

@@ -1,5 +1,5 @@
 import { parseJsonLine } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** OMP's own `maxReassembledFrameBytes`. */
 const MAX_FRAME_BYTES = 64 * 1024 * 1024;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ompMessageSchema } from '../conversation/ompMessages';
 
 /** The frames that the adapter uses. Any other frame fails to parse and is skipped. */

@@ -6,7 +6,7 @@ import {
   HostError,
   parseJsonLine,
 } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import { spawnAgentProcess } from '../../../processes/agentProcess';
 import type { AgentContext } from '../../agentContext';
 import { CommandChannel } from '../commandChannel';

@@ -1,6 +1,6 @@
 import type { SettingName } from '@porthole/protocol';
 import type { AgentSessionOptions, EmitUpdates } from '@porthole/protocol/sessions';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { CommandChannel } from '../commandChannel';
 import type { Conversation } from '../conversation/conversation';
 import { getModelValue, ompModelSchema, parseModelValue } from '../ompModels';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { stripVTControlCharacters } from 'node:util';
 import type { TurnOutcome } from '@porthole/protocol';
 import type { AgentUpdate, EmitUpdates } from '@porthole/protocol/sessions';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { CommandChannel } from '../commandChannel';
 import { translateCompaction } from '../conversation/compaction';
 import type { Conversation } from '../conversation/conversation';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ompMessageSchema, toolArgumentsSchema } from '../conversation/ompMessages';
 import { ompModelSchema } from '../ompModels';
 

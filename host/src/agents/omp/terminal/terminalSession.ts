@@ -13,7 +13,7 @@ import type {
   ExistingSessionOptions,
   RequestAnswer,
 } from '@porthole/protocol/sessions';
-import { z } from 'zod';
+import * as z from 'zod';
 import { listDescendants, terminateProcessTree } from '../../../processes/processTree';
 import type { AgentContext } from '../../agentContext';
 import { translateCompaction } from '../conversation/compaction';

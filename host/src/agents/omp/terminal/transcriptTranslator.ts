@@ -1,5 +1,5 @@
 import type { AgentUpdate } from '@porthole/protocol/sessions';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Conversation } from '../conversation/conversation';
 import {
   getContentText,
