@@ -54,7 +54,7 @@ export function createComputerHandlers({
     searchFiles: async ({ sessionId, query }) => ({
       paths: await fileSearch.searchFiles(await getSessionDirectory(sessionId), query),
     }),
-    searchMessages: ({ query }) => ({ results: searchMessages(database, query) }),
+    searchMessages: async ({ query }) => ({ results: await searchMessages(database, query) }),
     setNotificationConfig(config) {
       registrations.saveRegistration(config);
       return {};

@@ -62,7 +62,7 @@ test.each([
 test('finds a stored message', async () => {
   const { database } = await openFormatVersion1();
 
-  expect(searchMessages(database, 'login')).toMatchObject([
+  expect(await searchMessages(database, 'login')).toMatchObject([
     { sessionId: FINISHED_SESSION_ID, seq: 1 },
   ]);
 });

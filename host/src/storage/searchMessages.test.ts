@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { MAX_QUERY_LENGTH, MAX_SEARCH_RESULT_COUNT } from '@porthole/protocol';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -26,14 +27,14 @@ test.each([
 ])('searches for %s as typed, ignoring case', async (query, matchingText, otherText) => {
   const database = await createDatabase([matchingText, otherText]);
 
-  expect(searchMessages(database, query)).toMatchObject([{ excerpt: matchingText }]);
+  expect(await searchMessages(database, query)).toMatchObject([{ excerpt: matchingText }]);
 });
 
 test('gives the position of the match in its excerpt', async () => {
   const database = await createDatabase([`${'🎯 before '.repeat(50)}Needle${' after'.repeat(50)}`]);
 
-  const matches = searchMessages(database, 'needle').map(({ excerpt, matchIndex, matchLength }) =>
-    excerpt.slice(matchIndex, matchIndex + matchLength),
+  const matches = (await searchMessages(database, 'needle')).map(
+    ({ excerpt, matchIndex, matchLength }) => excerpt.slice(matchIndex, matchIndex + matchLength),
   );
 
   expect(matches).toEqual(['Needle']);
@@ -42,11 +43,28 @@ test('gives the position of the match in its excerpt', async () => {
 test.each(['match', 'ma'])('returns the newest results for %s, up to the limit', async query => {
   const database = await createDatabase(Array(80).fill('a match'));
 
-  const seqs = searchMessages(database, query).map(result => result.seq);
+  const seqs = (await searchMessages(database, query)).map(result => result.seq);
 
   expect(seqs).toEqual(
     Array.from({ length: MAX_SEARCH_RESULT_COUNT }, (_value, index) => 80 - index),
   );
+});
+
+test('finds a two-character query in the oldest and the newest of thousands of messages', async () => {
+  const database = await createDatabase(['ok', ...Array(5000).fill('no'), 'ok']);
+
+  const results = await searchMessages(database, 'ok');
+
+  expect(results.map(result => result.seq)).toEqual([5002, 1]);
+});
+
+test('lets other work run during a search for two characters', async () => {
+  const database = await createDatabase(Array(5000).fill('no'));
+
+  const search = searchMessages(database, 'ok').then(() => 'search');
+
+  expect(await Promise.race([search, setImmediate('other work')])).toBe('other work');
+  await search;
 });
 
 test('lists imported history by its own date', async () => {
@@ -60,7 +78,7 @@ test('lists imported history by its own date', async () => {
     });
   }
 
-  expect(searchMessages(database, 'match').map(result => result.createdAt)).toEqual(dates);
+  expect((await searchMessages(database, 'match')).map(result => result.createdAt)).toEqual(dates);
 });
 
 test.each(['match', 'ma'])(
@@ -77,7 +95,7 @@ test.each(['match', 'ma'])(
     storeMessages(1, '2026-03-01T00:00:00.000Z');
     storeMessages(MAX_SEARCH_RESULT_COUNT, '2026-01-01T00:00:00.000Z');
 
-    expect(searchMessages(database, query)[0]?.createdAt).toBe('2026-03-01T00:00:00.000Z');
+    expect((await searchMessages(database, query))[0]?.createdAt).toBe('2026-03-01T00:00:00.000Z');
   },
 );
 
@@ -87,15 +105,15 @@ test.each(['yesterday', '9999-01-01T00:00:00.000Z'])('finds messages dated %s', 
 
   store.commitChange({ ...change, events: change.events.map(event => ({ ...event, createdAt })) });
 
-  expect(searchMessages(database, 'match').map(({ seq }) => seq)).toEqual([2, 1]);
+  expect((await searchMessages(database, 'match')).map(({ seq }) => seq)).toEqual([2, 1]);
 });
 
 test('refuses a query past the limit', async () => {
   const database = await createDatabase([]);
 
-  expect(() => searchMessages(database, 'x'.repeat(MAX_QUERY_LENGTH + 1))).toThrow(
-    expect.objectContaining({ code: 'limit_exceeded' }),
-  );
+  await expect(searchMessages(database, 'x'.repeat(MAX_QUERY_LENGTH + 1))).rejects.toMatchObject({
+    code: 'limit_exceeded',
+  });
 });
 
 test('finds exactly the messages that contain a query made of FTS5 syntax', async () => {
@@ -108,11 +126,11 @@ test('finds exactly the messages that contain a query made of FTS5 syntax', asyn
   const database = await createDatabase(texts);
   const queryArbitrary = fc.oneof(textArbitrary, fc.constantFrom(...texts), fc.constant('ab\0"c'));
 
-  const property = fc.property(queryArbitrary, query => {
-    expect(searchMessages(database, query)).toHaveLength(
+  const property = fc.asyncProperty(queryArbitrary, async query => {
+    expect(await searchMessages(database, query)).toHaveLength(
       texts.filter(text => text.includes(query)).length,
     );
   });
 
-  fc.assert(property, { seed: 2, numRuns: 500 });
+  await fc.assert(property, { seed: 2, numRuns: 500 });
 });

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import {
   assertWithinLimit,
   MAX_QUERY_LENGTH,
@@ -8,6 +9,7 @@ import { createSearchExcerpt } from '@porthole/protocol/sessions';
 import type Database from 'better-sqlite3';
 
 const TRIGRAM_LENGTH = 3;
+const MESSAGES_PER_SCAN_STEP = 2000;
 
 interface MessageRow {
   sessionId: string;
@@ -16,44 +18,77 @@ interface MessageRow {
   createdAt: string | null;
 }
 
-interface Condition {
-  sql: string;
-  values: string[];
+interface ScanStep {
+  /** Null when no message is left. */
+  oldestId: number | null;
+  matchingIdsJson: string;
 }
 
-/** A quoted FTS5 string has no syntax other than its doubled quotes. */
-function createIndexCondition(query: string): Condition {
-  return { sql: 'message_index MATCH ?', values: [`"${query.replaceAll('"', '""')}"`] };
+function findIdsInIndex(database: Database.Database, query: string): number[] {
+  // A quoted FTS5 string has no syntax other than its doubled quotes.
+  const phrase = `"${query.replaceAll('"', '""')}"`;
+  return database
+    .prepare<[string], number>(
+      `SELECT rowid FROM message_index WHERE message_index MATCH ?
+       ORDER BY rowid DESC LIMIT ${MAX_SEARCH_RESULT_COUNT}`,
+    )
+    .pluck()
+    .all(phrase);
 }
 
 /** SQLite's own functions fold ASCII only, so each combination of cases is searched for. */
-function createScanCondition(query: string): Condition {
+function listSpellings(query: string): string[] {
   const listCases = (text: string) => [text, text.toLowerCase(), text.toUpperCase()];
   const [first = '', ...rest] = query;
   const spellings = listCases(first).flatMap(head =>
     listCases(rest.join('')).map(tail => head + tail),
   );
-  const values = [...new Set(spellings)];
-  return { sql: values.map(() => 'instr(text, ?)').join(' OR '), values };
+  return [...new Set(spellings)];
+}
+
+/** Reads the messages newest first, in short steps between which the daemon serves other requests. */
+async function findIdsByScan(database: Database.Database, query: string): Promise<number[]> {
+  const spellings = listSpellings(query);
+  const isMatch = spellings.map(() => 'instr(text, ?)').join(' OR ');
+  // A bound number is a REAL, which FTS5 does not use to seek.
+  const selectStep = database.prepare<unknown[], ScanStep>(
+    `SELECT min(id) AS oldestId,
+       json_group_array(id ORDER BY id DESC) FILTER (WHERE ${isMatch}) AS matchingIdsJson
+     FROM (
+       SELECT rowid AS id, text FROM message_index WHERE rowid < CAST(? AS INTEGER)
+       ORDER BY rowid DESC LIMIT ${MESSAGES_PER_SCAN_STEP}
+     )`,
+  );
+
+  const ids: number[] = [];
+  let beforeId = Number.MAX_SAFE_INTEGER;
+  while (ids.length < MAX_SEARCH_RESULT_COUNT) {
+    const step = selectStep.get(...spellings, beforeId);
+    if (!step || step.oldestId === null) break;
+    ids.push(...JSON.parse(step.matchingIdsJson));
+    beforeId = step.oldestId;
+    await yieldToEventLoop();
+  }
+  return ids.slice(0, MAX_SEARCH_RESULT_COUNT);
 }
 
 /** Finds the newest messages that contain `query`, ignoring case, and lists the newest first. */
-export function searchMessages(database: Database.Database, query: string): MessageSearchResult[] {
+export async function searchMessages(
+  database: Database.Database,
+  query: string,
+): Promise<MessageSearchResult[]> {
   assertWithinLimit('query length', query.length, MAX_QUERY_LENGTH);
   // FTS5 reads its query as a C string.
   const canUseIndex = [...query].length >= TRIGRAM_LENGTH && !query.includes('\0');
-  const condition = canUseIndex ? createIndexCondition(query) : createScanCondition(query);
+  const ids = canUseIndex ? findIdsInIndex(database, query) : await findIdsByScan(database, query);
 
   const rows = database
-    .prepare<string[], MessageRow>(
-      `SELECT session_id AS sessionId, seq, text, json ->> 'createdAt' AS createdAt
-       FROM (
-         SELECT rowid AS id, text FROM message_index WHERE ${condition.sql}
-         ORDER BY rowid DESC LIMIT ${MAX_SEARCH_RESULT_COUNT}
-       ) JOIN events USING (id)
+    .prepare<[string], MessageRow>(
+      `SELECT session_id AS sessionId, seq, json ->> 'text' AS text, json ->> 'createdAt' AS createdAt
+       FROM events WHERE id IN (SELECT value FROM json_each(?))
        ORDER BY createdAt DESC, id DESC`,
     )
-    .all(...condition.values);
+    .all(JSON.stringify(ids));
 
   return rows.flatMap(({ sessionId, seq, text, createdAt }) => {
     const excerpt = createSearchExcerpt(text, query);
