@@ -1,5 +1,6 @@
 import type { Session } from '@porthole/protocol';
 import type { Chat, ChatPreferences } from './chat';
+import { matchesQuery } from './matchesQuery';
 
 const MAX_RECENT_DIRECTORY_COUNT = 5;
 
@@ -59,11 +60,7 @@ export function sortChats(chats: Chat[]): Chat[] {
 
 /** Keeps the chats whose title or directory contains each word of `query`, in any case. */
 export function filterChats(chats: Chat[], query: string): Chat[] {
-  const words = query.toLowerCase().split(/\s+/);
-  return chats.filter(({ title, workingDirectory }) => {
-    const searchedText = `${title} ${workingDirectory}`.toLowerCase();
-    return words.every(word => searchedText.includes(word));
-  });
+  return chats.filter(chat => matchesQuery(`${chat.title} ${chat.workingDirectory}`, query));
 }
 
 export function listRecentDirectories(sessions: Session[]): string[] {

@@ -1,7 +1,7 @@
-import { PortalProvider } from '@gorhom/portal';
 import { createContext, useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
 import { describeError } from '../connection/describeError';
 import { ConfirmationSheet, type Confirmation } from './ConfirmationSheet';
+import { SheetHost } from './SheetHost';
 import { Toast, type ToastContent } from './Toast';
 
 interface Feedback {
@@ -41,10 +41,10 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <PortalProvider>
+      <SheetHost>
         {children}
         <ConfirmationSheet confirmation={confirmation} onAnswer={handleAnswer} />
-      </PortalProvider>
+      </SheetHost>
       {toast && <Toast content={toast} onDismiss={dismissToast} />}
     </FeedbackContext>
   );

@@ -1,6 +1,10 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -13,14 +17,20 @@ import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, FORM_WIDTH, RADII, SPACING, useBottomInset } from '../theme';
 import { AppText } from './AppText';
+import { useSheetRegistration } from './SheetHost';
 
 interface SheetProps {
   isOpen: boolean;
   /** The user dragged the sheet down, tapped outside it or pressed Android's back button. */
   onDismiss(): void;
   title?: string;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
+
+/** `BottomSheet` takes its footer as a component, which would remount if it were made at each render. */
+const FooterContext = createContext<ReactNode>(undefined);
 
 /**
  * A modal bottom sheet as tall as its content, which scrolls when the window is shorter.
@@ -31,16 +41,31 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
   if (!isOpen) return null;
   return (
     <Portal>
-      <OpenSheet key={portalKey} {...sheetProps} />
+      <FooterContext key={portalKey} value={sheetProps.footer}>
+        <OpenSheet {...sheetProps} />
+      </FooterContext>
     </Portal>
   );
 }
 
-function OpenSheet({ onDismiss, title, children }: Omit<SheetProps, 'isOpen'>) {
+function SheetFooter(props: BottomSheetFooterProps) {
+  const styles = useStyles();
+  const paddingBottom = useBottomInset() + SPACING.sm;
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[styles.footer, { paddingBottom }]}>{use(FooterContext)}</View>
+    </BottomSheetFooter>
+  );
+}
+
+function OpenSheet({ onDismiss, title, footer, children }: Omit<SheetProps, 'isOpen'>) {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top + SPACING.sm;
-  const paddingBottom = useBottomInset() + SPACING.sm;
+  const bottomInset = useBottomInset();
+  const paddingBottom = (footer ? 0 : bottomInset) + SPACING.sm;
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - FORM_WIDTH) / 2);
+
+  useSheetRegistration();
 
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
@@ -75,8 +100,12 @@ function OpenSheet({ onDismiss, title, children }: Omit<SheetProps, 'isOpen'>) {
           style={{ marginHorizontal }}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
+          footerComponent={footer ? SheetFooter : undefined}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            enableFooterMarginAdjustment={Boolean(footer)}
+          >
             <View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
               {title !== undefined && (
                 <AppText role="heading" variant="headline" color="heading" style={styles.title}>
@@ -102,5 +131,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   handle: { width: 36, height: 4, backgroundColor: colors.border },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
+  footer: { paddingHorizontal: SPACING.xl, backgroundColor: colors.surface },
   title: { marginVertical: SPACING.xs },
 }));

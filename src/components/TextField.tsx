@@ -1,5 +1,5 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode, type RefCallback } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { createStyleHook, RADII, SPACING, TYPOGRAPHY, useTheme } from '../theme';
 import { AppText } from './AppText';
@@ -13,7 +13,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** A control at the trailing edge, inside the field. */
   accessory?: ReactNode;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
+  /** Receives the input's instance, for which `BottomSheetTextInput` declares another type. */
+  ref?: RefCallback<unknown>;
 }
 
 export function TextField({
@@ -72,7 +73,7 @@ export function TextField({
         ]}
       >
         {isInSheet ? (
-          <BottomSheetTextInput {...sharedProps} />
+          <BottomSheetTextInput {...sharedProps} ref={ref} />
         ) : (
           <TextInput {...sharedProps} ref={ref} />
         )}

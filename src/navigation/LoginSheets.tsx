@@ -70,12 +70,19 @@ export function LoginSheets() {
   return (
     <>
       {banner && (
-        <Sheet isOpen title={`Message from ${banner.hostName}`} onDismiss={dismissLoginBanner}>
+        <Sheet
+          key={`banner:${banner.hostName}`}
+          isOpen
+          title={`Message from ${banner.hostName}`}
+          onDismiss={dismissLoginBanner}
+        >
           <LoginBannerContent banner={banner} />
         </Sheet>
       )}
       {prompt && (
         <Sheet
+          // Answers typed for a prompt that timed out must not reach the next host.
+          key={`prompt:${prompt.hostName}`}
           isOpen
           title={`Sign in to ${prompt.hostName}`}
           onDismiss={() => answerLoginPrompt(undefined)}

@@ -1,16 +1,14 @@
 import type { Choice, PickerEvent } from '@porthole/protocol';
 import { useState } from 'react';
 import type { ChatReference } from '../../chat/chat';
+import { matchesQuery } from '../../chat/matchesQuery';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { useFeedback } from '../../components/FeedbackProvider';
+import { MAX_VISIBLE_OPTION_COUNT, OptionFilter } from '../../components/OptionFilter';
 import { OptionRow } from '../../components/OptionRow';
 import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
 import { useActions } from '../../hooks/useApp';
-
-/** An agent with several providers offers hundreds of models. A longer list gets a filter. */
-const MAX_VISIBLE_CHOICE_COUNT = 8;
 
 type Scope = 'session' | 'default';
 
@@ -19,10 +17,9 @@ function describeChoice({ isCurrent, description }: Choice): string | undefined 
 }
 
 function filterChoices(choices: Choice[], query: string): Choice[] {
-  if (choices.length <= MAX_VISIBLE_CHOICE_COUNT) return choices;
-  const lowercaseQuery = query.trim().toLowerCase();
+  if (choices.length <= MAX_VISIBLE_OPTION_COUNT) return choices;
   const matches = choices.filter(({ label, value = '' }) =>
-    `${label} ${value}`.toLowerCase().includes(lowercaseQuery),
+    matchesQuery(`${label} ${value}`, query),
   );
   return [
     ...matches.filter(choice => choice.isCurrent),
@@ -30,18 +27,19 @@ function filterChoices(choices: Choice[], query: string): Choice[] {
   ];
 }
 
-interface PickerProps {
+interface OpenPickerProps {
   reference: ChatReference;
   picker: PickerEvent;
+  onDismiss(): void;
 }
 
-function PickerForm({ reference, picker }: PickerProps) {
+function OpenPicker({ reference, picker, onDismiss }: OpenPickerProps) {
   const { answerRequest } = useActions();
   const { showToast, showError } = useFeedback();
   const [selection, setSelection] = useState(picker.choices.find(choice => choice.isCurrent));
   const [query, setQuery] = useState('');
   const [savingScope, setSavingScope] = useState<Scope>();
-  const matches = filterChoices(picker.choices, query);
+  const visibleChoices = filterChoices(picker.choices, query).slice(0, MAX_VISIBLE_OPTION_COUNT);
 
   async function applySelection(scope: Scope) {
     if (!selection || savingScope) return;
@@ -69,17 +67,21 @@ function PickerForm({ reference, picker }: PickerProps) {
     );
   }
 
+  const footer = (
+    <ButtonRow>
+      {picker.setting !== 'permissionMode' && renderButton('Make default', 'default')}
+      {renderButton('This session', 'session')}
+    </ButtonRow>
+  );
+
   return (
-    <>
-      {picker.choices.length > MAX_VISIBLE_CHOICE_COUNT && (
-        <TextField
-          label="Filter"
-          value={query}
-          onChangeText={setQuery}
-          hint={`Showing ${Math.min(matches.length, MAX_VISIBLE_CHOICE_COUNT)} of ${picker.choices.length}`}
-        />
-      )}
-      {matches.slice(0, MAX_VISIBLE_CHOICE_COUNT).map(choice => (
+    <Sheet isOpen title={picker.text} footer={footer} onDismiss={onDismiss}>
+      <OptionFilter
+        optionCount={picker.choices.length}
+        visibleOptionCount={visibleChoices.length}
+        onQueryChange={setQuery}
+      />
+      {visibleChoices.map(choice => (
         <OptionRow
           key={choice.n}
           label={choice.label}
@@ -88,11 +90,7 @@ function PickerForm({ reference, picker }: PickerProps) {
           onPress={() => setSelection(choice)}
         />
       ))}
-      <ButtonRow>
-        {picker.setting !== 'permissionMode' && renderButton('Make default', 'default')}
-        {renderButton('This session', 'session')}
-      </ButtonRow>
-    </>
+    </Sheet>
   );
 }
 
@@ -104,17 +102,14 @@ interface PickerSheetProps {
 export function PickerSheet({ reference, picker }: PickerSheetProps) {
   const { answerRequest } = useActions();
   const { showError } = useFeedback();
+  if (!picker) return null;
+  const requestSeq = picker.seq;
 
   function dismissPicker() {
-    if (!picker) return;
-    answerRequest(reference, { requestSeq: picker.seq, selectedChoiceNumbers: [] }).catch(
-      showError,
-    );
+    answerRequest(reference, { requestSeq, selectedChoiceNumbers: [] }).catch(showError);
   }
 
   return (
-    <Sheet isOpen={picker !== undefined} title={picker?.text} onDismiss={dismissPicker}>
-      {picker && <PickerForm key={picker.seq} reference={reference} picker={picker} />}
-    </Sheet>
+    <OpenPicker key={requestSeq} reference={reference} picker={picker} onDismiss={dismissPicker} />
   );
 }

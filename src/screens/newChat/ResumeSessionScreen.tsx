@@ -1,5 +1,6 @@
 import { AGENT_DESCRIPTORS, type ResumableSession } from '@porthole/protocol';
 import { useState } from 'react';
+import { matchesQuery } from '../../chat/matchesQuery';
 import { formatRelativeTime, formatSpokenTime } from '../../chat/relativeTime';
 import { CardListScreen } from '../../components/CardListScreen';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,11 +20,9 @@ import { useChatStart } from './useChatStart';
 const CLOCK_INTERVAL_MS = 60_000;
 
 function filterSessions(sessions: ResumableSession[], query: string): ResumableSession[] {
-  const words = query.toLowerCase().split(/\s+/);
-  return sessions.filter(({ title, cwd, agent }) => {
-    const searchedText = `${title} ${cwd} ${AGENT_DESCRIPTORS[agent].name}`.toLowerCase();
-    return words.every(word => searchedText.includes(word));
-  });
+  return sessions.filter(({ title, cwd, agent }) =>
+    matchesQuery(`${title} ${cwd} ${AGENT_DESCRIPTORS[agent].name}`, query),
+  );
 }
 
 /** Lists a host's recently ended terminal sessions, and turns the chosen one into a chat. */

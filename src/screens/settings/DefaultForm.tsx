@@ -1,16 +1,14 @@
 import { AGENT_DESCRIPTORS, AGENT_KINDS, type AgentKind } from '@porthole/protocol';
 import { useState } from 'react';
+import { matchesQuery } from '../../chat/matchesQuery';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { MAX_VISIBLE_OPTION_COUNT, OptionFilter } from '../../components/OptionFilter';
 import { OptionRow } from '../../components/OptionRow';
-import { TextField } from '../../components/TextField';
 import { useActions } from '../../hooks/useApp';
 import { AgentSelector } from '../hosts/AgentSelector';
 import { useDefaultOptions, type DefaultName } from './useDefaultOptions';
-
-/** An agent with several providers offers hundreds of models. A longer list gets a filter. */
-const MAX_VISIBLE_OPTION_COUNT = 8;
 
 function DefaultOptionList({ name, agentKind }: { name: DefaultName; agentKind: AgentKind }) {
   const { setAgentDefaults } = useActions();
@@ -19,10 +17,8 @@ function DefaultOptionList({ name, agentKind }: { name: DefaultName; agentKind: 
   const [query, setQuery] = useState('');
   const agentName = AGENT_DESCRIPTORS[agentKind].name;
 
-  const isLongList = options.length > MAX_VISIBLE_OPTION_COUNT;
-  const lowercaseQuery = query.trim().toLowerCase();
   const matches = options
-    .filter(option => `${option.label} ${option.value}`.toLowerCase().includes(lowercaseQuery))
+    .filter(option => matchesQuery(`${option.label} ${option.value}`, query))
     .slice(0, MAX_VISIBLE_OPTION_COUNT);
   const unlistedSelection = options.filter(
     option => option.value === value && !matches.includes(option),
@@ -30,14 +26,11 @@ function DefaultOptionList({ name, agentKind }: { name: DefaultName; agentKind: 
 
   return (
     <>
-      {isLongList && (
-        <TextField
-          label="Filter"
-          value={query}
-          onChangeText={setQuery}
-          hint={`Showing ${matches.length} of ${options.length}`}
-        />
-      )}
+      <OptionFilter
+        optionCount={options.length}
+        visibleOptionCount={matches.length}
+        onQueryChange={setQuery}
+      />
       <OptionRow
         label="Automatic"
         description={`As set in ${agentName} on the computer`}
