@@ -29,7 +29,7 @@ export type TimelineRow = { key: string } & (
   | { kind: 'streamedBlock'; block: MarkdownBlock }
   /** The last block of the streaming reply. Its row reads the text, so a delta changes no rows. */
   | { kind: 'openBlock' }
-  | { kind: 'toolRun'; steps: ToolRunEvent[] }
+  | { kind: 'toolRun'; steps: ToolRunEvent[]; hasOpenApproval: boolean }
   | { kind: 'request'; request: InputRequest; answer: AnswerEvent | undefined }
   | { kind: 'notice'; event: TextEvent }
   | { kind: 'activity' }
@@ -116,6 +116,9 @@ export function foldTimeline(
   const historyRows: TimelineRow[] = [];
   const waitingMessages = new Map<string | undefined, TextEvent>();
   const openRequests = new Map<number, InputRequest>();
+  const hasOpenApproval = [...events, ...transcript.pendingRequests].some(
+    ({ kind, seq }) => kind === 'approval' && !answeredSeqs.has(seq),
+  );
   let lastReplySeq = 0;
 
   function getStatus({ messageId = '' }: TextEvent) {
@@ -151,7 +154,8 @@ export function foldTimeline(
     latestSteps.delete(stepId);
     const lastRow = historyRows.at(-1);
     if (lastRow?.kind === 'toolRun') lastRow.steps.push(step);
-    else historyRows.push({ kind: 'toolRun', key: `run:${stepId}`, steps: [step] });
+    else
+      historyRows.push({ kind: 'toolRun', key: `run:${stepId}`, steps: [step], hasOpenApproval });
   }
 
   function addDequeuedMessage({ messageId, seq, status }: MessageStatusEvent) {

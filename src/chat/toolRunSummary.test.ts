@@ -37,3 +37,25 @@ test('counts read files when the run did nothing else', () => {
 
   expect(summarizeToolRun(steps)).toBe('Read 2 files');
 });
+
+test('counts a step in progress apart from those that ran', () => {
+  const steps = [command, { ...command, status: 'running' as const }];
+
+  expect(summarizeToolRun(steps)).toBe('Ran 1 command · 1 step running');
+});
+
+test('does not claim that a step ran while it waits for approval', () => {
+  const steps = [command, { ...command, status: 'running' as const }];
+
+  expect(summarizeToolRun(steps, true)).toBe('Ran 1 command · 1 step waiting');
+});
+
+test('does not claim that a refused edit was made', () => {
+  const refusedEdit = { ...createStep('edit', 'a.ts'), status: 'failed' as const };
+
+  expect(summarizeToolRun([refusedEdit])).toBe('1 step not completed');
+});
+
+test('counts a command that exited with an error as run', () => {
+  expect(summarizeToolRun([{ ...command, status: 'failed', exitCode: 1 }])).toBe('Ran 1 command');
+});

@@ -6,8 +6,12 @@ function countFiles(steps: ToolRunEvent[], type: ToolRunEvent['type']): number {
   return new Set(paths).size;
 }
 
-/** Returns the line that stands for `steps`, such as "Ran 3 commands · edited 1 file". */
-export function summarizeToolRun(steps: ToolRunEvent[]): string {
+/** A command with an exit code did run. Any other failed step was refused, stopped or not applied. */
+function isIncomplete({ status, exitCode }: ToolRunEvent): boolean {
+  return status === 'failed' && exitCode === undefined;
+}
+
+function describeWork(steps: ToolRunEvent[]): string {
   const commandCount = steps.filter(step => step.type === 'command').length;
   const editedFileCount = countFiles(steps, 'edit');
   const commands = formatCount(commandCount, 'command');
@@ -17,4 +21,22 @@ export function summarizeToolRun(steps: ToolRunEvent[]): string {
   if (commandCount > 0) return `Ran ${commands}`;
   if (editedFileCount > 0) return `Edited ${editedFiles}`;
   return `Read ${formatCount(countFiles(steps, 'read'), 'file')}`;
+}
+
+/**
+ * Returns the line that stands for `steps`, such as "Ran 3 commands · edited 1 file". Agents report
+ * a step as running before they ask to approve it, so with `hasOpenApproval` it counts as waiting.
+ */
+export function summarizeToolRun(steps: ToolRunEvent[], hasOpenApproval = false): string {
+  const performedSteps = steps.filter(step => step.status !== 'running' && !isIncomplete(step));
+  const incompleteCount = steps.filter(isIncomplete).length;
+  const runningCount = steps.filter(step => step.status === 'running').length;
+  const runningLabel = hasOpenApproval ? 'waiting' : 'running';
+
+  const parts = [
+    performedSteps.length > 0 && describeWork(performedSteps),
+    incompleteCount > 0 && `${formatCount(incompleteCount, 'step')} not completed`,
+    runningCount > 0 && `${formatCount(runningCount, 'step')} ${runningLabel}`,
+  ];
+  return parts.filter(Boolean).join(' · ');
 }

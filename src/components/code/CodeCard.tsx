@@ -10,6 +10,7 @@ interface CodeCardProps {
   /** The parts of one long block join into one card. */
   isFirstPart?: boolean;
   isLastPart?: boolean;
+  isStreaming?: boolean;
   /** Returns the code of all the parts. */
   getFullCode?(): string;
 }
@@ -19,6 +20,7 @@ export function CodeCard({
   language,
   isFirstPart = true,
   isLastPart = true,
+  isStreaming,
   getFullCode = () => code,
 }: CodeCardProps) {
   const styles = useStyles();
@@ -32,7 +34,7 @@ export function CodeCard({
           <CopyButton label="Copy code" getText={getFullCode} />
         </View>
       )}
-      <ScrollingCode code={code} language={language} />
+      <ScrollingCode code={code} language={language} isStreaming={isStreaming} />
     </View>
   );
 }

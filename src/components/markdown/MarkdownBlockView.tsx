@@ -11,11 +11,14 @@ interface MarkdownBlockViewProps {
   block: MarkdownBlock;
   /** The text that `block` was split from, which is read only when code is copied. */
   source: { readonly text: string };
+  /** `block` is the end of a reply that is still growing. */
+  isStreaming?: boolean;
 }
 
 export const MarkdownBlockView = memo(function MarkdownBlockView({
   block,
   source,
+  isStreaming,
 }: MarkdownBlockViewProps) {
   if (block.kind === 'prose') {
     return (
@@ -26,12 +29,11 @@ export const MarkdownBlockView = memo(function MarkdownBlockView({
   }
   return (
     <CodeCard
-      // A recycled list row must not keep the scroll position of other code.
-      key={block.fence.contentOffset}
       code={block.code}
       language={block.fence.language}
       isFirstPart={block.isFirstPart}
       isLastPart={block.isLastPart}
+      isStreaming={isStreaming}
       getFullCode={() => getFencedCode(source.text, block)}
     />
   );

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import highlightJs from 'highlight.js/lib/core';
 import type { TestInstance } from 'test-renderer';
 import { openIdleChat, openWorkingChat } from '../../../dev/testing/chatDriver';
 import { pressButton } from '../../../dev/testing/renderApp';
@@ -124,6 +125,18 @@ describe('while a reply streams', () => {
 
     expect(parse.mock.calls.map(([source]) => source)).toEqual(['Second block']);
     expect(screen.getByTestId('timeline').props).toBe(listProps);
+  });
+
+  test('a delta highlights only the last lines of a code block', async () => {
+    const { emitUpdates } = await openWorkingChat();
+    await emitUpdates({ type: 'textDelta', text: `\`\`\`python\n${'x = 1\n'.repeat(80)}last` });
+    await screen.findByText(/last$/);
+    const highlight = jest.spyOn(highlightJs, 'highlight');
+
+    await emitUpdates({ type: 'textDelta', text: '_line' });
+    await screen.findByText(/last_line$/);
+
+    expect(highlight.mock.calls.map(([code]) => code)).toEqual(['last_line']);
   });
 
   test('its text view stays mounted until the reply is stored', async () => {

@@ -22,10 +22,13 @@ function BlockContent({ row }: { row: BlockRow }) {
   const { streamedReply } = useTimelineContext();
   const block = row.kind === 'openBlock' ? use(OpenBlockContext) : row.block;
   const source = row.kind === 'replyBlock' ? row.reply : streamedReply;
-  return block && <MarkdownBlockView block={block} source={source} />;
+  return (
+    block && (
+      <MarkdownBlockView block={block} source={source} isStreaming={row.kind === 'openBlock'} />
+    )
+  );
 }
 
-/** Rows with state are keyed, so that a recycled row does not inherit it. */
 function RowContent({ row }: { row: TimelineRow }) {
   const styles = useStyles();
   switch (row.kind) {
@@ -36,16 +39,16 @@ function RowContent({ row }: { row: TimelineRow }) {
     case 'replyActions':
       return <CopyButton label="Copy reply" getText={() => row.reply.text} style={styles.copy} />;
     case 'message':
-      return <SentMessage key={row.key} event={row.event} delivery={row.delivery} />;
+      return <SentMessage event={row.event} delivery={row.delivery} />;
     case 'outboxMessage':
-      return <UnsentMessage key={row.key} message={row.message} />;
+      return <UnsentMessage message={row.message} />;
     case 'toolRun':
-      return <ToolRun key={row.key} runKey={row.key} steps={row.steps} />;
+      return <ToolRun runKey={row.key} steps={row.steps} hasOpenApproval={row.hasOpenApproval} />;
     case 'request':
       return row.answer ? (
-        <AnsweredRequest key={row.key} request={row.request} answer={row.answer} />
+        <AnsweredRequest request={row.request} answer={row.answer} />
       ) : (
-        <RequestCard key={row.key} request={row.request} />
+        <RequestCard request={row.request} />
       );
     case 'notice':
       return <Notice event={row.event} />;
@@ -82,7 +85,8 @@ export const TimelineRowView = memo(function TimelineRowView({
       style={isHighlighted && styles.highlighted}
     >
       <View style={[styles.column, getPadding(row)]}>
-        <RowContent row={row} />
+        {/* A recycled row must not inherit state, such as a selected choice or a scroll offset. */}
+        <RowContent key={row.key} row={row} />
       </View>
     </View>
   );

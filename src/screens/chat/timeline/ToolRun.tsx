@@ -14,12 +14,13 @@ const PAGE_STEP_COUNT = 50;
 interface ToolRunProps {
   runKey: string;
   steps: ToolRunEvent[];
+  hasOpenApproval: boolean;
 }
 
-export function ToolRun({ runKey, steps }: ToolRunProps) {
+export function ToolRun({ runKey, steps, hasOpenApproval }: ToolRunProps) {
   const styles = useStyles();
   const [isExpanded, toggleExpansion] = useExpansion(runKey);
-  const summary = summarizeToolRun(steps);
+  const summary = summarizeToolRun(steps, hasOpenApproval);
   const mainType = (['command', 'edit'] as const).find(type =>
     steps.some(step => step.type === type),
   );

@@ -25,7 +25,7 @@ export function useTimelineContext(): TimelineContextValue {
   return value;
 }
 
-/** The calling component must be keyed by `key`. */
+/** `key` must not change while the calling component is mounted. */
 export function useExpansion(key: string): [isExpanded: boolean, toggleExpansion: () => void] {
   const { expandedKeys, stopFollowing } = useTimelineContext();
   const [isExpanded, setIsExpanded] = useState(expandedKeys.has(key));
