@@ -156,6 +156,19 @@ describe('an image', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
+  test('can be discarded while it uploads', async () => {
+    const { services } = await openIdleChat();
+    services.images.readImageBytes = () => new Promise(() => undefined);
+    await attachImage();
+    await sendMessage('Look');
+    await screen.findByLabelText('Image 1, 0% uploaded');
+
+    await pressButton('Discard');
+    await pressButton('Discard message');
+
+    await waitFor(() => expect(screen.queryByText('Look')).toBeNull());
+  });
+
   test('that fails to upload holds its message back until Retry', async () => {
     const { prompts, services } = await openIdleChat();
     await act(async () => services.sshClient.setFaults({ uploadErrorCode: 'sftp_failed' }));

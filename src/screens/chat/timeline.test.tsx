@@ -7,10 +7,13 @@ import {
   sendMessage,
 } from '../../../dev/testing/chatDriver';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
+import { ScriptedSession } from '../../demo/scriptedSession';
 
 function createReplies(count: number) {
   return Array.from({ length: count }, (_, index) => ({ agent: `Reply ${index + 1}` }));
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('a tool run', () => {
   test('folds three commands and an edit into one line that expands to four steps', async () => {
@@ -120,6 +123,17 @@ test('a message that the host has not acknowledged can be discarded while offlin
   await pressButton('Discard message');
 
   await waitFor(() => expect(screen.queryByText('Never mind')).toBeNull());
+});
+
+test('Retry sends an unconfirmed message to the agent again', async () => {
+  const { prompts } = await openIdleChat();
+  jest.spyOn(ScriptedSession.prototype, 'sendPrompt').mockRejectedValueOnce(new Error('EPIPE'));
+  await sendMessage('Deploy');
+  await screen.findByText('May not have arrived');
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(prompts).toMatchObject([{ text: 'Deploy' }]));
 });
 
 describe('scrolling', () => {

@@ -2,28 +2,10 @@ import type { TextEvent } from '@porthole/protocol';
 import { useState } from 'react';
 import type { MessageDelivery } from '../../../chat/timelineRows';
 import { useFeedback } from '../../../components/FeedbackProvider';
-import { Icon } from '../../../components/Icon';
-import { Spinner } from '../../../components/Spinner';
 import { useActions } from '../../../hooks/useApp';
-import { useAttachmentUri } from '../../../hooks/useComposer';
 import { MessageBubble, type MessageStatus } from './MessageBubble';
-import { MessageImage } from './MessageImage';
+import { RemoteImage } from './RemoteImage';
 import { useTimelineContext } from './timelineContext';
-
-function SentImage({ remotePath, label }: { remotePath: string; label: string }) {
-  const { hostId } = useTimelineContext().reference;
-  const { data: uri, isLoading, retry } = useAttachmentUri(hostId, remotePath);
-  if (uri !== undefined) return <MessageImage label={label} uri={uri} />;
-  return (
-    <MessageImage
-      label={`${label}, ${isLoading ? 'loading' : 'load again'}`}
-      uri={uri}
-      onPress={retry}
-    >
-      {isLoading ? <Spinner size={18} /> : <Icon name="refresh" size={18} />}
-    </MessageImage>
-  );
-}
 
 interface SentMessageProps {
   event: TextEvent;
@@ -67,7 +49,7 @@ export function SentMessage({ event, delivery }: SentMessageProps) {
   return (
     <MessageBubble text={text} status={statuses[delivery]}>
       {attachments.map((remotePath, index) => (
-        <SentImage key={remotePath} remotePath={remotePath} label={`Image ${index + 1}`} />
+        <RemoteImage key={remotePath} remotePath={remotePath} label={`Image ${index + 1}`} />
       ))}
     </MessageBubble>
   );

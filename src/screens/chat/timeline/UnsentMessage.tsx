@@ -9,11 +9,14 @@ import type { OutboxMessage, PendingAttachment } from '../../../storage/unsentMe
 import { BAR_MAX_FONT_SCALE } from '../../../theme';
 import { MessageBubble, type MessageStatus } from './MessageBubble';
 import { MessageImage } from './MessageImage';
+import { RemoteImage } from './RemoteImage';
 
 function UploadingImage({ attachment, label }: { attachment: PendingAttachment; label: string }) {
-  const { id, localUri, status } = attachment;
+  const { id, localUri, remotePath, status } = attachment;
   const percent = Math.round(100 * useUploadProgress(id));
 
+  // A resent message can have images that another device uploaded.
+  if (localUri === '' && remotePath) return <RemoteImage remotePath={remotePath} label={label} />;
   if (status === 'failed') {
     return (
       <MessageImage label={`${label}, upload failed`} uri={localUri}>
@@ -54,6 +57,14 @@ export function UnsentMessage({ message }: { message: OutboxMessage }) {
       const retry = { label: 'Retry', onPress: () => retryOutboxMessage(messageId) };
       const label = `Not sent. ${message.errorMessage ?? ''}`.trim();
       return { label, icon: 'alert-circle', color: 'danger', actions: [discard, retry] };
+    }
+    if (attachments.some(({ status }) => status === 'uploading')) {
+      return {
+        label: 'Uploading',
+        icon: 'cloud-upload-outline',
+        color: 'mutedText',
+        actions: [discard],
+      };
     }
     // An acknowledgement normally takes a moment, in which a status line would only flicker.
     if (isConnected && (message.status === 'sending' || attachments.length === 0)) return undefined;
