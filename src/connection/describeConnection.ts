@@ -33,7 +33,8 @@ export function describeConnection(state: ConnectionState): ConnectionDescriptio
       return {
         label: 'Host unreachable',
         tone: 'attention',
-        message: 'Check that the computer is awake, accepts SSH and is on the same network or VPN.',
+        message:
+          'Check that the computer is awake, accepts SSH and is on the same network or VPN, and that Porthole has local network access.',
         nextStep: 'retry',
       };
     case 'authentication_failed':

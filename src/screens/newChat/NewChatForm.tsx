@@ -6,10 +6,12 @@ import { CardListScreen } from '../../components/CardListScreen';
 import { CloseButton } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
+import { isOffline } from '../../connection/connectionState';
 import type { HostInfo } from '../../connection/connectionTestReport';
 import { useActions } from '../../hooks/useApp';
-import { useIsConnected, useRecentDirectories } from '../../hooks/useHosts';
+import { useConnection, useRecentDirectories } from '../../hooks/useHosts';
 import { useSettings } from '../../hooks/useSettings';
+import { RequestState } from '../changes/RequestState';
 import { AgentSelector } from '../hosts/AgentSelector';
 import { describeAgentStatus } from '../hosts/describeAgentStatus';
 import { DirectoryPlaceholder } from './DirectoryPlaceholder';
@@ -31,7 +33,7 @@ export function NewChatForm({ hostId, hostInfo, hostCard }: NewChatFormProps) {
   const { homeDirectory, agents } = hostInfo;
   const { createChat, refreshHostInfo } = useActions();
   const { startChat, isStarting } = useChatStart();
-  const isConnected = useIsConnected(hostId);
+  const connection = useConnection(hostId);
   const recentDirectories = useRecentDirectories(hostId);
   const initialDirectory = getInitialDirectory(recentDirectories, homeDirectory);
   const browser = useDirectoryBrowser(hostId, homeDirectory, initialDirectory);
@@ -46,17 +48,25 @@ export function NewChatForm({ hostId, hostInfo, hostCard }: NewChatFormProps) {
     readyAgents[0] ??
     installedAgents[0];
 
-  if (!agent) {
+  // The form stays mounted while the host is offline, so that it keeps the directory and the agent.
+  if (isOffline(connection) || !agent) {
     return (
       <ScrollScreen title="New chat" leading={<CloseButton />}>
         {hostCard}
-        <NoAgentsState hostId={hostId} />
+        {isOffline(connection) ? (
+          <RequestState hostId={hostId} subject="this folder" result={browser.listing} />
+        ) : (
+          <NoAgentsState hostId={hostId} />
+        )}
       </ScrollScreen>
     );
   }
 
   const chatOptions = { hostId, agentKind: agent.kind, workingDirectory: browser.path };
-  const canStart = isConnected && agent.status === 'ready' && browser.listing.data !== undefined;
+  const canStart =
+    connection.status === 'connected' &&
+    agent.status === 'ready' &&
+    browser.listing.data !== undefined;
   // Without the header, the matches appear above the keyboard.
   const isFiltering = browser.filterText !== undefined;
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { UNTRUSTED_CONFIG_PATHS } from '../../../dev/standIns/handlerOverrides';
 import type { SampleHostName } from '../../../dev/standIns/sampleHosts';
 import { fillField, selectOption } from '../../../dev/testing/formDriver';
@@ -97,6 +97,23 @@ describe('directories', () => {
     await pressButton('Go to Home');
 
     expect(await screen.findByRole('button', { name: 'Documents' })).toBeOnTheScreen();
+  });
+
+  test('the current directory is kept through a dropped connection', async () => {
+    const { services } = await renderApp({ seed: { hosts: ['studio'] } });
+    await pressNewChat();
+    await pressButton('experiments');
+    await act(async () => services.sshClient.setFaults({ isNetworkOff: true }));
+    await screen.findByRole('heading', { name: 'Host unreachable' });
+
+    await act(async () => {
+      services.sshClient.setFaults({ isNetworkOff: false });
+      services.lifecycle.changeNetwork();
+    });
+
+    expect(
+      await screen.findByRole('button', { name: 'Current folder, experiments' }),
+    ).toBeOnTheScreen();
   });
 
   test('hidden directories appear on request', async () => {

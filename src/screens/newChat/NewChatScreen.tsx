@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { CloseButton } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { isOffline } from '../../connection/connectionState';
 import { useHostRequest } from '../../hooks/useHostRequest';
-import { useConnectedHostIds, useConnection, useHostInfo, useHosts } from '../../hooks/useHosts';
+import { useConnectedHostIds, useHostInfo, useHosts } from '../../hooks/useHosts';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Host } from '../../storage/host';
 import { RequestState } from '../changes/RequestState';
@@ -12,14 +11,13 @@ import { HostCard } from './HostCard';
 import { NewChatForm } from './NewChatForm';
 
 function HostNewChat({ host, onSelectHost }: { host: Host; onSelectHost(hostId: string): void }) {
-  const connection = useConnection(host.id);
   const knownHostInfo = useHostInfo(host.id);
   // The background refresh has no loading or error state, which a host's first answer needs.
   const firstRequest = useHostRequest(host.id, 'getHostInfo', knownHostInfo ? undefined : {});
   const hostInfo = knownHostInfo ?? firstRequest.data;
   const hostCard = <HostCard host={host} onSelect={onSelectHost} />;
 
-  if (hostInfo && !isOffline(connection)) {
+  if (hostInfo) {
     return <NewChatForm hostId={host.id} hostInfo={hostInfo} hostCard={hostCard} />;
   }
   return (
