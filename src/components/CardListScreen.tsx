@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import {
   createStyleHook,
   FORM_WIDTH,
@@ -55,7 +56,7 @@ export function CardListScreen<Item>({
   return (
     <View style={styles.screen}>
       <ScreenHeader {...headerProps} />
-      <View style={[styles.column, styles.list]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.column, styles.list]}>
         <FlashList
           data={items}
           keyExtractor={getKey}
@@ -74,7 +75,7 @@ export function CardListScreen<Item>({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingTop, paddingBottom, paddingHorizontal: SPACING.xl }}
         />
-      </View>
+      </KeyboardAvoidingView>
       {footer && (
         <View style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>
           <EdgeFade edge="bottom" />

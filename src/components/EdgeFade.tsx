@@ -23,7 +23,8 @@ export function EdgeFade({ edge, color = 'canvas' }: EdgeFadeProps) {
   const [y1, y2] = edge === 'top' ? [0, 1] : [1, 0];
   return (
     <View style={styles.fade}>
-      <Svg width="100%" height="100%">
+      {/* A native shape caches its path, so a percentage size would not follow a rotation. */}
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1={0} x2={0} y1={y1} y2={y2}>
             {STOPS.map(({ offset, opacity }) => (
@@ -31,7 +32,7 @@ export function EdgeFade({ edge, color = 'canvas' }: EdgeFadeProps) {
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

@@ -1,5 +1,4 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { memo, useRef } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { getChatKey, type Chat } from '../../chat/chat';
@@ -35,10 +34,15 @@ export const SwipeableChatRow = memo(function SwipeableChatRow({
   const { triggerHaptic } = useServices();
   const actions = useChatRowActions(chat);
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // The list reuses this row for other chats, which must not inherit open actions.
-  const [isSwiped, setIsSwiped] = useRecyclingState(false, [getChatKey(chat)], () =>
-    swipeableRef.current?.reset(),
-  );
+  const chatKey = getChatKey(chat);
+  const [swipedChatKey, setSwipedChatKey] = useState<string>();
+  const isSwiped = swipedChatKey === chatKey;
+
+  // The list recycles this row for other chats, which must not inherit open actions. `reset()` would
+  // leave the tap-to-close gesture enabled, which cancels every press on the row.
+  useEffect(() => {
+    if (swipedChatKey !== undefined && !isSwiped) swipeableRef.current?.close();
+  }, [swipedChatKey, isSwiped]);
 
   function handleWillOpen() {
     triggerHaptic('light');
@@ -79,9 +83,9 @@ export const SwipeableChatRow = memo(function SwipeableChatRow({
       ref={swipeableRef}
       overshootRight={false}
       animationOptions={SPRINGS.swipe}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableOpenStartDrag={() => setSwipedChatKey(chatKey)}
       onSwipeableWillOpen={handleWillOpen}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableClose={() => setSwipedChatKey(undefined)}
       containerStyle={isInSidebar ? styles.sidebarContainer : styles.container}
       renderRightActions={() => (
         <View style={[styles.actions, { width: actions.length * ACTION_STRIDE + ACTION_GAP }]}>
@@ -95,6 +99,8 @@ export const SwipeableChatRow = memo(function SwipeableChatRow({
         aria-selected={isSelected}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={handleAccessibilityAction}
+        // A swipe that the system cancels reports no close. Only a closed row receives touches.
+        onTouchStart={() => setSwipedChatKey(undefined)}
         onPress={() => !isSwiped && onPress(chat)}
         style={[isInSidebar ? styles.sidebarRow : styles.row, isSelected && styles.selectedRow]}
       />

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { ChatReference } from '../../chat/chat';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -115,7 +116,7 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
       <ScreenHeader leading={<BackButton />}>
         <SearchField query={query} onChange={setQuery} />
       </ScreenHeader>
-      <View style={styles.results}>
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
         <FlashList
           data={items}
           renderItem={renderItem}
@@ -128,7 +129,7 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
           ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
           contentContainerStyle={{ paddingTop, paddingBottom }}
         />
-      </View>
+      </KeyboardAvoidingView>
     </View>
   );
 }

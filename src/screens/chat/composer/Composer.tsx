@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useWindowDimensions, type TextInput } from 'react-native';
 import type { Chat } from '../../../chat/chat';
@@ -37,6 +38,7 @@ export function Composer({ children, ...options }: ComposerProps) {
   const { setDraftText, attachImages, interruptChat, sendText } = useActions();
   const { openSystemSettings } = useServices();
   const { showError } = useFeedback();
+  const isScreenFocused = useIsFocused();
   const { paneWidth } = useLayout();
   const { fontScale } = useWindowDimensions();
   const draft = useDraft(chat);
@@ -57,6 +59,11 @@ export function Composer({ children, ...options }: ComposerProps) {
   useEffect(() => {
     if (chosenRequestSeq !== undefined) inputRef.current?.focus();
   }, [chosenRequestSeq]);
+
+  // Android would keep the keyboard open over the next screen.
+  useEffect(() => {
+    if (!isScreenFocused) inputRef.current?.blur();
+  }, [isScreenFocused]);
 
   async function pickImages() {
     setIsAttaching(true);
