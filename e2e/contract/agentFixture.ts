@@ -55,3 +55,8 @@ export interface AgentFixture extends AgentProfile {
   /** Ends the background processes that the agent keeps for `home`, such as a shared daemon. */
   stopBackgroundProcesses?(home: AgentHome): Promise<void>;
 }
+
+/** Returns a response that calls the tool `name` once for each of `inputs`. */
+export function callTool(name: string, ...inputs: object[]): FixtureResponse {
+  return { toolCalls: inputs.map(input => ({ name, arguments: JSON.stringify(input) })) };
+}

@@ -1,8 +1,7 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { FixtureResponse } from '@copilotkit/aimock';
 import { z } from 'zod';
-import type { AgentFixture, ModelResponse, ToolReply } from './agentFixture';
+import { type AgentFixture, callTool, type ModelResponse, type ToolReply } from './agentFixture';
 
 const MOCK_API_KEY = 'mock-key';
 const PLAN_FILE_PATTERN = /\/[^\s"`]+\/plans\/[\w-]+\.md/;
@@ -11,10 +10,6 @@ const settingsSchema = z.object({
   model: z.string().optional(),
   modelSettings: z.record(z.string(), z.object({ effortLevel: z.string() })).default({}),
 });
-
-function callTool(name: string, ...inputs: object[]): FixtureResponse {
-  return { toolCalls: inputs.map(input => ({ name, arguments: JSON.stringify(input) })) };
-}
 
 /** In plan mode, Claude Code tells the model which file to write the plan to. */
 function findPlanFilePath(rawBody: string): string | undefined {

@@ -1,12 +1,19 @@
 import { execFile } from 'node:child_process';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { FixtureResponse } from '@copilotkit/aimock';
 import { parseJsonLine } from '@porthole/protocol';
 import { z } from 'zod';
-import type { AgentFixture, AgentHome, ModelResponse, ToolReply } from './agentFixture';
+import {
+  type AgentFixture,
+  type AgentHome,
+  callTool,
+  type ModelResponse,
+  type ToolReply,
+} from './agentFixture';
 import { AGENT_BIN_DIRECTORY } from './agentSandbox';
+import { writeTextFile } from './textFiles';
 
 /** Without these, Codex checks for updates, sends analytics and downloads plugins. */
 const OFFLINE_CONFIG = `check_for_update_on_startup = false
@@ -37,15 +44,6 @@ request_max_retries = 0
 stream_max_retries = 0
 ${isSignedIn ? 'env_key = "MOCK_API_KEY"' : 'requires_openai_auth = true'}
 `;
-}
-
-async function writeTextFile(path: string, text: string): Promise<void> {
-  await mkdir(dirname(path), { recursive: true });
-  await writeFile(path, text);
-}
-
-function callTool(name: string, ...inputs: object[]): FixtureResponse {
-  return { toolCalls: inputs.map(input => ({ name, arguments: JSON.stringify(input) })) };
 }
 
 function runCommands(commands: string[]): FixtureResponse {

@@ -1,13 +1,25 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { chmod, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect } from 'vitest';
+import { type AgentFixture, callTool } from './agentFixture';
 import { type AgentHost, startAgentHost } from './agentHost';
 import { createContractTest } from './contractHost';
+import type { ChatDriver } from './chatDriver';
 import { getReceivedText } from './modelScript';
-import { ompFixture, readOmpSetting, writeTextFile } from './ompFixture';
+import { ompFixture, readOmpSetting } from './ompFixture';
+import { writeTextFile } from './textFiles';
 
-const test = createContractTest(() => startAgentHost(ompFixture));
+/** An edit without `oldText` writes the whole file, after which OMP asks a language server for diagnostics. */
+const featureFixture: AgentFixture = {
+  ...ompFixture,
+  translateReply(reply) {
+    if (reply.type !== 'editFile' || reply.oldText !== '') return ompFixture.translateReply(reply);
+    return [callTool('write', { path: reply.path, content: reply.newText })];
+  },
+};
+
+const test = createContractTest(() => startAgentHost(featureFixture));
 
 async function createChatWithFile(
   host: AgentHost,
@@ -95,6 +107,43 @@ test('runs no Bun preload of a directory that the user has not trusted', async (
 
   expect(session.lastTurnOutcome).toBe('completed');
   expect(existsSync(markerPath)).toBe(false);
+});
+
+/** Creates a project whose own language server, once started, creates the file at `markerPath`. */
+async function createLanguageServerProject(host: AgentHost) {
+  const cwd = await host.sandbox.createProjectDirectory();
+  const markerPath = join(cwd, 'server-started');
+  const serverPath = join(cwd, 'node_modules/.bin/typescript-language-server');
+  await writeTextFile(join(cwd, 'package.json'), '{}');
+  await writeTextFile(serverPath, `#!/bin/sh\ntouch '${markerPath}'\n`);
+  await chmod(serverPath, 0o755);
+
+  return { cwd, markerPath };
+}
+
+async function writeSourceFile(chat: ChatDriver, prompt: string): Promise<void> {
+  await chat.startTurn(prompt, [
+    { type: 'editFile', path: join(chat.directory, 'index.ts'), oldText: '', newText: 'final' },
+  ]);
+  await chat.approveRequest(await chat.waitForRequest());
+  await chat.waitForTurnEnd();
+}
+
+test('starts no language server of a directory that the user has not trusted', async ({ host }) => {
+  const { cwd, markerPath } = await createLanguageServerProject(host);
+
+  await writeSourceFile(await host.createChat({ cwd }), 'Write the untrusted source');
+
+  expect(existsSync(markerPath)).toBe(false);
+});
+
+test('starts the language server of a directory that the user trusts', async ({ host }) => {
+  const { cwd, markerPath } = await createLanguageServerProject(host);
+  const chat = await host.createChat({ cwd, shouldTrustDirectory: true });
+
+  await writeSourceFile(chat, 'Write the trusted source');
+
+  await expect.poll(() => existsSync(markerPath)).toBe(true);
 });
 
 test('reports a crash in the middle of a turn, and resumes on the next message', async ({

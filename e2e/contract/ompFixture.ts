@@ -1,14 +1,19 @@
 import { execFile } from 'node:child_process';
-import { mkdir, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
-import type { FixtureResponse } from '@copilotkit/aimock';
 import { z } from 'zod';
 import { SHARED_DAEMON_ARGUMENT } from '../../host/src/agents/omp/sharedDaemon';
 import { processTable } from '../../host/src/processes/processTable';
 import { terminateProcessTree } from '../../host/src/processes/processTree';
-import type { AgentFixture, AgentHome, ModelResponse, ToolReply } from './agentFixture';
+import {
+  type AgentFixture,
+  type AgentHome,
+  callTool,
+  type ModelResponse,
+  type ToolReply,
+} from './agentFixture';
 import type { ScriptedQuestion } from './modelScript';
+import { writeTextFile } from './textFiles';
 
 /** Marks the processes of one sandbox, among them OMP's background process, which outlives its sessions. */
 const SANDBOX_VARIABLE = 'OMP_FIXTURE_HOME';
@@ -36,10 +41,6 @@ const SETTINGS = {
   // The default keeps so many recent tokens that a short conversation has nothing to compact.
   compaction: { keepRecentTokens: 1 },
 };
-
-function callTool(name: string, ...inputs: object[]): FixtureResponse {
-  return { toolCalls: inputs.map(input => ({ name, arguments: JSON.stringify(input) })) };
-}
 
 function formatFieldset({ text, options, isMultiSelect }: ScriptedQuestion, index: number): string {
   const type = isMultiSelect ? 'checkbox' : 'radio';
@@ -80,11 +81,6 @@ function translateReply(reply: ToolReply): ModelResponse[] {
       ];
     }
   }
-}
-
-export async function writeTextFile(path: string, text: string): Promise<void> {
-  await mkdir(dirname(path), { recursive: true });
-  await writeFile(path, text);
 }
 
 export async function readOmpSetting(

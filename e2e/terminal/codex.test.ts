@@ -34,6 +34,17 @@ describe('Codex’s terminal sessions', () => {
     expect(await chat.listRequests()).toEqual([request]);
   });
 
+  test('hands a chat to a second terminal while the first has it open', async ({ host }) => {
+    const firstTerminal = await AgentTerminal.start(host, codexDriver);
+    await firstTerminal.runTurn('Open the first window', 'Opened.');
+    const chat = await firstTerminal.waitForChat();
+
+    const secondTerminal = await AgentTerminal.resume(host, codexDriver, chat);
+
+    await secondTerminal.tmux.waitForScreen('Opened.');
+    expect(await secondTerminal.listSessions()).toHaveLength(1);
+  });
+
   test.for([
     ['a half-written line', '{"timestamp":"2027-01-01T00:00:00Z","type":"event_m'],
     [

@@ -5,7 +5,7 @@ import { describe, expect } from 'vitest';
 import type { AgentHost } from '../contract/agentHost';
 import { createContractTest } from '../contract/contractHost';
 import { getReceivedText, LONG_REPLY_TEXT } from '../contract/modelScript';
-import { writeTextFile } from '../contract/ompFixture';
+import { writeTextFile } from '../contract/textFiles';
 import { AgentTerminal, listConversation, startTerminalHost, waitForReply } from './agentTerminal';
 import { ompDriver } from './ompDriver';
 

@@ -71,6 +71,18 @@ export function describeProcesses(test: ContractTest<AgentHost>): void {
       });
     });
 
+    test('does not repeat a reply that was interrupted', async ({ host, chat }) => {
+      await chat.startPausedTurn('Describe the cache', LONG_REPLY_TEXT);
+      await host.client.interruptSession({ sessionId: chat.sessionId });
+      await chat.waitForTurnEnd();
+      const earlierTexts = await chat.listTexts('agent');
+
+      await host.restartDaemon();
+      await chat.runTurn('Describe the queue', [{ type: 'text', text: 'It is short.' }]);
+
+      expect(await chat.listTexts('agent')).toEqual([...earlierTexts, 'It is short.']);
+    });
+
     test('keeps every event, and cancels a pending approval unless it can still be answered', async ({
       host,
       chat,

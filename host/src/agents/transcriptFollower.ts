@@ -1,3 +1,4 @@
+import { coalesceRuns } from './coalesceRuns';
 import { readTranscript, type TranscriptBatch, type TranscriptRange } from './transcriptReader';
 import { watchPath } from './watchPath';
 
@@ -15,12 +16,9 @@ export interface TranscriptFollower {
 /** Passes the lines of a JSON Lines file to `onBatch`, in order and once each, now and as it grows. */
 export function followTranscript(path: string, options: FollowOptions): TranscriptFollower {
   let { startOffset, maxTailBytes } = options;
-  let lastRead = Promise.resolve();
-  let isReadQueued = false;
   let isStopped = false;
 
   async function readNewLines(): Promise<void> {
-    isReadQueued = false;
     for await (const batch of readTranscript(path, { startOffset, maxTailBytes })) {
       if (isStopped) return;
       startOffset = batch.endOffset;
@@ -30,12 +28,7 @@ export function followTranscript(path: string, options: FollowOptions): Transcri
     }
   }
 
-  function readPendingLines(): Promise<void> {
-    if (!isReadQueued) lastRead = lastRead.then(readNewLines).catch(options.onError);
-    isReadQueued = true;
-    return lastRead;
-  }
-
+  const readPendingLines = coalesceRuns(readNewLines, options.onError);
   const stopWatching = watchPath(path, readPendingLines, options.onError);
   void readPendingLines();
 

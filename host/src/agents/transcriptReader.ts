@@ -1,6 +1,6 @@
 import { type FileHandle, open } from 'node:fs/promises';
 import { parseJsonLine } from '@porthole/protocol';
-import { hasSystemErrorCode } from '../systemErrors';
+import { ignoreMissingPath } from './optionalFiles';
 
 const CHUNK_BYTES = 256 * 1024;
 /** Large enough for a tool result or an inline image of 10 MB. */
@@ -37,15 +37,6 @@ class LineBuffer {
 
   parseRecord(): unknown {
     return this.isSkipped ? undefined : parseJsonLine(Buffer.concat(this.pieces).toString());
-  }
-}
-
-async function openIfExists(path: string): Promise<FileHandle | undefined> {
-  try {
-    return await open(path);
-  } catch (error) {
-    if (hasSystemErrorCode(error, 'ENOENT')) return undefined;
-    throw error;
   }
 }
 
@@ -91,7 +82,7 @@ export async function* readTranscript(
   path: string,
   range: TranscriptRange = {},
 ): AsyncGenerator<TranscriptBatch> {
-  const file = await openIfExists(path);
+  const file = await open(path).catch(ignoreMissingPath);
   if (!file) return;
   try {
     yield* readBatches(file, range);

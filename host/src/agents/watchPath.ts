@@ -1,5 +1,5 @@
 import { type FSWatcher, existsSync, watch } from 'node:fs';
-import { dirname } from 'node:path';
+import { basename, dirname } from 'node:path';
 import { hasSystemErrorCode } from '../systemErrors';
 
 function findNearestExistingPath(path: string): string {
@@ -21,9 +21,11 @@ export function watchPath(
     watcher?.close();
     const watchedPath = findNearestExistingPath(path);
     try {
-      watcher = watch(watchedPath, { persistent: false }, eventType => {
-        // A watcher follows an inode, so it is replaced when a path is created, removed or renamed.
-        if (eventType === 'rename' || watchedPath !== path) restartWatcher();
+      watcher = watch(watchedPath, { persistent: false }, (eventType, name) => {
+        // A watcher follows an inode, so it is replaced when the watched path itself is. Other events keep
+        // it, because on macOS each new directory watcher restarts the stream that all of them share.
+        const isReplaced = eventType === 'rename' && name === basename(watchedPath);
+        if (isReplaced || findNearestExistingPath(path) !== watchedPath) restartWatcher();
         if (watchedPath === path || existsSync(path)) onChange();
       }).on('error', onError);
     } catch (error) {

@@ -20,6 +20,9 @@ test("keeps the user's own npm settings outside an npm script", () => {
   expect(createDaemonEnvironment(environment)).toEqual(environment);
 });
 
-test('leaves the process tree of an agent that started the daemon', () => {
-  expect(createDaemonEnvironment({ [PROCESS_TREE_VARIABLE]: 'tree' })).toEqual({});
-});
+test.each([PROCESS_TREE_VARIABLE, 'CODEX_THREAD_ID'])(
+  'drops %s, by which a force quit finds the processes of the agent that started the daemon',
+  name => {
+    expect(createDaemonEnvironment({ [name]: 'id' })).toEqual({});
+  },
+);

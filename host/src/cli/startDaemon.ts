@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import type { Socket } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Installation } from '../installation';
+import { DAEMON_NODE_FLAG, type Installation } from '../installation';
 import { createDaemonEnvironment } from './daemonEnvironment';
 
 const LAUNCH_AGENT_LABEL = 'app.porthole.daemon';
@@ -45,7 +45,7 @@ async function spawnAndConnect(
   tryConnect: TryConnect,
   timeoutSignal: AbortSignal,
 ): Promise<Socket | undefined> {
-  const daemon = spawn(process.execPath, [installation.entryPath, 'daemon'], {
+  const daemon = spawn(process.execPath, [DAEMON_NODE_FLAG, installation.entryPath, 'daemon'], {
     env: createDaemonEnvironment(process.env),
     detached: true,
     stdio: ['ignore', 'ignore', 'pipe'],

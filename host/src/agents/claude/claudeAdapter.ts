@@ -1,3 +1,4 @@
+import { HostError } from '@porthole/protocol';
 import type { AgentAdapter } from '@porthole/protocol/sessions';
 import type { AgentContext } from '../agentContext';
 import { findExecutable, getAgentExecutable } from '../findExecutable';
@@ -10,6 +11,7 @@ import { createStatusReader } from './signInStatus';
 import { HookServer } from './terminal/hookServer';
 import { discoverTerminalSessions } from './terminal/sessionDiscovery';
 import { listRecentSessions, readHistory } from './terminal/sessionHistory';
+import { isOpenInOtherInterface } from './terminal/sessionRegistry';
 import { attachTerminalSession } from './terminal/terminalSession';
 import { readUserSettings, writeUserSettings } from './userSettings';
 
@@ -24,10 +26,23 @@ export function createClaudeAdapter(context: AgentContext): AgentAdapter {
     getStatus: createStatusReader(context),
     listModels: () => catalog.listModels(),
     listUntrustedConfigFiles: cwd => listUntrustedConfigFiles(context, cwd),
-    startSession: options => startSdkSession(context, catalog, options),
     attachSession: options => attachTerminalSession(context, hookServer, options),
     readHistory: options => readHistory(context, options),
     listRecentSessions: limit => listRecentSessions(context, limit),
+
+    async startSession(options) {
+      // Claude Code takes no lock, so a second process would write to the same transcript.
+      if (
+        options.agentSessionId &&
+        (await isOpenInOtherInterface(context, options.agentSessionId))
+      ) {
+        throw new HostError(
+          'terminal_owns_session',
+          'Another Claude Code window on the computer has this chat open. Close it there, then try again.',
+        );
+      }
+      return startSdkSession(context, catalog, options);
+    },
 
     async saveDefaultSetting(setting, value) {
       if (setting === 'model') {

@@ -1,8 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseJsonLine } from '@porthole/protocol';
 import type { AgentContext } from '../agentContext';
-import { listNamesIfExists, readTextIfExists } from '../optionalFiles';
+import { listEntryPaths } from '../optionalFiles';
 
 export type HomeContext = Pick<AgentContext, 'environment' | 'homeDirectory'>;
 
@@ -10,16 +9,6 @@ export type HomeContext = Pick<AgentContext, 'environment' | 'homeDirectory'>;
 export function getConfigPath(context: HomeContext, ...segments: string[]): string {
   const { CLAUDE_CONFIG_DIR } = context.environment;
   return join(CLAUDE_CONFIG_DIR ?? join(context.homeDirectory, '.claude'), ...segments);
-}
-
-/** Returns the paths of the entries of `directory`; none when it is missing or is a file. */
-export async function listEntryPaths(directory: string): Promise<string[]> {
-  return (await listNamesIfExists(directory)).map(name => join(directory, name));
-}
-
-/** Returns `undefined` for a file that is missing or is not JSON, such as a half-written one. */
-export async function readJsonFile(path: string): Promise<unknown> {
-  return parseJsonLine((await readTextIfExists(path)) ?? '');
 }
 
 /** Returns the path at which a session started in `cwd` creates its transcript. */

@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { z } from 'zod';
-import { getConfigPath, type HomeContext, readJsonFile } from './claudeFiles';
+import * as z from 'zod';
+import { listAncestors } from '../ancestorDirectories';
+import { readJsonFile } from '../optionalFiles';
+import { getConfigPath, type HomeContext } from './claudeFiles';
 
 /** Each of these can declare hooks, servers, or rules that approve commands. */
 const PROJECT_CONFIG_NAMES = [
@@ -16,12 +18,6 @@ const PROJECT_CONFIG_NAMES = [
 const globalConfigSchema = z.object({
   projects: z.record(z.string(), z.object({ hasTrustDialogAccepted: z.boolean().optional() })),
 });
-
-/** Returns `directory` and its ancestors, nearest first. */
-function listAncestors(directory: string): string[] {
-  const parent = dirname(directory);
-  return parent === directory ? [directory] : [directory, ...listAncestors(parent)];
-}
 
 /** A directory inherits the trust given in a terminal to an ancestor, but not across a repository's root. */
 async function isTrustedInTerminal(context: HomeContext, cwd: string): Promise<boolean> {

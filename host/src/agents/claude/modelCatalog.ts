@@ -1,8 +1,9 @@
 import type { ModelInfo } from '@anthropic-ai/claude-agent-sdk/core';
 import type { Model } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AgentContext } from '../agentContext';
-import { getConfigPath, readJsonFile } from './claudeFiles';
+import { readJsonFile } from '../optionalFiles';
+import { getConfigPath } from './claudeFiles';
 import { convertModelRows } from './modelNames';
 import { runConfigQuery } from './sdk/claudeProcess';
 

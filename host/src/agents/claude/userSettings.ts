@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, realpath, rename, stat, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
 import { HostError, parseJsonLine } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readTextIfExists } from '../optionalFiles';
+import { replaceFile } from '../replaceFile';
 import { getConfigPath, type HomeContext } from './claudeFiles';
 
 const userSettingsSchema = z.record(z.string(), z.unknown());
@@ -19,18 +16,9 @@ export async function readUserSettings(context: HomeContext): Promise<UserSettin
   throw new HostError('agent_failed', `${path} isn’t valid JSON. Fix it, then try again.`);
 }
 
-/** Replaces the file atomically, because a running Claude Code reloads it. Its mode and a symbolic link stay. */
-export async function writeUserSettings(
-  context: HomeContext,
-  settings: UserSettings,
-): Promise<void> {
-  const path = getConfigPath(context, 'settings.json');
-  const isExisting = existsSync(path);
-  const targetPath = isExisting ? await realpath(path) : path;
-  const mode = isExisting ? (await stat(path)).mode : undefined;
-  const temporaryPath = `${targetPath}.${randomUUID()}`;
-
-  await mkdir(dirname(targetPath), { recursive: true });
-  await writeFile(temporaryPath, `${JSON.stringify(settings, null, 2)}\n`, { mode });
-  await rename(temporaryPath, targetPath);
+export function writeUserSettings(context: HomeContext, settings: UserSettings): Promise<void> {
+  return replaceFile(
+    getConfigPath(context, 'settings.json'),
+    `${JSON.stringify(settings, null, 2)}\n`,
+  );
 }

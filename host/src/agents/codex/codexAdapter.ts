@@ -29,6 +29,7 @@ export function createCodexAdapter(context: AgentContext): AgentAdapter {
 
   return {
     permissionModes: PERMISSION_MODES,
+    allowsSeveralTerminals: true,
     isInstalled,
     listModels: async () => listModels(await daemon.getConnection()),
     listUntrustedConfigFiles: cwd => listUntrustedConfigFiles(daemon, cwd),

@@ -1,10 +1,5 @@
-import { relative } from 'node:path';
+import { getDisplayPath } from '../displayPath';
 import type { FileUpdateChange } from './threadTypes';
-
-/** Returns `path` relative to `cwd` when it is inside it. */
-export function formatPath(path: string, cwd: string): string {
-  return path.startsWith(`${cwd}/`) ? relative(cwd, path) : path;
-}
 
 /** Returns the path that the file has after `change`. */
 export function getChangedPath({ path, kind }: FileUpdateChange): string {
@@ -19,8 +14,8 @@ function formatWholeFileHunk(content: string, marker: '+' | '-'): string {
 }
 
 export function formatUnifiedDiff(change: FileUpdateChange, cwd: string): string {
-  const oldPath = formatPath(change.path, cwd);
-  const newPath = formatPath(getChangedPath(change), cwd);
+  const oldPath = getDisplayPath(change.path, cwd);
+  const newPath = getDisplayPath(getChangedPath(change), cwd);
   switch (change.kind.type) {
     case 'add':
       return `--- /dev/null\n+++ ${newPath}\n${formatWholeFileHunk(change.diff, '+')}`;

@@ -1,4 +1,4 @@
-import { listAnswerTexts } from './requestForms';
+import { createChoices, listAnswerTexts } from '../choices';
 import type { CardGroup } from './openRequests';
 import type { ThreadItemOf } from './threadTypes';
 import { formatQuestionReply, getQuestionItemId } from './userMessages';
@@ -21,7 +21,7 @@ export function createAsyncQuestionCards(
 ): CardGroup[] {
   return (item.questions ?? []).map(({ title, options }, questionIndex) => {
     const questionItemId = getQuestionItemId(item.id, questionIndex);
-    const choices = (options ?? []).map((label, index) => ({ n: index + 1, label }));
+    const choices = createChoices(options ?? []);
     return {
       key: questionItemId,
       cards: [{ kind: 'question', text: title, choices, allowsText: true }],

@@ -1,5 +1,6 @@
 import { AGENT_DESCRIPTORS } from '@porthole/protocol';
 import type { AgentUpdate } from '@porthole/protocol/sessions';
+import { COMPACTED_NOTICE } from '../notices';
 import type { ThreadItem, Turn, TurnError } from './threadTypes';
 import { translateToolItem } from './toolSteps';
 import { getDisplayText, isAnswerMessage } from './userMessages';
@@ -35,9 +36,7 @@ export function translateItem(item: ThreadItem, cwd: string, isCompleted: boolea
     case 'exitedReviewMode':
       return [{ type: 'agentText', text: item.review, sourceId, createdAt }];
     case 'contextCompaction':
-      return [
-        { type: 'notice', severity: 'info', text: 'Conversation compacted', sourceId, createdAt },
-      ];
+      return [{ ...COMPACTED_NOTICE, sourceId, createdAt }];
     default:
       return [];
   }

@@ -11,7 +11,7 @@ function formatFileSystemPath(path: FileSystemPath): string {
   return path.type === 'glob_pattern' ? path.pattern : JSON.stringify(path.value);
 }
 
-/** Returns one line for each thing that the profile allows. */
+/** Returns one line for each permission of the profile. */
 export function describePermissions({ network, fileSystem }: PermissionProfile): string {
   // `read` and `write` are the older form of `entries`.
   const entries = fileSystem?.entries?.map(({ path, access }) => ({

@@ -1,16 +1,10 @@
 import { existsSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { listAncestors } from '../ancestorDirectories';
 import type { SharedDaemon } from './sharedDaemon';
 
 /** The files in a `.codex` directory that can declare MCP servers and hooks. */
 const CONFIG_FILE_NAMES = ['config.toml', 'hooks.json'];
-
-function listAncestors(directory: string): string[] {
-  const parentDirectory = dirname(directory);
-  return parentDirectory === directory
-    ? [directory]
-    : [directory, ...listAncestors(parentDirectory)];
-}
 
 function listConfigFiles(dotCodexDirectory: string): string[] {
   return CONFIG_FILE_NAMES.map(name => join(dotCodexDirectory, name)).filter(path =>

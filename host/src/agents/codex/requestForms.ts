@@ -1,6 +1,7 @@
-import type { Choice } from '@porthole/protocol';
 import type { AgentRequest, RequestAnswer } from '@porthole/protocol/sessions';
-import { formatPath, formatUnifiedDiff, getChangedPath } from './fileChanges';
+import { createChoices, findSelectedOption, listAnswerTexts } from '../choices';
+import { getDisplayPath } from '../displayPath';
+import { formatUnifiedDiff, getChangedPath } from './fileChanges';
 import type {
   ApprovalDecision,
   CommandApprovalParams,
@@ -22,8 +23,12 @@ export interface RequestForm {
 
 type ApprovalFields = Omit<Extract<AgentRequest, { kind: 'approval' }>, 'kind' | 'choices'>;
 
-interface ApprovalOption {
+interface OptionText {
   label: string;
+  description?: string;
+}
+
+interface ApprovalOption extends OptionText {
   result: object;
 }
 
@@ -35,14 +40,12 @@ function createApprovalForm(
   options: ApprovalOption[],
   refusalResult: object,
 ): RequestForm {
-  const choices: Choice[] = options.map(({ label }, index) => ({ n: index + 1, label }));
-  choices.push({ n: choices.length + 1, label: 'No', isRefusal: true });
+  const texts = options.map(({ label, description }) => ({ label, description }));
+  const choices = createChoices([...texts, { label: 'No', isRefusal: true }]);
   return {
     cards: [{ kind: 'approval', ...fields, choices }],
     createResponse([answer]) {
-      const option = options.find(
-        (_option, index) => answer?.selectedChoiceNumbers[0] === index + 1,
-      );
+      const option = findSelectedOption(options, answer);
       return option ? { result: option.result } : { result: refusalResult, note: answer?.text };
     },
   };
@@ -53,17 +56,22 @@ function joinLines(...lines: (string | null | undefined | false)[]): string {
 }
 
 /** Returns `undefined` for a refusal, and for a decision from a newer Codex whose effect is unknown. */
-function describeDecision(decision: ApprovalDecision): string | undefined {
-  if (decision === 'accept') return 'Yes';
-  if (decision === 'acceptForSession') return 'Yes, and don’t ask again in this chat';
+function describeDecision(decision: ApprovalDecision): OptionText | undefined {
+  if (decision === 'accept') return { label: 'Yes' };
+  if (decision === 'acceptForSession') return { label: 'Yes, and don’t ask again in this chat' };
   if (typeof decision === 'string') return undefined;
   if ('acceptWithExecpolicyAmendment' in decision) {
     const words = decision.acceptWithExecpolicyAmendment.execpolicy_amendment;
-    return `Yes, and always allow commands that start with “${words.join(' ')}”`;
+    return {
+      label: 'Yes, and don’t ask again',
+      description: `From now on, allows commands that start with “${words.join(' ')}”`,
+    };
   }
   if (!('applyNetworkPolicyAmendment' in decision)) return undefined;
   const { host, action } = decision.applyNetworkPolicyAmendment.network_policy_amendment;
-  return action === 'allow' ? `Yes, and always allow ${host}` : `No, and always block ${host}`;
+  return {
+    label: action === 'allow' ? `Yes, and always allow ${host}` : `No, and always block ${host}`,
+  };
 }
 
 function getCommandQuestion({ kind, networkApprovalContext }: CommandApprovalParams): string {
@@ -74,8 +82,8 @@ function getCommandQuestion({ kind, networkApprovalContext }: CommandApprovalPar
 function createCommandForm(params: CommandApprovalParams, cwd: string): RequestForm {
   const decisions = params.availableDecisions ?? ['accept'];
   const options = decisions.flatMap(decision => {
-    const label = describeDecision(decision);
-    return label ? [{ label, result: { decision } }] : [];
+    const optionText = describeDecision(decision);
+    return optionText ? [{ ...optionText, result: { decision } }] : [];
   });
   const text = joinLines(
     getCommandQuestion(params),
@@ -96,7 +104,7 @@ function createFileChangeForm(
   reason: string | null | undefined,
   cwd: string,
 ): RequestForm {
-  const paths = changes.map(change => formatPath(getChangedPath(change), cwd));
+  const paths = changes.map(change => getDisplayPath(getChangedPath(change), cwd));
   const path = paths.length === 1 ? paths[0] : undefined;
   const fields: ApprovalFields = {
     text: joinLines(path ? `Edit ${path}?` : `Edit ${paths.length} files?`, reason),
@@ -143,25 +151,13 @@ function createElicitationForm({
   );
 }
 
-/** Lists the labels of the selected `choices`, then the typed text. */
-export function listAnswerTexts(choices: Choice[], answer: RequestAnswer | undefined): string[] {
-  const labels = choices
-    .filter(({ n }) => answer?.selectedChoiceNumbers.includes(n))
-    .map(({ label }) => label);
-  return answer?.text ? [...labels, answer.text] : labels;
-}
-
 /** An answer is stored in the chat as plain text, so a question that asks for a secret has no card. */
 function createQuestionsForm({ questions }: UserInputParams): RequestForm | undefined {
   if (questions.length === 0 || questions.some(question => question.isSecret)) return undefined;
   const cards = questions.map(({ question, options, isOther }): AgentRequest => ({
     kind: 'question',
     text: question,
-    choices: (options ?? []).map(({ label, description }, index) => ({
-      n: index + 1,
-      label,
-      description,
-    })),
+    choices: createChoices(options ?? []),
     allowsText: isOther || !options?.length,
   }));
   return {

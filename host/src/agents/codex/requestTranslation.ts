@@ -1,4 +1,5 @@
 import type { AgentUpdate } from '@porthole/protocol/sessions';
+import { createUnsupportedNotice } from '../notices';
 import type { RpcId, ThreadRequest } from './messageTypes';
 import type { OpenRequests } from './openRequests';
 import { createRequestForm, type RequestForm } from './requestForms';
@@ -36,8 +37,7 @@ function translateUnsupportedRequest(
 ): AgentUpdate[] {
   if (!hasTerminal) {
     actions.refuseRequest(request);
-    const text = `Codex asked for something that Porthole can’t show (${request.method}), so it was refused.`;
-    return [{ type: 'notice', severity: 'error', text }];
+    return [createUnsupportedNotice('codex', request.method)];
   }
   // The terminal runs its own tools without asking its user.
   if (request.method === 'item/tool/call') return [];

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AGENT_DESCRIPTORS, HostError } from '@porthole/protocol';
 import type { AgentSessionOptions, ExistingSessionOptions } from '@porthole/protocol/sessions';
+import { createLostHistoryNotice } from '../notices';
 import {
   type AppServerConnection,
   hasErrorText,
@@ -90,11 +91,7 @@ async function loadThread(
       throw new HostError('terminal_owns_session', message);
     }
     if (!isMissingThreadError(error)) throw error;
-    if (historyCursor !== undefined) {
-      const text =
-        'Codex no longer has this conversation, so it continues without the earlier messages.';
-      options.emitUpdates([{ type: 'notice', severity: 'info', text }]);
-    }
+    if (historyCursor !== undefined) options.emitUpdates([createLostHistoryNotice('codex')]);
     return startThread(dependencies, options, overrides);
   }
 }

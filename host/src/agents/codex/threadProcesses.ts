@@ -2,7 +2,7 @@ import { type ProcessInfo, processTable } from '../../processes/processTable';
 import type { AppServerConnection } from './appServerConnection';
 
 /** Codex sets this in the environment of every command, so it also marks a reparented process. */
-const THREAD_ID_VARIABLE = 'CODEX_THREAD_ID';
+export const THREAD_ID_VARIABLE = 'CODEX_THREAD_ID';
 
 /** Lists the processes that the commands of `threadIds` started. The shared daemon is never among them. */
 export async function listThreadProcesses(

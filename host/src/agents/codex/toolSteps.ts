@@ -1,5 +1,6 @@
 import type { AgentStep } from '@porthole/protocol/sessions';
-import { formatPath, formatUnifiedDiff, getChangedPath } from './fileChanges';
+import { getDisplayPath } from '../displayPath';
+import { formatUnifiedDiff, getChangedPath } from './fileChanges';
 import { unwrapShellCommand } from './shellCommand';
 import type { ThreadItem, ThreadItemOf, ToolStatus } from './threadTypes';
 
@@ -21,13 +22,13 @@ function translateCommand(item: ThreadItemOf<'commandExecution'>, cwd: string): 
   const [action, ...otherActions] = item.commandActions;
   if (!action || item.commandActions.some(({ type }) => type === 'unknown')) return step;
   if (action.type !== 'read' || otherActions.length > 0) return { ...step, type: 'read' };
-  const path = formatPath(action.path, cwd);
+  const path = getDisplayPath(action.path, cwd);
   return { ...step, type: 'read', label: path, path };
 }
 
 function translateFileChanges(item: ThreadItemOf<'fileChange'>, cwd: string): AgentStep[] {
   return item.changes.map(change => {
-    const path = formatPath(getChangedPath(change), cwd);
+    const path = getDisplayPath(getChangedPath(change), cwd);
     return {
       stepId: `${item.id}:${path}`,
       type: 'edit',
@@ -73,7 +74,7 @@ export function translateToolItem(
     case 'webSearch':
       return [{ stepId, type: 'read', label: `Search the web: ${item.query}`, status }];
     case 'imageView': {
-      const path = formatPath(item.path, cwd);
+      const path = getDisplayPath(item.path, cwd);
       return [{ stepId, type: 'read', label: path, path, status }];
     }
     default:

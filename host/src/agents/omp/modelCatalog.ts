@@ -1,8 +1,8 @@
 import { type AgentStatus, getErrorMessage, hasErrorCode, type Model } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AgentContext } from '../agentContext';
 import { getAgentExecutable } from '../findExecutable';
-import { getModelValue, ompModelSchema, toModel } from './ompModels';
+import { convertModel, getModelValue, ompModelSchema } from './ompModels';
 import { spawnRpcProcess } from './rpc/rpcProcess';
 
 const MAX_AGE_MS = 30 * 60_000;
@@ -26,7 +26,7 @@ export async function probeModels(context: AgentContext): Promise<Model[]> {
     ]);
     const defaultValue = state.model && getModelValue(state.model);
     return modelList.models.map(model => ({
-      ...toModel(model),
+      ...convertModel(model),
       isDefault: getModelValue(model) === defaultValue,
     }));
   } finally {

@@ -30,7 +30,7 @@ export function createOmpAdapter(context: AgentContext): AgentAdapter {
     isInstalled,
     getStatus: async () => ((await isInstalled()) ? catalog.getStatus() : 'not_installed'),
     listModels: () => catalog.listModels(),
-    listUntrustedConfigFiles: listProgramConfigFiles,
+    listUntrustedConfigFiles: cwd => listProgramConfigFiles(context, cwd),
 
     async saveDefaultSetting(setting, value) {
       await saveDefaultSetting(context, setting, value);

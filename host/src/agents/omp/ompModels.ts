@@ -1,5 +1,5 @@
 import type { ContextUsage, Model } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const ompModelSchema = z.object({
   provider: z.string(),
@@ -26,7 +26,7 @@ export function parseModelValue(value: string): { provider: string; modelId: str
   return { provider, modelId: idSegments.join('/') };
 }
 
-export function toModel(model: OmpModel): Model {
+export function convertModel(model: OmpModel): Model {
   const efforts = model.thinking?.efforts ?? [];
   return {
     value: getModelValue(model),

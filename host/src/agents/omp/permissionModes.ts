@@ -6,6 +6,10 @@ const WRITE_MODE = 'write';
 const UNATTENDED_MODE = 'yolo';
 
 const EDIT_TOOL_NAMES = ['edit', 'write', 'ast_edit'];
+const TOOL_NAME_PATTERN = /^Allow tool: (.+)/;
+const CONTENT_HEADER = '\nContent:\n';
+/** The edit tools also write to URLs, such as `proc://` for a running shell and `ssh://` for another computer. */
+const URL_MARKER = ':/';
 
 /** Except for `plan`, the values are those of OMP's `--approval-mode`. */
 export const PERMISSION_MODES: AgentAdapter['permissionModes'] = [
@@ -35,12 +39,18 @@ export const PERMISSION_MODES: AgentAdapter['permissionModes'] = [
   },
 ];
 
-export function isToolAllowedByMode(permissionMode: string, toolName: string): boolean {
+/** True when `permissionMode` approves the tool call that OMP's approval `prompt` describes. */
+export function isPromptAllowedByMode(permissionMode: string, prompt: string): boolean {
+  const toolName = TOOL_NAME_PATTERN.exec(prompt)?.[1];
+  if (toolName === undefined) return false;
   if (permissionMode === UNATTENDED_MODE) return true;
-  return permissionMode === WRITE_MODE && EDIT_TOOL_NAMES.includes(toolName);
+
+  const [targetLines = ''] = prompt.split(CONTENT_HEADER);
+  const isFileEdit = EDIT_TOOL_NAMES.includes(toolName) && !targetLines.includes(URL_MARKER);
+  return permissionMode === WRITE_MODE && isFileEdit;
 }
 
 /** Maps a terminal's approval mode to ours. `always-ask-cached` asks at least as often as `always-ask`. */
-export function toPermissionMode(approvalMode: string): string {
+export function convertApprovalMode(approvalMode: string): string {
   return approvalMode === WRITE_MODE || approvalMode === UNATTENDED_MODE ? approvalMode : ASK_MODE;
 }

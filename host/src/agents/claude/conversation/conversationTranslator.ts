@@ -10,8 +10,6 @@ import type { TaskList } from './taskList';
 import { describeToolCall, type ToolCall } from './toolCalls';
 import { createFinishedStep } from './toolResults';
 
-export const COMPACTED_NOTICE_TEXT = 'Conversation compacted';
-
 function translateText(message: ConversationMessage, createdAt: string | undefined): AgentUpdate[] {
   const text = getBlockText(message.message.content);
   // A subagent's text is its report to the main agent, and shows as the output of that step.

@@ -1,6 +1,7 @@
 import { type Task, taskSchema } from '@porthole/protocol';
-import { z } from 'zod';
-import { getConfigPath, type HomeContext, listEntryPaths, readJsonFile } from '../claudeFiles';
+import * as z from 'zod';
+import { listEntryPaths, readJsonFile } from '../../optionalFiles';
+import { getConfigPath, type HomeContext } from '../claudeFiles';
 import type { ToolCall } from './toolCalls';
 
 const statusSchema = taskSchema.shape.status;

@@ -1,6 +1,6 @@
-import { isAbsolute, relative } from 'node:path';
 import type { AgentStep } from '@porthole/protocol/sessions';
-import { z } from 'zod';
+import * as z from 'zod';
+import { getDisplayPath } from '../../displayPath';
 
 export interface ToolCall {
   name: string;
@@ -27,13 +27,6 @@ export function getInputText({ input }: ToolCall, name: string): string {
   return z.string().catch('').parse(input[name]);
 }
 
-/** Returns `path` relative to `cwd` when it is inside `cwd`. */
-export function shortenPath(path: string, cwd: string): string {
-  if (!isAbsolute(path)) return path;
-  const relativePath = relative(cwd, path);
-  return relativePath === '' || relativePath.startsWith('..') ? path : relativePath;
-}
-
 /** Returns "github: create_issue" for the MCP tool `mcp__github__create_issue`. */
 export function formatToolName(name: string): string {
   return name.replace(/^mcp__(.+?)__/, '$1: ');
@@ -45,7 +38,7 @@ export function describeToolCall(call: ToolCall, cwd: string): StepDescription |
 
   const describeFile = (type: 'edit' | 'read', fieldName: string): StepDescription => {
     const path = getInputText(call, fieldName);
-    return { type, label: shortenPath(path, cwd), path };
+    return { type, label: getDisplayPath(path, cwd), path };
   };
 
   switch (call.name) {

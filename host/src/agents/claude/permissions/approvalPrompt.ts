@@ -1,6 +1,9 @@
 import type { PermissionUpdate } from '@anthropic-ai/claude-agent-sdk/core';
 import type { ApprovalEvent } from '@porthole/protocol';
-import { formatToolName, getInputText, shortenPath } from '../conversation/toolCalls';
+import * as z from 'zod';
+import { createChoices, findSelectedOption } from '../../choices';
+import { getDisplayPath } from '../../displayPath';
+import { formatToolName, getInputText } from '../conversation/toolCalls';
 import type { PermissionAsk, PermissionPrompt } from './permissionPrompt';
 import { createProposedDiff } from './proposedDiff';
 
@@ -26,9 +29,17 @@ const PLAN_OPTIONS: AllowOption[] = [
   },
 ];
 
-async function describeSubject(ask: PermissionAsk): Promise<ApprovalSubject> {
+/** Names the access that the call asks for besides its command. */
+function formatCommandQuestion({ input }: PermissionAsk): string {
+  if (input.dangerouslyDisableSandbox) return 'Run this command outside the sandbox?';
+  const domains = z.array(z.string()).catch([]).parse(input.allowed_domains);
+  if (domains.length === 0) return 'Run this command?';
+  return `Run this command with access to ${domains.join(', ')}?`;
+}
+
+function describeSubject(ask: PermissionAsk): ApprovalSubject {
   const path = getInputText(ask, 'file_path');
-  const fileName = shortenPath(path, ask.cwd);
+  const fileName = getDisplayPath(path, ask.cwd);
   const inputDetail = {
     approvalDetail: JSON.stringify(ask.input, null, 2),
     approvalDetailType: 'text',
@@ -37,17 +48,17 @@ async function describeSubject(ask: PermissionAsk): Promise<ApprovalSubject> {
   switch (ask.name) {
     case 'Bash':
       return {
-        text: 'Run this command?',
+        text: formatCommandQuestion(ask),
         approvalDetail: getInputText(ask, 'command'),
         approvalDetailType: 'command',
       };
     case 'Edit':
     case 'Write': {
-      const diff = await createProposedDiff(ask, fileName);
+      const diff = createProposedDiff(ask, fileName);
       const detail = diff
         ? ({ approvalDetail: diff, approvalDetailType: 'diff' } as const)
         : inputDetail;
-      return { text: `${ask.name} ${fileName}?`, path, ...detail };
+      return { text: `${ask.name} ${fileName}?`, path: fileName, ...detail };
     }
     case 'Read':
       return { text: 'Read this file?', path, approvalDetail: path, approvalDetailType: 'text' };
@@ -69,15 +80,25 @@ async function describeSubject(ask: PermissionAsk): Promise<ApprovalSubject> {
 
 /** Returns what `update` allows, or `undefined` for a kind of update that is not offered. */
 function describeUpdate(update: PermissionUpdate): string | undefined {
-  const scope = update.destination === 'session' ? 'in this chat' : 'from now on';
   if (update.type === 'addRules' && update.behavior === 'allow') {
     const rules = update.rules.map(rule => rule.ruleContent ?? formatToolName(rule.toolName));
-    return `${rules.join(', ')} ${scope}`;
+    return rules.map(rule => `“${rule}”`).join(', ');
   }
-  if (update.type === 'addDirectories')
-    return `access to ${update.directories.join(', ')} ${scope}`;
-  if (update.type === 'setMode' && update.mode === 'acceptEdits') return `all edits ${scope}`;
+  if (update.type === 'addDirectories') return `access to ${update.directories.join(', ')}`;
+  if (update.type === 'setMode' && update.mode === 'acceptEdits') return 'all edits';
   return undefined;
+}
+
+/** Returns one line for the updates that end with the chat, and one for those that are saved. */
+function describeUpdates(updates: PermissionUpdate[]): string {
+  const groups = [
+    { scope: 'In this chat', members: updates.filter(update => update.destination === 'session') },
+    { scope: 'From now on', members: updates.filter(update => update.destination !== 'session') },
+  ];
+  return groups
+    .filter(({ members }) => members.length > 0)
+    .map(({ scope, members }) => `${scope}, allows ${members.map(describeUpdate).join(', ')}`)
+    .join('\n');
 }
 
 function listAllowOptions({ name, suggestions }: PermissionAsk): AllowOption[] {
@@ -86,7 +107,7 @@ function listAllowOptions({ name, suggestions }: PermissionAsk): AllowOption[] {
   // A choice grants only what its description names.
   const updatedPermissions = suggestions.filter(describeUpdate);
   if (updatedPermissions.length === 0) return [{ label: 'Yes' }];
-  const description = `Allows ${updatedPermissions.map(describeUpdate).join(' and ')}`;
+  const description = describeUpdates(updatedPermissions);
   return [{ label: 'Yes' }, { label: 'Yes, and don’t ask again', description, updatedPermissions }];
 }
 
@@ -97,20 +118,18 @@ function formatRefusal(note: string | undefined): string {
     : `${refusal} Stop and wait for the user’s instructions.`;
 }
 
-export async function createApprovalPrompt(ask: PermissionAsk): Promise<PermissionPrompt> {
+export function createApprovalPrompt(ask: PermissionAsk): PermissionPrompt {
   const options = listAllowOptions(ask);
   const refusalLabel = ask.name === 'ExitPlanMode' ? 'No, keep planning' : 'No';
-  const choices = [
-    ...options.map(({ label, description }, index) => ({ n: index + 1, label, description })),
-    { n: options.length + 1, label: refusalLabel, isRefusal: true },
-  ];
+  const choices = createChoices([
+    ...options.map(({ label, description }) => ({ label, description })),
+    { label: refusalLabel, isRefusal: true },
+  ]);
 
   return {
-    requests: [{ kind: 'approval', ...(await describeSubject(ask)), choices }],
+    requests: [{ kind: 'approval', ...describeSubject(ask), choices }],
     createResult([answer]) {
-      const option = options.find(
-        (_option, index) => answer?.selectedChoiceNumbers[0] === index + 1,
-      );
+      const option = findSelectedOption(options, answer);
       if (!option) return { behavior: 'deny', message: formatRefusal(answer?.text) };
       return {
         behavior: 'allow',

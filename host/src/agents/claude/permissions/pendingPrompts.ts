@@ -1,18 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { PermissionResult } from '@anthropic-ai/claude-agent-sdk/core';
 import { HostError } from '@porthole/protocol';
-import type { AgentUpdate, EmitUpdates, RequestAnswer } from '@porthole/protocol/sessions';
+import type { EmitUpdates, RequestAnswer } from '@porthole/protocol/sessions';
 import { createApprovalPrompt } from './approvalPrompt';
 import type { PermissionAsk } from './permissionPrompt';
 import { createQuestionPrompt } from './questionPrompt';
 
 /** The abort reason for an ask that the terminal answered. Any other reason cancels its requests. */
 export const ANSWERED_IN_TERMINAL = Symbol('answered in terminal');
-
-export function createUnsupportedNotice(subject: string): AgentUpdate {
-  const text = `Claude Code asked for something that Porthole can’t show (${subject}), so it was declined.`;
-  return { type: 'notice', severity: 'error', text };
-}
 
 /** Shows the asks of one session as requests, and collects their answers. */
 export class PendingPrompts {
@@ -26,7 +21,7 @@ export class PendingPrompts {
     signal: AbortSignal,
   ): Promise<PermissionResult | undefined> {
     const prompt =
-      ask.name === 'AskUserQuestion' ? createQuestionPrompt(ask) : await createApprovalPrompt(ask);
+      ask.name === 'AskUserQuestion' ? createQuestionPrompt(ask) : createApprovalPrompt(ask);
     if (!prompt || signal.aborted) return undefined;
 
     const entries = prompt.requests.map(request => ({ requestId: randomUUID(), request }));

@@ -1,5 +1,5 @@
-import type { RequestAnswer } from '@porthole/protocol/sessions';
-import { z } from 'zod';
+import * as z from 'zod';
+import { createChoices, listAnswerTexts } from '../../choices';
 import type { PermissionAsk, PermissionPrompt } from './permissionPrompt';
 
 const questionSchema = z.object({
@@ -8,14 +8,6 @@ const questionSchema = z.object({
   options: z.array(z.object({ label: z.string(), description: z.string().optional() })),
 });
 const questionInputSchema = z.object({ questions: z.array(questionSchema).min(1) });
-
-function formatAnswer(
-  { options }: z.infer<typeof questionSchema>,
-  answer: RequestAnswer | undefined,
-): string {
-  const labels = answer?.selectedChoiceNumbers.map(n => options[n - 1]?.label) ?? [];
-  return [...labels, answer?.text].filter(Boolean).join(', ');
-}
 
 /** Returns `undefined` when the input of AskUserQuestion has an unknown form. */
 export function createQuestionPrompt({ input }: PermissionAsk): PermissionPrompt | undefined {
@@ -26,14 +18,14 @@ export function createQuestionPrompt({ input }: PermissionAsk): PermissionPrompt
     requests: questions.map(({ question, multiSelect, options }) => ({
       kind: 'question',
       text: question,
-      choices: options.map((option, index) => ({ n: index + 1, ...option })),
+      choices: createChoices(options),
       isMultiSelect: multiSelect,
       allowsText: true,
     })),
     createResult(answers) {
-      const entries = questions.map((question, index) => [
-        question.question,
-        formatAnswer(question, answers[index]),
+      const entries = questions.map(({ question, options }, index) => [
+        question,
+        listAnswerTexts(createChoices(options), answers[index]).join(', '),
       ]);
       return {
         behavior: 'allow',

@@ -129,6 +129,45 @@ describe('approvals', () => {
     });
   });
 
+  test('says that a command would run outside the sandbox', async () => {
+    const { canUseTool, waitForRequest } = createCallbacks();
+
+    void canUseTool('Bash', { command: 'make', dangerouslyDisableSandbox: true }, CALL_OPTIONS);
+
+    expect((await waitForRequest()).request.text).toBe('Run this command outside the sandbox?');
+  });
+
+  test('names the hosts that a sandboxed command would be allowed to reach', async () => {
+    const { canUseTool, waitForRequest } = createCallbacks();
+
+    void canUseTool('Bash', { command: 'make', allowed_domains: ['example.com'] }, CALL_OPTIONS);
+
+    expect((await waitForRequest()).request.text).toContain('example.com');
+  });
+
+  test('does not show a write over a very large file as a new file', async () => {
+    const { canUseTool, waitForRequest } = createCallbacks();
+    const path = join(await createTestDirectory(), 'orders.csv');
+    await writeFile(path, 'order\n'.repeat(1_000_000));
+
+    void canUseTool('Write', { file_path: path, content: 'empty\n' }, CALL_OPTIONS);
+
+    expect((await waitForRequest()).request).toMatchObject({ approvalDetailType: 'text' });
+  });
+
+  test('does not show a replacement of every match as a single one', async () => {
+    const { canUseTool, waitForRequest } = createCallbacks();
+    const path = join(await createTestDirectory(), 'orders.csv');
+    await writeFile(path, 'order\n'.repeat(1_000_000));
+    const input = { file_path: path, old_string: 'order', new_string: 'x', replace_all: true };
+
+    void canUseTool('Edit', input, CALL_OPTIONS);
+
+    expect((await waitForRequest()).request).toMatchObject({
+      approvalDetail: expect.stringContaining('"replace_all": true'),
+    });
+  });
+
   test('closes the request when Claude Code withdraws it', async () => {
     const { canUseTool, updates, waitForRequest } = createCallbacks();
     const abortController = new AbortController();

@@ -1,6 +1,7 @@
 import type { Options, PermissionUpdate } from '@anthropic-ai/claude-agent-sdk/core';
 import type { AgentSessionOptions } from '@porthole/protocol/sessions';
-import { createUnsupportedNotice, type PendingPrompts } from '../permissions/pendingPrompts';
+import { createUnsupportedNotice } from '../../notices';
+import type { PendingPrompts } from '../permissions/pendingPrompts';
 
 type CallbackOptions = Pick<
   AgentSessionOptions,
@@ -28,15 +29,15 @@ export function createRequestCallbacks(
       );
       if (result) return result;
 
-      if (!signal.aborted) emitUpdates([createUnsupportedNotice(name)]);
+      if (!signal.aborted) emitUpdates([createUnsupportedNotice('claude', name)]);
       return { behavior: 'deny', message: 'The request could not be shown to the user.' };
     },
     async onElicitation({ serverName }) {
-      emitUpdates([createUnsupportedNotice(`a form from ${serverName}`)]);
+      emitUpdates([createUnsupportedNotice('claude', `a form from ${serverName}`)]);
       return { action: 'decline' };
     },
     async onUserDialog({ dialogKind }) {
-      emitUpdates([createUnsupportedNotice(dialogKind)]);
+      emitUpdates([createUnsupportedNotice('claude', dialogKind)]);
       return { behavior: 'cancelled' };
     },
   };

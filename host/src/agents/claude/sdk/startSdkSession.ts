@@ -1,6 +1,7 @@
 import type { HookCallback, Query } from '@anthropic-ai/claude-agent-sdk/core';
 import type { AgentSession, AgentSessionOptions } from '@porthole/protocol/sessions';
 import type { AgentContext } from '../../agentContext';
+import { createLostHistoryNotice } from '../../notices';
 import { findTranscript } from '../claudeFiles';
 import { ConversationTranslator } from '../conversation/conversationTranslator';
 import { loadTaskList, TaskList } from '../conversation/taskList';
@@ -22,9 +23,7 @@ async function findResumableId(
   if (agentSessionId === undefined) return undefined;
   if (await findTranscript(context, cwd, agentSessionId)) return agentSessionId;
 
-  const text =
-    'Claude Code no longer has this conversation, so it continues without the earlier messages.';
-  emitUpdates([{ type: 'notice', severity: 'info', text }]);
+  emitUpdates([createLostHistoryNotice('claude')]);
   return undefined;
 }
 

@@ -1,9 +1,7 @@
 import type { SDKMessage, SDKResultMessage } from '@anthropic-ai/claude-agent-sdk/core';
 import type { AgentUpdate } from '@porthole/protocol/sessions';
-import {
-  COMPACTED_NOTICE_TEXT,
-  type ConversationTranslator,
-} from '../conversation/conversationTranslator';
+import { COMPACTED_NOTICE } from '../../notices';
+import type { ConversationTranslator } from '../conversation/conversationTranslator';
 import { conversationMessageSchema } from '../conversation/messageSchemas';
 
 type MessageOf<Type extends SDKMessage['type']> = Extract<SDKMessage, { type: Type }>;
@@ -30,9 +28,7 @@ function translateSystemMessage(message: MessageOf<'system'>): AgentUpdate[] {
         ? [{ type: 'settings', permissionMode: message.permissionMode }]
         : [];
     case 'compact_boundary':
-      return [
-        { type: 'notice', severity: 'info', text: COMPACTED_NOTICE_TEXT, sourceId: message.uuid },
-      ];
+      return [{ ...COMPACTED_NOTICE, sourceId: message.uuid }];
     case 'api_retry': {
       const cause = message.error_status
         ? `answered with status ${message.error_status}`

@@ -1,8 +1,9 @@
 import { HostError } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import { quoteForShell } from '../../../shellQuoting';
 import type { AgentContext, TerminalHooks } from '../../agentContext';
-import { getConfigPath, type HomeContext, readJsonFile } from '../claudeFiles';
+import { readJsonFile } from '../../optionalFiles';
+import { getConfigPath, type HomeContext } from '../claudeFiles';
 import { readUserSettings, writeUserSettings } from '../userSettings';
 
 const HOOK_SUBCOMMAND = 'claude-hook';

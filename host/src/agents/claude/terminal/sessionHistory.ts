@@ -1,4 +1,3 @@
-import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { MAX_TITLE_LENGTH } from '@porthole/protocol';
 import {
@@ -6,8 +5,9 @@ import {
   type EmitUpdates,
   summarizeText,
 } from '@porthole/protocol/sessions';
+import { listTranscriptsNewestFirst } from '../../transcriptListing';
 import { readTranscript } from '../../transcriptReader';
-import { findTranscript, getConfigPath, type HomeContext, listEntryPaths } from '../claudeFiles';
+import { findTranscript, getConfigPath, type HomeContext } from '../claudeFiles';
 import { loadTaskList } from '../conversation/taskList';
 import { listLiveEntries } from './sessionRegistry';
 import { isFromTerminal, parseUserInput, transcriptRecordSchema } from './transcriptRecords';
@@ -53,35 +53,21 @@ export async function readFirstPrompt(path: string): Promise<FirstPrompt | undef
   return undefined;
 }
 
-async function listTranscriptsNewestFirst(context: HomeContext) {
-  const projectDirectories = await listEntryPaths(getConfigPath(context, 'projects'));
-  const paths = (await Promise.all(projectDirectories.map(listEntryPaths))).flat();
-  // Claude Code can delete an old transcript between the listing and its `stat`.
-  const results = await Promise.allSettled(
-    paths
-      .filter(path => path.endsWith('.jsonl'))
-      .map(async path => ({ path, mtime: (await stat(path)).mtime })),
-  );
-  return results
-    .flatMap(result => (result.status === 'fulfilled' ? [result.value] : []))
-    .sort((first, second) => second.mtime.getTime() - first.mtime.getTime());
-}
-
 export async function listRecentSessions(
   context: HomeContext,
   limit: number,
 ): Promise<DiscoveredSession[]> {
   const liveSessionIds = new Set((await listLiveEntries(context)).map(entry => entry.sessionId));
-  const transcripts = await listTranscriptsNewestFirst(context);
+  const transcripts = await listTranscriptsNewestFirst(getConfigPath(context, 'projects'));
   const sessions: DiscoveredSession[] = [];
 
-  for (const { path, mtime } of transcripts.slice(0, MAX_EXAMINED_TRANSCRIPT_COUNT)) {
+  for (const { path, modifiedAt } of transcripts.slice(0, MAX_EXAMINED_TRANSCRIPT_COUNT)) {
     if (sessions.length === limit) break;
     const agentSessionId = basename(path, '.jsonl');
     const prompt = liveSessionIds.has(agentSessionId) ? undefined : await readFirstPrompt(path);
     if (!prompt?.isFromTerminal) continue;
     const title = summarizeText(prompt.text, MAX_TITLE_LENGTH);
-    sessions.push({ agentSessionId, title, cwd: prompt.cwd, updatedAt: mtime.toISOString() });
+    sessions.push({ agentSessionId, title, cwd: prompt.cwd, updatedAt: modifiedAt.toISOString() });
   }
   return sessions;
 }

@@ -1,9 +1,11 @@
 import { getErrorMessage } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import { type ProcessIdentity, processTable } from '../../../processes/processTable';
 import type { AgentContext } from '../../agentContext';
+import { coalesceRuns } from '../../coalesceRuns';
+import { listEntryPaths, readJsonFile } from '../../optionalFiles';
 import { watchPath } from '../../watchPath';
-import { getConfigPath, type HomeContext, listEntryPaths, readJsonFile } from '../claudeFiles';
+import { getConfigPath, type HomeContext } from '../claudeFiles';
 
 const entrySchema = z.object({
   pid: z.number().int().positive(),
@@ -60,6 +62,17 @@ export async function listLiveEntries(context: HomeContext): Promise<RegistryEnt
   return entries.filter(entry => entry !== undefined);
 }
 
+/** True when a terminal, an editor extension or the desktop app has the session open. */
+export async function isOpenInOtherInterface(
+  context: HomeContext,
+  agentSessionId: string,
+): Promise<boolean> {
+  const entries = await listLiveEntries(context);
+  return entries.some(
+    ({ sessionId, entrypoint }) => sessionId === agentSessionId && !entrypoint?.startsWith('sdk'),
+  );
+}
+
 export interface RegistryWatcher {
   /** Reads the registry again although no file has changed. */
   refresh(): void;
@@ -71,8 +84,6 @@ export function watchRegistry(
   context: AgentContext,
   onEntries: (entries: RegistryEntry[]) => Promise<void>,
 ): RegistryWatcher {
-  let lastRead = Promise.resolve();
-  let isReadQueued = false;
   let isStopped = false;
 
   function logFailure(error: unknown): void {
@@ -80,18 +91,13 @@ export function watchRegistry(
   }
 
   async function readEntries(): Promise<void> {
-    isReadQueued = false;
     const entries = await listLiveEntries(context);
     if (!isStopped) await onEntries(entries);
   }
 
-  function refresh(): void {
-    if (!isReadQueued) lastRead = lastRead.then(readEntries).catch(logFailure);
-    isReadQueued = true;
-  }
-
+  const refresh = coalesceRuns(readEntries, logFailure);
   const stopWatching = watchPath(getConfigPath(context, 'sessions'), refresh, logFailure);
-  refresh();
+  void refresh();
   return {
     refresh,
     stop() {

@@ -1,10 +1,12 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { formatJsonLine } from '@porthole/protocol';
-import type { AgentUpdate } from '@porthole/protocol/sessions';
+import type { AgentUpdate, ExistingSessionOptions } from '@porthole/protocol/sessions';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDirectory } from '../../../../../dev/host/testFixtures';
 import { processTable } from '../../../processes/processTable';
+import type { AgentContext } from '../../agentContext';
+import { createClaudeAdapter } from '../claudeAdapter';
 import { getConfigPath, getTranscriptPath } from '../claudeFiles';
 import { HookServer } from './hookServer';
 import { attachTerminalSession } from './terminalSession';
@@ -16,21 +18,19 @@ async function writeJsonLine(path: string, value: object): Promise<void> {
   await writeFile(path, formatJsonLine(value));
 }
 
-/** Attaches to a session that the test process appears to run, whose last turn ended at `TURN_END_MS`. */
-async function attachSession(entryFields: object) {
+async function createContext() {
   const homeDirectory = await createTestDirectory();
-  const context = {
+  return {
     homeDirectory,
     stateDirectory: homeDirectory,
     launcherPath: '',
     environment: {},
     logMessage: console.error,
   };
-  await writeJsonLine(getTranscriptPath(context, '/work', 'session'), {
-    type: 'system',
-    subtype: 'turn_duration',
-    timestamp: new Date(TURN_END_MS).toISOString(),
-  });
+}
+
+/** Registers a session that the test process appears to run. */
+async function writeRegistryEntry(context: AgentContext, entryFields: object): Promise<void> {
   await writeJsonLine(getConfigPath(context, 'sessions', `${process.pid}.json`), {
     pid: process.pid,
     procStart: String((await processTable.findProcess(process.pid))?.startTime),
@@ -40,9 +40,10 @@ async function attachSession(entryFields: object) {
     entrypoint: 'cli',
     ...entryFields,
   });
+}
 
-  const updates: AgentUpdate[] = [];
-  const session = await attachTerminalSession(context, new HookServer(context), {
+function createOptions(updates: AgentUpdate[] = []): ExistingSessionOptions {
+  return {
     cwd: '/work',
     agentSessionId: 'session',
     permissionMode: 'default',
@@ -50,9 +51,30 @@ async function attachSession(entryFields: object) {
     isDirectoryTrusted: false,
     signal: new AbortController().signal,
     emitUpdates: newUpdates => updates.push(...newUpdates),
-  });
+  };
+}
+
+async function attachRegisteredSession(context: AgentContext) {
+  const updates: AgentUpdate[] = [];
+  const session = await attachTerminalSession(
+    context,
+    new HookServer(context),
+    createOptions(updates),
+  );
   onTestFinished(() => session?.closeSession());
   return { session, updates };
+}
+
+/** Attaches to a session whose last turn ended at `TURN_END_MS`. */
+async function attachSession(entryFields: object) {
+  const context = await createContext();
+  await writeJsonLine(getTranscriptPath(context, '/work', 'session'), {
+    type: 'system',
+    subtype: 'turn_duration',
+    timestamp: new Date(TURN_END_MS).toISOString(),
+  });
+  await writeRegistryEntry(context, entryFields);
+  return attachRegisteredSession(context);
 }
 
 test('reports a turn that began after the last recorded end', async () => {
@@ -81,4 +103,29 @@ test('does not attach to a session that the SDK drives', async () => {
   const { session } = await attachSession({ entrypoint: 'sdk-ts' });
 
   expect(session).toBeUndefined();
+});
+
+test('follows a transcript that appears later under a shortened project name', async () => {
+  const context = await createContext();
+  await writeRegistryEntry(context, { status: 'busy' });
+  const { updates } = await attachRegisteredSession(context);
+
+  await writeJsonLine(getConfigPath(context, 'projects', 'shortened', 'session.jsonl'), {
+    type: 'assistant',
+    message: { content: 'Found it.' },
+  });
+  await writeRegistryEntry(context, { status: 'idle' });
+
+  await expect
+    .poll(() => updates)
+    .toContainEqual(expect.objectContaining({ type: 'agentText', text: 'Found it.' }));
+});
+
+test('refuses to resume a session that an editor extension has open', async () => {
+  const context = await createContext();
+  await writeRegistryEntry(context, { entrypoint: 'claude-vscode' });
+
+  await expect(createClaudeAdapter(context).startSession(createOptions())).rejects.toMatchObject({
+    code: 'terminal_owns_session',
+  });
 });

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { getErrorMessage, HostError, type SlashCommand } from '@porthole/protocol';
 import type {
   AgentSession,
@@ -46,9 +47,10 @@ class TerminalSession implements AgentSession {
   readonly interruptTurn = rejectAsTerminalOwned;
 
   private readonly dialogs: TerminalDialogs;
-  private readonly follower: TranscriptFollower;
+  private follower: TranscriptFollower;
   private readonly stopCallbacks: (() => void)[] = [];
   private isTurnRunning = false;
+  private isClosed = false;
   private turnTimer: NodeJS.Timeout | undefined;
   private exitTimer: NodeJS.Timeout | undefined;
   private refreshRegistry: (() => void) | undefined;
@@ -58,16 +60,12 @@ class TerminalSession implements AgentSession {
     private readonly options: ExistingSessionOptions,
     private readonly translator: TranscriptTranslator,
     private entry: RegistryEntry,
-    transcriptPath: string,
+    private transcriptPath: string,
   ) {
     this.dialogs = new TerminalDialogs(options.emitUpdates, entry);
     translator.onCallClosed = (call, closedAtMs) =>
       this.dialogs.handleCallClosed(call, closedAtMs, translator.listOpenCalls());
-    this.follower = followTranscript(transcriptPath, {
-      ...translator.getUnreadRange(),
-      onBatch: batch => this.emitUpdates(translator.translateBatch(batch)),
-      onError: this.logFailure,
-    });
+    this.follower = this.createFollower();
   }
 
   /** Emits the history and the present state, then follows the changes. */
@@ -105,6 +103,7 @@ class TerminalSession implements AgentSession {
   }
 
   async closeSession(): Promise<void> {
+    this.isClosed = true;
     this.stopCallbacks.splice(0).forEach(stop => stop());
     this.follower.stop();
     this.dialogs.close();
@@ -124,6 +123,26 @@ class TerminalSession implements AgentSession {
     );
   };
 
+  private createFollower(): TranscriptFollower {
+    return followTranscript(this.transcriptPath, {
+      ...this.translator.getUnreadRange(),
+      onBatch: batch => this.emitUpdates(this.translator.translateBatch(batch)),
+      onError: this.logFailure,
+    });
+  }
+
+  /** Claude Code shortens a long project name, so the path of a transcript is certain only once it exists. */
+  private async locateTranscript(): Promise<void> {
+    if (existsSync(this.transcriptPath)) return;
+    const path = await findTranscript(this.context, this.entry.cwd, this.options.agentSessionId);
+    if (path === undefined || path === this.transcriptPath || this.isClosed) return;
+
+    this.follower.stop();
+    this.transcriptPath = path;
+    this.follower = this.createFollower();
+    await this.follower.readPendingLines();
+  }
+
   private emitUpdates(updates: AgentUpdate[]): void {
     for (const { type } of updates) {
       if (type === 'turnStarted' || type === 'turnEnded')
@@ -134,6 +153,7 @@ class TerminalSession implements AgentSession {
   }
 
   private async handleEntries(entries: RegistryEntry[]): Promise<void> {
+    await this.locateTranscript();
     const entry = entries.find(({ identity }) => isSameProcess(identity, this.entry.identity));
     if (entry?.sessionId === this.options.agentSessionId) return this.handleEntry(entry);
     // A process that lives without an entry is rewriting its file, or is still exiting.

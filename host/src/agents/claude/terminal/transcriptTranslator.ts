@@ -1,10 +1,8 @@
 import type { TurnOutcome } from '@porthole/protocol';
 import type { AgentUpdate, ExistingSessionOptions } from '@porthole/protocol/sessions';
+import { COMPACTED_NOTICE } from '../../notices';
 import type { TranscriptBatch, TranscriptRange } from '../../transcriptReader';
-import {
-  COMPACTED_NOTICE_TEXT,
-  ConversationTranslator,
-} from '../conversation/conversationTranslator';
+import { ConversationTranslator } from '../conversation/conversationTranslator';
 import { SYNTHETIC_MODEL } from '../conversation/messageSchemas';
 import type { TaskList } from '../conversation/taskList';
 import type { ToolCall } from '../conversation/toolCalls';
@@ -82,7 +80,7 @@ export class TranscriptTranslator {
       case 'system':
         if (record.subtype === 'turn_duration') return this.endTurn('completed', record);
         if (record.subtype !== 'compact_boundary') return [];
-        return [{ type: 'notice', severity: 'info', text: COMPACTED_NOTICE_TEXT, ...source }];
+        return [{ ...COMPACTED_NOTICE, ...source }];
     }
   }
 

@@ -52,6 +52,24 @@ test.each([
   });
 });
 
+test.each([
+  ['a replacement', { path: 'list.txt', old_string: 'one', new_string: '1' }],
+  ['a path', { path: 'list.txt' }],
+])('shows the script of an edit that also carries %s', (_description, otherArguments) => {
+  const input = '@@:open secrets.txt\n@@:find\none\n@@:rep\n1\n';
+
+  const approval = createApproval('edit', { ...otherArguments, input });
+
+  expect(approval.approvalDetail).toContain('secrets.txt');
+});
+
+test.each(['~/.zshrc', 'proc://shell', 'app.db:users', '[list.txt#A1B2]'])(
+  'does not show a write to %s as a new file',
+  path => {
+    expect(createApproval('write', { path, content: 'text' }).approvalDetailType).toBe('text');
+  },
+);
+
 test('names the directory of a command that runs elsewhere', () => {
   expect(createApproval('bash', { command: 'make', cwd: '/srv' }).text).toContain('/srv');
 });

@@ -1,18 +1,15 @@
 import type { Choice } from '@porthole/protocol';
 import type { AgentRequest } from '@porthole/protocol/sessions';
+import { createChoices } from '../../choices';
+import { getDisplayPath } from '../../displayPath';
 import { findEditedPath, previewEdit } from './editPreview';
 import { getStringArgument, type ToolCall } from './ompMessages';
-import { getDisplayPath } from './toolSteps';
 
 export type ApprovalRequest = Extract<AgentRequest, { kind: 'approval' }>;
 type ApprovalDescription = Omit<ApprovalRequest, 'kind' | 'choices'>;
 
 export const DENY_LABEL = 'Deny';
 export const REFINE_PLAN_LABEL = 'Refine plan';
-
-export function createChoices(labels: string[]): Choice[] {
-  return labels.map((label, index) => ({ n: index + 1, label }));
-}
 
 function createApprovalChoices(labels: string[]): Choice[] {
   return createChoices(labels).map(choice => {

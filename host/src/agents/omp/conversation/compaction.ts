@@ -1,5 +1,6 @@
 import { getErrorMessage } from '@porthole/protocol';
 import type { AgentUpdate } from '@porthole/protocol/sessions';
+import { COMPACTED_NOTICE } from '../../notices';
 
 /** Waits for OMP's response to `compact`, and returns the updates that end that turn. It never rejects. */
 export async function translateCompaction(
@@ -8,10 +9,7 @@ export async function translateCompaction(
 ): Promise<AgentUpdate[]> {
   try {
     await response;
-    return [
-      { type: 'notice', severity: 'info', text: 'Conversation compacted' },
-      { type: 'turnEnded', outcome: 'completed' },
-    ];
+    return [COMPACTED_NOTICE, { type: 'turnEnded', outcome: 'completed' }];
   } catch (error) {
     if (wasInterrupted()) return [{ type: 'turnEnded', outcome: 'interrupted' }];
     return [

@@ -1,10 +1,6 @@
-import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { createTwoFilesPatch, FILE_HEADERS_ONLY } from 'diff';
+import { createUnifiedDiff, readPreviewFile } from '../../filePreview';
 import { getStringArgument, type ToolCall } from './ompMessages';
-
-const MAX_PREVIEW_FILE_BYTES = 1024 * 1024;
-const DIFF_TIMEOUT_MS = 200;
 
 /** One file and one or more `@@:find` and `@@:rep` pairs, in OMP's default edit format. */
 const OPEN_PATTERN = /^@@:open (.+)\n/;
@@ -13,34 +9,12 @@ const REPLACE_HEADER = '\n@@:rep\n';
 /** The first file of each text format: default, hashline and `apply_patch`. */
 const EDIT_PATH_PATTERN = /^(?:@@:open (.+)|\[(.+)#\w{4}\]|\*\*\* \w+ File: (.+))$/m;
 
+/** OMP gives these a meaning of its own: a home directory, a URL, an archive's member or a database's table. */
+const SPECIAL_PATH_PATTERN = /^[~@[]|:/;
+
 interface Replacement {
   oldText: string;
   newText: string;
-}
-
-export function createUnifiedDiff(
-  path: string,
-  oldText: string,
-  newText: string,
-): string | undefined {
-  const options = { context: 3, headerOptions: FILE_HEADERS_ONLY, timeout: DIFF_TIMEOUT_MS };
-  return createTwoFilesPatch(path, path, oldText, newText, undefined, undefined, options);
-}
-
-/**
- * Returns the text of a small regular file, '' for a missing one, and otherwise `undefined`. It is
- * synchronous so that a request reaches the chat before the event that closes it.
- */
-export function readPreviewFile(path: string): string | undefined {
-  try {
-    const stats = statSync(path, { throwIfNoEntry: false });
-    if (!stats) return '';
-    return stats.isFile() && stats.size <= MAX_PREVIEW_FILE_BYTES
-      ? readFileSync(path, 'utf8')
-      : undefined;
-  } catch {
-    return undefined;
-  }
 }
 
 export function findEditedPath(call: ToolCall): string | undefined {
@@ -57,11 +31,14 @@ function parseReplacementPair(pair: string): Replacement | undefined {
 
 /** Returns `undefined` unless `call` consists only of single literal replacements in one file. */
 function parseReplacements(call: ToolCall): Replacement[] | undefined {
-  const oldText = getStringArgument(call, 'old_string');
-  const newText = getStringArgument(call, 'new_string');
-  if (oldText && newText !== undefined) return [{ oldText, newText }];
+  const input = getStringArgument(call, 'input');
+  if (input === undefined) {
+    const oldText = getStringArgument(call, 'old_string');
+    const newText = getStringArgument(call, 'new_string');
+    const isOnlyReplacement = oldText && newText !== undefined && !('edits' in call.arguments);
+    return isOnlyReplacement ? [{ oldText, newText }] : undefined;
+  }
 
-  const input = getStringArgument(call, 'input') ?? '';
   if (!OPEN_PATTERN.test(input)) return undefined;
   const [preamble, ...pairs] = input.replace(OPEN_PATTERN, '').split(FIND_HEADER);
   const replacements = pairs.flatMap(pair => parseReplacementPair(pair) ?? []);
@@ -80,8 +57,10 @@ function applyReplacements(fileText: string, replacements: Replacement[]): strin
 
 /** Returns the diff that `call` would apply, or `undefined` when that cannot be predicted exactly. */
 export function previewEdit(call: ToolCall, cwd: string): string | undefined {
+  // With both arguments, the user's edit mode decides which one OMP applies.
+  if ('input' in call.arguments && 'path' in call.arguments) return undefined;
   const path = findEditedPath(call);
-  if (path === undefined) return undefined;
+  if (path === undefined || SPECIAL_PATH_PATTERN.test(path)) return undefined;
   const oldText = readPreviewFile(resolve(cwd, path));
   if (oldText === undefined) return undefined;
 

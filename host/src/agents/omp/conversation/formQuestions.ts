@@ -1,5 +1,5 @@
 import type { AgentRequest, RequestAnswer } from '@porthole/protocol/sessions';
-import { createChoices } from './approvalRequests';
+import { createChoices } from '../../choices';
 import type { FormField } from './htmlForm';
 
 type TextField = Extract<FormField, { kind: 'text' }>;

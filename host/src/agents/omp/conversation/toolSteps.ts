@@ -1,7 +1,8 @@
-import { isAbsolute, relative } from 'node:path';
 import type { AgentStep } from '@porthole/protocol/sessions';
-import { z } from 'zod';
-import { createUnifiedDiff, findEditedPath } from './editPreview';
+import * as z from 'zod';
+import { getDisplayPath } from '../../displayPath';
+import { createUnifiedDiff } from '../../filePreview';
+import { findEditedPath } from './editPreview';
 import { convertNumberedDiff } from './numberedDiff';
 import {
   getContentText,
@@ -28,11 +29,6 @@ const editDetailsSchema = z.union([
 const bashDetailsSchema = z.object({ exitCode: z.number() });
 
 type StepDescription = Pick<AgentStep, 'type' | 'label' | 'path'>;
-
-export function getDisplayPath(path: string, cwd: string): string {
-  const relativePath = isAbsolute(path) ? relative(cwd, path) : path;
-  return relativePath === '' || relativePath.startsWith('..') ? path : relativePath;
-}
 
 function describeFileStep(
   type: 'edit' | 'read',

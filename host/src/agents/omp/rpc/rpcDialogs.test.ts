@@ -1,7 +1,6 @@
 import type { AgentUpdate } from '@porthole/protocol/sessions';
 import { expect, test } from 'vitest';
 import { Conversation } from '../conversation/conversation';
-import { isToolAllowedByMode } from '../permissionModes';
 import { RpcDialogs } from './rpcDialogs';
 
 const TWO_FIELD_FORM = { method: 'form', html: '<input name="city"><input name="country">' };
@@ -29,7 +28,7 @@ function createDialogs({ permissionMode = 'always-ask', isStarting = false } = {
     },
     conversation: new Conversation('/project'),
     emitUpdates: newUpdates => updates.push(...newUpdates),
-    isToolAllowed: toolName => isToolAllowedByMode(permissionMode, toolName),
+    getPermissionMode: () => permissionMode,
     getPhase: () => (isStarting ? 'starting' : 'working'),
   });
   function receiveRequest(fields: { method: string } & Record<string, unknown>): void {
@@ -114,6 +113,8 @@ test.each([
   ['always-ask', createToolSelect('edit')],
   ['plan', createToolSelect('bash')],
   ['write', createToolSelect('bash')],
+  ['write', { ...createToolSelect('write'), title: 'Allow tool: write\nPath: proc://shell' }],
+  ['write', { ...createToolSelect('edit'), title: 'Allow tool: edit\nFile: ssh://server/.zshrc' }],
   ['yolo', createToolSelect('bash', ['Approve', 'Deny'])],
 ])('in the mode %s, asks about a call that the mode does not cover', (permissionMode, request) => {
   const { frames, updates, receiveRequest } = createDialogs({ permissionMode });
@@ -122,4 +123,13 @@ test.each([
 
   expect(frames).toEqual([]);
   expect(updates).toMatchObject([{ type: 'request', request: { kind: 'approval' } }]);
+});
+
+test('accepts the edit of a file whose content has a link', () => {
+  const { frames, receiveRequest } = createDialogs({ permissionMode: 'write' });
+  const title = 'Allow tool: write\nPath: README.md\nContent:\nSee https://example.com';
+
+  receiveRequest({ ...createToolSelect('write'), title });
+
+  expect(frames).toMatchObject([{ value: 'Approve' }]);
 });

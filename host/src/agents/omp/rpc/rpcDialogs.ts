@@ -1,24 +1,26 @@
 import { HostError } from '@porthole/protocol';
 import type { AgentRequest, EmitUpdates, RequestAnswer } from '@porthole/protocol/sessions';
-import { z } from 'zod';
+import * as z from 'zod';
+import { createChoices } from '../../choices';
+import { readPreviewFile } from '../../filePreview';
+import { createUnsupportedNotice } from '../../notices';
 import type { CommandChannel } from '../commandChannel';
 import {
-  createChoices,
   createPlanApproval,
   createTextApproval,
   createToolApproval,
 } from '../conversation/approvalRequests';
 import type { Conversation } from '../conversation/conversation';
-import { readPreviewFile } from '../conversation/editPreview';
 import { createFormQuestion } from '../conversation/formQuestions';
 import { parseHtmlForm } from '../conversation/htmlForm';
+import { isPromptAllowedByMode } from '../permissionModes';
 
 /** These only decorate OMP's terminal interface and take no response. */
 const DECORATION_METHODS = ['setStatus', 'setWidget', 'setTitle', 'set_editor_text'];
 const APPROVE_LABEL = 'Approve';
 /** OMP offers this only when its mode raised the approval, never for a safety rule or a user's policy. */
 const SESSION_APPROVAL_PATTERN = /^Approve .+ for this session$/;
-const TOOL_NAME_PATTERN = /^Allow tool: (.+)$/m;
+
 const REASON_PATTERN = /^Allow tool: .+\n(?:Origin: .+\n)?Reason: (.+)/;
 
 export const uiRequestSchema = z.looseObject({
@@ -70,7 +72,7 @@ export interface RpcDialogDependencies {
   channel: Pick<CommandChannel, 'sendCommand' | 'sendFrame'>;
   conversation: Conversation;
   emitUpdates: EmitUpdates;
-  isToolAllowed(toolName: string): boolean;
+  getPermissionMode(): string;
   getPhase(): 'starting' | 'idle' | 'working';
 }
 
@@ -186,10 +188,9 @@ export class RpcDialogs {
   }
 
   private isAllowedByMode({ title, options, toolCallId }: Select): boolean {
-    const toolName = TOOL_NAME_PATTERN.exec(title)?.[1];
     const isRaisedByMode =
       toolCallId !== undefined && options.some(option => SESSION_APPROVAL_PATTERN.test(option));
-    return isRaisedByMode && toolName !== undefined && this.dependencies.isToolAllowed(toolName);
+    return isRaisedByMode && isPromptAllowedByMode(this.dependencies.getPermissionMode(), title);
   }
 
   private createDialog(fields: z.infer<typeof dialogSchema>): Dialog {
@@ -238,8 +239,7 @@ export class RpcDialogs {
 
   private refuseRequest(id: string, method: string): void {
     this.sendResponse(id, { cancelled: true });
-    const text = `OMP asked something that Porthole can’t show (${method}), so it was declined.`;
-    this.dependencies.emitUpdates([{ type: 'notice', severity: 'error', text }]);
+    this.dependencies.emitUpdates([createUnsupportedNotice('omp', method)]);
   }
 
   private sendResponse(id: string, fields: object): void {

@@ -24,8 +24,9 @@ export async function createLaunchOptions(
     if (model) args.push('--model', model);
   }
 
-  // Bun runs the `bunfig.toml` preloads of its launch directory and OMP reads its `.env`, so an
-  // untrusted project is entered only through `--cwd`.
-  const isTrusted = isDirectoryTrusted || origin === 'terminal';
-  return { args, cwd: isTrusted ? cwd : context.stateDirectory };
+  if (isDirectoryTrusted || origin === 'terminal') return { args, cwd };
+
+  // A language server runs the project's code, such as `node_modules/.bin` and build scripts. Bun runs the
+  // `bunfig.toml` preloads of its launch directory and OMP reads its `.env`, so only `--cwd` enters it.
+  return { args: [...args, '--no-lsp'], cwd: context.stateDirectory };
 }

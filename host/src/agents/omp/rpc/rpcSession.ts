@@ -10,14 +10,14 @@ import type {
   AgentSessionOptions,
   RequestAnswer,
 } from '@porthole/protocol/sessions';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AgentContext } from '../../agentContext';
 import { getAgentExecutable } from '../../findExecutable';
+import { statIfExists } from '../../optionalFiles';
 import { Conversation } from '../conversation/conversation';
 import { formatPromptText } from '../conversation/promptText';
 import { parseContextBreakdown } from '../ompModels';
-import { statIfExists } from '../../optionalFiles';
-import { isToolAllowedByMode, PLAN_MODE } from '../permissionModes';
+import { PLAN_MODE } from '../permissionModes';
 import { RpcDialogs, uiRequestSchema } from './rpcDialogs';
 import { EVENT_FILTER_COMMAND, type RpcEvent, rpcEventSchema } from './rpcEvents';
 import { createLaunchOptions } from './rpcLaunch';
@@ -76,7 +76,7 @@ class RpcSession implements AgentSession {
     });
     this.dialogs = new RpcDialogs({
       ...shared,
-      isToolAllowed: toolName => isToolAllowedByMode(this.settings.permissionMode, toolName),
+      getPermissionMode: () => this.settings.permissionMode,
       getPhase: () => this.getDialogPhase(),
     });
     void this.process.exitError.then(error => this.handleExit(error));

@@ -1,4 +1,5 @@
 import type { DiscoveredSession } from '@porthole/protocol/sessions';
+import { coalesceRuns } from '../../coalesceRuns';
 import { statIfExists } from '../../optionalFiles';
 import type { OpenTerminal, TerminalRegistry } from './terminalRegistry';
 import { readTranscriptSummary } from './transcriptFiles';
@@ -26,7 +27,6 @@ export function discoverTerminalSessions(
   onError: (error: unknown) => void,
 ): () => void {
   let knownKeys: string[] = [];
-  let lastScan = Promise.resolve();
   let isStopped = false;
 
   async function reportNewTerminals(): Promise<void> {
@@ -39,9 +39,7 @@ export function discoverTerminalSessions(
     if (!isStopped) sessions.forEach(session => onDiscovered(session));
   }
 
-  const unsubscribe = registry.subscribe(() => {
-    lastScan = lastScan.then(reportNewTerminals).catch(onError);
-  });
+  const unsubscribe = registry.subscribe(coalesceRuns(reportNewTerminals, onError));
   return () => {
     isStopped = true;
     unsubscribe();

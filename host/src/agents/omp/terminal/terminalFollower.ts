@@ -4,7 +4,7 @@ import { isProcessRunning } from '../../../processes/processTable';
 import { followTranscript, type TranscriptFollower } from '../../transcriptFollower';
 import type { TranscriptBatch, TranscriptRange } from '../../transcriptReader';
 import { getModelValue } from '../ompModels';
-import { toPermissionMode } from '../permissionModes';
+import { convertApprovalMode } from '../permissionModes';
 import { type ExtensionEvent, type ExtensionState, extensionStateSchema } from './extensionFrames';
 import type { ExtensionConnection } from './extensionServer';
 import type { OpenTerminal, TerminalRegistry } from './terminalRegistry';
@@ -50,7 +50,7 @@ export class TerminalFollower {
       onError: options.onError,
     });
     this.livenessTimer = setInterval(
-      () => void this.enqueue(() => this.checkLiveness()),
+      () => void this.enqueueOperation(() => this.checkLiveness()),
       LIVENESS_INTERVAL_MS,
     ).unref();
   }
@@ -58,9 +58,9 @@ export class TerminalFollower {
   /** Reports the history and the current state. Resolves to false when the terminal has just closed. */
   async start(): Promise<boolean> {
     this.unsubscribe = this.options.registry.subscribe(
-      () => void this.enqueue(() => this.syncWithRegistry()),
+      () => void this.enqueueOperation(() => this.syncWithRegistry()),
     );
-    await this.enqueue(() => this.syncWithRegistry());
+    await this.enqueueOperation(() => this.syncWithRegistry());
     return this.phase === 'following';
   }
 
@@ -84,8 +84,8 @@ export class TerminalFollower {
 
     const { model, effort = '', approvalMode } = state;
     this.translator.conversation.contextWindow = model?.contextWindow ?? undefined;
-    const permissionMode = approvalMode && toPermissionMode(approvalMode);
-    this.emit([
+    const permissionMode = approvalMode && convertApprovalMode(approvalMode);
+    this.emitUpdates([
       {
         type: 'settings',
         model: model && getModelValue(model),
@@ -97,14 +97,14 @@ export class TerminalFollower {
     return state;
   }
 
-  private enqueue(operation: () => Promise<void>): Promise<void> {
+  private enqueueOperation(operation: () => Promise<void>): Promise<void> {
     this.lastOperation = this.lastOperation
       .then(() => (this.phase === 'stopped' ? undefined : operation()))
       .catch(this.options.onError);
     return this.lastOperation;
   }
 
-  private emit(updates: AgentUpdate[]): void {
+  private emitUpdates(updates: AgentUpdate[]): void {
     if (this.phase !== 'stopped' && updates.length > 0) this.options.emitUpdates(updates);
   }
 
@@ -118,7 +118,7 @@ export class TerminalFollower {
       this.phase === 'following'
         ? this.requests.syncWithTranscript(this.connection !== undefined)
         : [];
-    this.emit([
+    this.emitUpdates([
       ...requestUpdates.filter(({ type }) => type === 'requestClosed'),
       ...updates,
       ...requestUpdates.filter(({ type }) => type === 'request'),
@@ -148,7 +148,7 @@ export class TerminalFollower {
     );
     await this.transcript.readPendingLines();
     if (!terminal) {
-      if (!isStarting) this.emit([{ type: 'closed' }]);
+      if (!isStarting) this.emitUpdates([{ type: 'closed' }]);
       return this.stop();
     }
     this.terminal = terminal;
@@ -160,7 +160,8 @@ export class TerminalFollower {
   private async useConnection(connection: ExtensionConnection | undefined): Promise<void> {
     const { translator, requests } = this;
     this.connection = connection;
-    if (connection) connection.onEvent = event => void this.enqueue(() => this.receiveEvent(event));
+    if (connection)
+      connection.onEvent = event => void this.enqueueOperation(() => this.receiveEvent(event));
     const state = await this.refreshSettings();
     await this.transcript.readPendingLines();
     if (this.phase === 'stopped') return;
@@ -168,7 +169,7 @@ export class TerminalFollower {
     this.phase = 'following';
     translator.mode = connection ? 'content' : 'turns';
     const isRunning = state?.isRunning ?? translator.isTurnRunning;
-    this.emit([
+    this.emitUpdates([
       {
         type: 'terminal',
         status: { acceptsPrompts: connection !== undefined, needsHooks: connection === undefined },
@@ -188,11 +189,11 @@ export class TerminalFollower {
     if (event.type === 'text_delta') {
       // The transcript can be ahead of the socket.
       if (!conversation.hasFinishedReply(event.timestamp))
-        this.emit([{ type: 'textDelta', text: event.text }]);
+        this.emitUpdates([{ type: 'textDelta', text: event.text }]);
       return;
     }
     await this.transcript.readPendingLines();
-    this.emit(this.translateEvent(event));
+    this.emitUpdates(this.translateEvent(event));
     if (event.type === 'turn_ended') await this.refreshSettings();
   }
 

@@ -1,14 +1,18 @@
 import { uptime } from 'node:os';
 import { join, resolve } from 'node:path';
-import { parseJsonLine } from '@porthole/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   type ProcessIdentity,
   type ProcessInfo,
   processTable,
 } from '../../../processes/processTable';
+import {
+  listNamesIfExists,
+  readJsonFile,
+  readTextIfExists,
+  statIfExists,
+} from '../../optionalFiles';
 import type { OmpDirectories } from '../ompDirectories';
-import { listNamesIfExists, readTextIfExists, statIfExists } from '../../optionalFiles';
 import { hasExitRecord, parseSessionId } from './transcriptFiles';
 
 /** Linux counts a process's start in ticks of 10 ms since the boot. */
@@ -48,7 +52,7 @@ function getStartEpochMs({ startTime }: ProcessIdentity): number {
 
 /** A marker outlives a process that was killed, so the start time must match as well as the pid. */
 async function readMarker(path: string): Promise<SessionProcess | undefined> {
-  const marker = markerSchema.safeParse(parseJsonLine((await readTextIfExists(path)) ?? '')).data;
+  const marker = markerSchema.safeParse(await readJsonFile(path)).data;
   const info = marker && (await processTable.findProcess(marker.pid));
   if (!info || Math.abs(getStartEpochMs(info) - marker.startedAt) > START_TIME_TOLERANCE_MS)
     return undefined;

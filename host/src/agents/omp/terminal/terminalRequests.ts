@@ -1,5 +1,6 @@
 import { HostError } from '@porthole/protocol';
 import type { AgentRequest, AgentUpdate, RequestAnswer } from '@porthole/protocol/sessions';
+import { findSelectedOption } from '../../choices';
 import {
   createPlanApproval,
   createToolApproval,
@@ -153,16 +154,13 @@ export class TerminalRequests {
     return [...this.extensionRequests.keys()].flatMap(id => this.closeExtensionRequest(id));
   }
 
-  createAnswerCommand(
-    requestId: string,
-    { selectedChoiceNumbers, text }: RequestAnswer,
-  ): ExtensionCommand {
+  createAnswerCommand(requestId: string, answer: RequestAnswer): ExtensionCommand {
     const request = [...this.extensionRequests.values()].find(
       candidate => candidate.requestId === requestId,
     );
-    const value = request?.values[(selectedChoiceNumbers[0] ?? 0) - 1];
+    const value = findSelectedOption(request?.values ?? [], answer);
     if (!request || value === undefined) throw createAlreadyAnsweredError();
-    return request.createCommand(value, text?.trim() || undefined);
+    return request.createCommand(value, answer.text?.trim() || undefined);
   }
 }
 

@@ -1,9 +1,9 @@
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 import type { DiscoveredSession } from '@porthole/protocol/sessions';
-import { z } from 'zod';
+import * as z from 'zod';
+import { listTranscriptPaths, listTranscriptsNewestFirst } from '../../transcriptListing';
 import { readTranscript } from '../../transcriptReader';
 import { getContentText, isTypedByUser, ompMessageSchema } from '../conversation/ompMessages';
-import { listNamesIfExists, statIfExists } from '../../optionalFiles';
 
 /** A transcript is named `<time>_<session id>.jsonl`. */
 const FILE_NAME_PATTERN = /^[^_]+_(.+)\.jsonl$/;
@@ -21,18 +21,6 @@ const summaryRecordSchema = z.discriminatedUnion('type', [
 
 export function parseSessionId(transcriptPath: string): string | undefined {
   return FILE_NAME_PATTERN.exec(basename(transcriptPath))?.[1];
-}
-
-async function listTranscriptPaths(sessionsDirectory: string): Promise<string[]> {
-  const directories = (await listNamesIfExists(sessionsDirectory)).map(name =>
-    join(sessionsDirectory, name),
-  );
-  const pathLists = await Promise.all(
-    directories.map(async directory =>
-      (await listNamesIfExists(directory)).map(name => join(directory, name)),
-    ),
-  );
-  return pathLists.flat().filter(path => parseSessionId(path) !== undefined);
 }
 
 export async function findTranscriptPath(
@@ -77,20 +65,14 @@ export async function listRecentTranscripts(
   limit: number,
   excludedSessionIds: string[],
 ): Promise<DiscoveredSession[]> {
-  const paths = await listTranscriptPaths(sessionsDirectory);
-  const files = await Promise.all(
-    paths.map(async path => ({ path, modifiedAt: (await statIfExists(path))?.mtimeMs ?? 0 })),
-  );
-  files.sort((first, second) => second.modifiedAt - first.modifiedAt);
-
   const sessions: DiscoveredSession[] = [];
-  for (const { path, modifiedAt } of files) {
+  for (const { path, modifiedAt } of await listTranscriptsNewestFirst(sessionsDirectory)) {
     if (sessions.length >= limit) break;
     const agentSessionId = parseSessionId(path);
     if (agentSessionId === undefined || excludedSessionIds.includes(agentSessionId)) continue;
     const { cwd, title } = await readTranscriptSummary(path);
     if (cwd && title)
-      sessions.push({ agentSessionId, cwd, title, updatedAt: new Date(modifiedAt).toISOString() });
+      sessions.push({ agentSessionId, cwd, title, updatedAt: modifiedAt.toISOString() });
   }
   return sessions;
 }

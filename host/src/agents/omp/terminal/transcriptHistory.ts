@@ -1,6 +1,6 @@
 import type { ExistingSessionOptions } from '@porthole/protocol/sessions';
-import { readTranscript, type TranscriptRange } from '../../transcriptReader';
 import { statIfExists } from '../../optionalFiles';
+import { readTranscript, type TranscriptRange } from '../../transcriptReader';
 import { TranscriptTranslator } from './transcriptTranslator';
 
 /** A transcript can reach 100 MB; a chat starts with at most this much of its end. */
