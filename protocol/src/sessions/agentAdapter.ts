@@ -71,6 +71,8 @@ export type DiscoveredSession = Omit<ResumableSession, 'agent'>;
 export interface AgentAdapter {
   /** The first one asks before commands and edits, and is the default. */
   readonly permissionModes: readonly [PermissionMode, ...PermissionMode[]];
+  /** True when several terminals can have one session open, as clients of a shared process. */
+  readonly allowsSeveralTerminals?: boolean;
   /** Starts no process, because `createSession` waits for it. */
   isInstalled(): Promise<boolean>;
   getStatus(): Promise<AgentStatus>;

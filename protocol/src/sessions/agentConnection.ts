@@ -1,5 +1,6 @@
 import { AGENT_DESCRIPTORS, type AgentKind } from '../agents';
 import { HostError } from '../errors';
+import type { TurnOutcome } from '../session';
 import type { AgentAdapter, AgentSession, AgentSessionOptions } from './agentAdapter';
 import type { AgentUpdate } from './agentUpdate';
 import { applyAgentUpdate } from './applyAgentUpdate';
@@ -81,8 +82,9 @@ export class AgentConnection {
   followTerminal(): Promise<void> {
     return this.runExclusive(async () => {
       if (this.agent && this.log.session.record.terminal) return;
+      const hadOwnAgent = this.agent !== undefined;
       await this.closeLink();
-      await this.attach();
+      await this.attach(hadOwnAgent ? 'interrupted' : 'completed');
     });
   }
 
@@ -146,7 +148,10 @@ export class AgentConnection {
     }
   }
 
-  private async attach(): Promise<AgentSession | undefined> {
+  /** `endedTurnOutcome` is the outcome of a stored turn that the joined agent no longer runs. */
+  private async attach(
+    endedTurnOutcome: TurnOutcome = 'completed',
+  ): Promise<AgentSession | undefined> {
     const { agentSessionId } = this.log.session;
     const reportedWork = new ReportedWork();
     let agent: AgentSession | undefined;
@@ -166,7 +171,7 @@ export class AgentConnection {
       return agent;
     } finally {
       this.log.commitOrDefer(transaction =>
-        reconcileSession(transaction, agent ? reportedWork : undefined),
+        reconcileSession(transaction, agent ? reportedWork : undefined, endedTurnOutcome),
       );
     }
   }

@@ -1,3 +1,4 @@
+import type { TurnOutcome } from '../session';
 import type { AgentUpdate } from './agentUpdate';
 import { cancelRequests } from './requestRules';
 import { isTurnRunning, type SessionTransaction } from './sessionTransaction';
@@ -33,6 +34,7 @@ function closeLostWork(transaction: SessionTransaction): void {
 export function reconcileSession(
   transaction: SessionTransaction,
   reportedWork: ReportedWork | undefined,
+  endedTurnOutcome: TurnOutcome,
 ): void {
   if (!reportedWork) return closeLostWork(transaction);
 
@@ -41,6 +43,6 @@ export function reconcileSession(
     ({ requestId }) => requestId !== undefined && !reportedWork.requestIds.has(requestId),
   );
   if (!reportedWork.hasTerminal) transaction.updateRecord({ terminal: undefined });
-  if (!reportedWork.hasTurn) endTurn(transaction, 'completed');
+  if (!reportedWork.hasTurn) endTurn(transaction, endedTurnOutcome);
   if (!isTurnRunning(transaction.session)) failRunningSteps(transaction);
 }

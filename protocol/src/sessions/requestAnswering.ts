@@ -88,12 +88,12 @@ export class RequestAnswering {
     picker: PickerEvent,
     { selectedChoiceNumbers, scope = 'session' }: AnswerParams,
   ): Promise<number> {
-    const value = picker.choices.find(choice => choice.n === selectedChoiceNumbers[0])?.value;
-    if (value === undefined)
+    const choice = picker.choices.find(({ n }) => n === selectedChoiceNumbers[0]);
+    if (choice?.value === undefined)
       return this.log.commit(transaction => closeRequest(transaction, picker.seq));
 
     assertAcceptsPrompts(this.log);
-    await this.settings.apply(picker.setting, value, scope);
+    await this.settings.apply(picker.setting, { value: choice.value, label: choice.label }, scope);
     return this.storeAnswer(picker.seq, { selectedChoiceNumbers });
   }
 }

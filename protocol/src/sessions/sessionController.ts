@@ -140,16 +140,18 @@ export class SessionController {
   }
 
   async release(): Promise<MethodResult<'releaseSession'>> {
+    const adapter = await this.connection.loadAdapter();
     await this.connection.synchronize();
     const { agentSessionId, record } = this.log.session;
-    if (record.terminal)
+    if (record.terminal && !adapter.allowsSeveralTerminals)
       throw new HostError('terminal_owns_session', 'This chat is already open in a terminal.');
     if (agentSessionId === undefined)
       throw new HostError('invalid_request', 'This chat has no conversation to resume yet.');
-    this.assertNotBusy();
 
-    await this.connection.release();
-    const adapter = await this.connection.loadAdapter();
+    if (!record.terminal) {
+      this.assertNotBusy();
+      await this.connection.release();
+    }
     return { ...(await adapter.getResumeCommand(agentSessionId)), cwd: record.cwd };
   }
 

@@ -45,6 +45,28 @@ test('Make default also sets the agent’s own default', async () => {
   expect(saveDefaultSetting).toHaveBeenCalledWith('effort', 'low');
 });
 
+test.each([
+  ['session', 'Model set to Small'],
+  ['default', 'Model set to Small and made the default'],
+] as const)('a choice with the scope %s is confirmed in the chat', async (scope, notice) => {
+  const { chat, picker } = await openPicker('/model');
+
+  await chat.answer(picker.seq, [2], { scope });
+
+  expect(chat.readTexts('system')).toEqual([notice]);
+});
+
+test('/model marks a model that the agent reports under another id', async () => {
+  const chat = await startTestHost().createIdleChat();
+  chat.agent.emit({ type: 'settings', model: 'small-2026-01', modelLabel: 'Small' });
+
+  await chat.send('/model');
+
+  await expect
+    .poll(() => chat.readEvents().at(-1))
+    .toMatchObject({ choices: [{ isCurrent: false }, { isCurrent: true }] });
+});
+
 test('a permission mode cannot become the default', async () => {
   const { chat, picker } = await openPicker('/permissions');
 

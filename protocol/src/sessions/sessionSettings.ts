@@ -50,14 +50,15 @@ export class SessionSettings {
       const labels = options.map(({ label }) => label).join(', ');
       throw new HostError('invalid_request', `“${argument}” isn’t one of the choices: ${labels}.`);
     }
-    await this.apply(setting, option.value, 'session');
-    this.log.commit(transaction =>
-      transaction.appendNotice('info', `${SETTING_LABELS[setting]} set to ${option.label}`),
-    );
+    await this.apply(setting, option, 'session');
   }
 
   /** An agent that is not running gets the value when it resumes. */
-  async apply(setting: SettingName, value: string, scope: 'session' | 'default'): Promise<void> {
+  async apply(
+    setting: SettingName,
+    { value, label }: SettingOption,
+    scope: 'session' | 'default',
+  ): Promise<void> {
     const adapter = await this.connection.loadAdapter();
     if (scope === 'default') {
       if (setting === 'permissionMode') {
@@ -72,12 +73,27 @@ export class SessionSettings {
     const agent = await this.connection.synchronize();
     await agent?.applySetting(setting, value);
 
-    if (setting === 'model') return this.storeModel(value);
+    if (setting === 'model') await this.storeModel(value);
     this.log.commit(transaction => {
-      if (setting === 'effort') return transaction.updateRecord({ effort: value });
-      transaction.updateSession({ chosenPermissionMode: value });
-      transaction.updateRecord(describePermissionMode(adapter.permissionModes, value));
+      if (setting === 'effort') transaction.updateRecord({ effort: value });
+      if (setting === 'permissionMode') {
+        transaction.updateSession({ chosenPermissionMode: value });
+        transaction.updateRecord(describePermissionMode(adapter.permissionModes, value));
+      }
+      const suffix = scope === 'default' ? ' and made the default' : '';
+      transaction.appendNotice('info', `${SETTING_LABELS[setting]} set to ${label}${suffix}`);
     });
+  }
+
+  /** A terminal reports a model's full id, which shares only its label with the offered alias. */
+  private findCurrentModel<Option extends SettingOption>(
+    models: readonly Option[],
+  ): Option | undefined {
+    const { model, modelLabel } = this.log.session.record;
+    return (
+      models.find(({ value }) => value === model) ??
+      models.find(({ label }) => label === modelLabel)
+    );
   }
 
   private async storeModel(value: string): Promise<void> {
@@ -101,10 +117,7 @@ export class SessionSettings {
     const [models] = await Promise.all([adapter.listModels(), this.connection.synchronize()]);
     if (setting === 'model') return models;
 
-    const { model: currentValue } = this.log.session.record;
-    const model =
-      models.find(({ value }) => value === currentValue) ??
-      models.find(({ isDefault }) => isDefault);
+    const model = this.findCurrentModel(models) ?? models.find(({ isDefault }) => isDefault);
     return (model?.effortLevels ?? []).map(value => ({ value, label: formatEffortLevel(value) }));
   }
 
@@ -113,7 +126,10 @@ export class SessionSettings {
     options: readonly SettingOption[],
     messageId: string,
   ): void {
-    const currentValue = this.log.session.record[setting];
+    const currentValue =
+      setting === 'model'
+        ? this.findCurrentModel(options)?.value
+        : this.log.session.record[setting];
     const choices = options.map(({ value, label, description }, index): Choice => ({
       n: index + 1,
       label,

@@ -107,6 +107,35 @@ test('stops its own agent when a terminal opens the same session', async () => {
   expect(agent.status).toBe('closed');
 });
 
+test('a turn that a terminal takes from the daemon’s own agent counts as interrupted', async () => {
+  const { createWorkingChat, openTerminal } = await startHostWithTerminal();
+  const chat = await createWorkingChat();
+
+  await openTerminal({ ...DESK_SESSION, agentSessionId: 'agent-session-1' });
+
+  expect(chat.getSession().lastTurnOutcome).toBe('interrupted');
+});
+
+test('refuses to release a session that a terminal has open', async () => {
+  const { handlers, openTerminal } = await startHostWithTerminal();
+  const { sessionId } = await openTerminal();
+
+  await expect(handlers.releaseSession({ sessionId })).rejects.toMatchObject({
+    code: 'terminal_owns_session',
+  });
+});
+
+test('keeps following a session that is released to a second terminal', async () => {
+  const { handlers, adapter, openTerminal } = await startHostWithTerminal();
+  Object.assign(adapter, { allowsSeveralTerminals: true });
+  const { sessionId, agent } = await openTerminal();
+
+  const { args } = await handlers.releaseSession({ sessionId });
+
+  expect(args).toEqual(['--resume', 'desk-1']);
+  expect(agent.status).toBe('open');
+});
+
 test('releasing stops the agent and returns the resume command', async () => {
   const { createIdleChat, handlers } = startTestHost();
   const { sessionId, agent } = await createIdleChat();

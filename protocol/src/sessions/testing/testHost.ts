@@ -8,7 +8,7 @@ import { createSessionHandlers } from '../sessionHandlers';
 import { SessionManager, type SessionManagerOptions } from '../sessionManager';
 import { createFakeAdapter, type FakeAgent } from './fakeAgent';
 
-export const APPROVAL: AgentRequest = {
+export const APPROVAL: Extract<AgentRequest, { kind: 'approval' }> = {
   kind: 'approval',
   text: 'Run this command?',
   approvalDetail: 'npm test',
@@ -97,7 +97,7 @@ export function startTestHost({
     return chat;
   }
 
-  async function createChatWithRequest(request = APPROVAL) {
+  async function createChatWithRequest(request: AgentRequest = APPROVAL) {
     const chat = await createWorkingChat();
     chat.agent.emit({ type: 'request', requestId: 'request-1', request });
     return { ...chat, requestSeq: chat.getSession().seq };
