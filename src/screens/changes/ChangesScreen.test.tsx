@@ -56,6 +56,14 @@ test.each([
   expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
 });
 
+test('a repository without commits says that every file is new', async () => {
+  await openIdleChat({ cwd: getProjectDirectory('starter') });
+
+  await selectMenuAction('Changes');
+
+  expect(await screen.findByText('Every file counts as new.')).toBeOnTheScreen();
+});
+
 test('the changes load once an unreachable host is back', async () => {
   const { services } = await openIdleChat();
   await act(async () => services.sshClient.setFaults({ isNetworkOff: true }));
