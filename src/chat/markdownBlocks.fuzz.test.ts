@@ -3,19 +3,7 @@ import { splitMarkdown, splitPlainText, StreamSplitter } from './markdownBlocks'
 
 fc.configureGlobal({ seed: 1, numRuns: 1000 });
 
-const SYNTAX = [
-  '\n',
-  '\n\n',
-  '\r\n',
-  ' ',
-  '  ',
-  'a`',
-  '```\n',
-  '~~~',
-  '- ',
-  '| a |\n|---|\n',
-  '🎯',
-];
+const SYNTAX = ['\n', '\n\n', '\r\n', ' ', '  ', '`', '```', '~~~', '- ', '| a |\n|---|\n', '🎯'];
 const deltas = fc.array(fc.constantFrom(...SYNTAX, 'word'), { maxLength: 40, size: 'max' });
 
 test('a streamed reply ends with the blocks of its whole text', () => {

@@ -94,7 +94,9 @@ function readProse(text: string, { offset: startOffset, tableHeader = '' }: Curs
     const line = readLine(text, offset);
     const isBlank = line.trim() === '';
     const isIndented = /^\s/.test(line);
-    if (!isIndented && (isAfterBlankLine || OPENING_FENCE_PATTERN.test(line))) break;
+    // Until its line is complete, a run of backticks can still turn out to be inline code.
+    const opensFence = line.endsWith('\n') && OPENING_FENCE_PATTERN.test(line);
+    if (!isIndented && (isAfterBlankLine || opensFence)) break;
 
     const length = offset + line.length - startOffset;
     wasCut = isIndented ? length > MAX_BLOCK_LENGTH : isBlockFull(length, lineCount);
