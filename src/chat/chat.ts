@@ -25,6 +25,10 @@ export interface Chat
   lastActivityAt: string;
 }
 
+export function isTurnRunning({ state }: Chat): boolean {
+  return state === 'working' || state === 'needs_input';
+}
+
 export function getChatKey({ hostId, chatId }: ChatReference): string {
   return `${hostId}/${chatId}`;
 }

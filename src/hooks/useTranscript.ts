@@ -38,13 +38,13 @@ export function useApprovalDetail(chat: ChatReference, approval: ApprovalEvent) 
   const isConnected = useIsConnected(chat.hostId);
   const { seq: requestSeq, approvalDetail = '', hasMoreApprovalDetail } = approval;
 
-  async function loadText(heldText: string): Promise<string> {
+  async function loadText(loadedText: string): Promise<string> {
     const page = await getHostClient(chat.hostId).getApprovalDetail({
       sessionId: chat.chatId,
       requestSeq,
-      offset: heldText.length,
+      offset: loadedText.length,
     });
-    return page.hasMoreText ? loadText(heldText + page.text) : heldText + page.text;
+    return page.hasMoreText ? loadText(loadedText + page.text) : loadedText + page.text;
   }
 
   const { data, errorMessage, retry } = useAsyncResult(

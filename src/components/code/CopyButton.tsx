@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../../hooks/useApp';
-import { MIN_TARGET_SIZE } from '../../theme';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { IconButton } from '../IconButton';
 
 const CONFIRMATION_MS = 1200;
 
@@ -30,21 +28,13 @@ export function CopyButton({ label, getText, style }: CopyButtonProps) {
   }
 
   return (
-    <Touchable aria-label={label} onPress={handlePress} style={[styles.button, style]}>
-      <Icon
-        name={isCopied ? 'checkmark' : 'copy-outline'}
-        size={17}
-        color={isCopied ? 'success' : 'mutedText'}
-      />
-    </Touchable>
+    <IconButton
+      icon={isCopied ? 'checkmark' : 'copy-outline'}
+      label={label}
+      size={17}
+      color={isCopied ? 'success' : 'mutedText'}
+      style={style}
+      onPress={handlePress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 import { createStyleHook, SPACING, TYPOGRAPHY } from '../../theme';
 import { AppText } from '../AppText';
@@ -13,10 +13,17 @@ interface ListItemProps {
 
 function ListMarker({ item, list }: Omit<ListItemProps, 'children'>) {
   const styles = useStyles();
+  const height = TYPOGRAPHY.prose.lineHeight * useWindowDimensions().fontScale;
   if (item.attributes.task !== undefined) {
     const isDone = item.attributes.task === 'done';
     return (
-      <View accessible role="checkbox" aria-checked={isDone} aria-disabled style={styles.checkbox}>
+      <View
+        accessible
+        role="checkbox"
+        aria-checked={isDone}
+        aria-disabled
+        style={[styles.checkbox, { height }]}
+      >
         <Icon
           name={isDone ? 'checkbox' : 'square-outline'}
           size={18}
@@ -55,7 +62,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   listItem: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   listItemContent: { flex: 1, gap: SPACING.xs },
   marker: { minWidth: 18, textAlign: 'center', fontVariant: ['tabular-nums'] },
-  checkbox: { height: TYPOGRAPHY.prose.lineHeight, justifyContent: 'center', marginRight: 2 },
+  checkbox: { justifyContent: 'center', marginRight: 2 },
   blockquote: {
     gap: SPACING.sm,
     paddingLeft: SPACING.md,

@@ -1,7 +1,7 @@
 import type { ChangedFile } from '@porthole/protocol';
 import { View } from 'react-native';
-import { splitPath } from '../../chat/changeSummary';
 import { revealInvisibleCharacters } from '../../chat/controlCharacters';
+import { splitPath } from '../../chat/splitPath';
 import { AppText } from '../../components/AppText';
 import { describeLineCounts, LineCounts } from '../../components/diff/LineCounts';
 import { Icon } from '../../components/Icon';

@@ -8,15 +8,15 @@ import { Button } from '../../components/Button';
 import { CircleButton } from '../../components/CircleButton';
 import { describeLineCounts, LineCounts } from '../../components/diff/LineCounts';
 import { EmptyState } from '../../components/EmptyState';
+import { HostRequestState } from '../../components/HostRequestState';
 import { Icon } from '../../components/Icon';
 import { BackButton, ScreenHeader } from '../../components/ScreenHeader';
+import { StateScrollView } from '../../components/StateScrollView';
 import { useChat } from '../../hooks/useChats';
 import { useHostRequest } from '../../hooks/useHostRequest';
 import type { RootScreenProps } from '../../navigation/routes';
 import { READING_WIDTH, SPACING, useBottomInset, useHeaderHeight, useLayout } from '../../theme';
 import { ChangedFileRow } from './ChangedFileRow';
-import { RequestState } from './RequestState';
-import { StateScrollView } from './StateScrollView';
 
 type Changes = MethodResult<'listChangedFiles'>;
 
@@ -125,7 +125,7 @@ export function ChangesScreen({ route, navigation }: RootScreenProps<'Changes'>)
               />
             </EmptyState>
           ) : (
-            <RequestState hostId={hostId} subject="the changes" result={result} />
+            <HostRequestState hostId={hostId} subject="the changes" result={result} />
           )}
         </StateScrollView>
       )}

@@ -1,20 +1,20 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { splitPath } from '../../chat/changeSummary';
 import type { DiffLine } from '../../chat/diffLines';
+import { splitPath } from '../../chat/splitPath';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DiffList } from '../../components/diff/DiffView';
 import { EmptyState } from '../../components/EmptyState';
+import { HostRequestState } from '../../components/HostRequestState';
 import { BackButton, ScreenHeader } from '../../components/ScreenHeader';
+import { StateScrollView } from '../../components/StateScrollView';
 import { useActions, useServices } from '../../hooks/useApp';
 import { useHostRequest } from '../../hooks/useHostRequest';
 import { createOpenChatAction } from '../../navigation/actions';
 import type { RootScreenProps } from '../../navigation/routes';
 import { BAR_MAX_FONT_SCALE, SPACING, useBottomInset, useHeaderHeight } from '../../theme';
-import { RequestState } from './RequestState';
-import { StateScrollView } from './StateScrollView';
 
 const BINARY_STATE = {
   icon: 'document-outline',
@@ -109,7 +109,7 @@ export function FileDiffScreen({ route, navigation }: RootScreenProps<'FileDiff'
               />
             </EmptyState>
           ) : (
-            <RequestState hostId={hostId} subject="the diff" result={result} />
+            <HostRequestState hostId={hostId} subject="the diff" result={result} />
           )}
         </StateScrollView>
       )}

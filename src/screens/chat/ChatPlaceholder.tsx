@@ -1,8 +1,8 @@
 import { AGENT_DESCRIPTORS } from '@porthole/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { splitPath } from '../../chat/changeSummary';
 import type { Chat, ChatReference } from '../../chat/chat';
+import { splitPath } from '../../chat/splitPath';
 import type { Transcript } from '../../chat/transcript';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';

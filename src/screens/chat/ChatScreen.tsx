@@ -79,7 +79,7 @@ function OpenChat({ reference, focusSeq }: OpenChatProps) {
 export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
   const { hostId, chatId, focusSeq } = route.params;
   const reference = useMemo(() => ({ hostId, chatId }), [hostId, chatId]);
-  // The split view shows one chat after another on the same route.
+  // `navigate` reuses the current route with new params, which must not keep this chat's state.
   const key = `${getChatKey(reference)}/${focusSeq}`;
   return <OpenChat key={key} reference={reference} focusSeq={focusSeq} />;
 }

@@ -1,7 +1,7 @@
 import { AGENT_DESCRIPTORS } from '@porthole/protocol';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Chat } from '../../chat/chat';
+import { isTurnRunning, type Chat } from '../../chat/chat';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useFeedback } from '../../components/FeedbackProvider';
@@ -13,7 +13,6 @@ export function ContinueOnPhone({ chat }: { chat: Chat }) {
   const { takeOverChat } = useActions();
   const { requestConfirmation, showError } = useFeedback();
   const [isTakingOver, setIsTakingOver] = useState(false);
-  const isTurnRunning = chat.state === 'working' || chat.state === 'needs_input';
 
   async function confirmTakeOver() {
     const isConfirmed = await requestConfirmation({
@@ -31,14 +30,14 @@ export function ContinueOnPhone({ chat }: { chat: Chat }) {
   return (
     <View style={styles.container}>
       <AppText variant="caption" color="mutedText" isCentered>
-        {isTurnRunning
+        {isTurnRunning(chat)
           ? 'You can move this chat here when the turn ends.'
           : 'This chat is open in a terminal on the computer.'}
       </AppText>
       <Button
         label="Continue on this phone"
         icon="phone-portrait-outline"
-        isDisabled={isTurnRunning || chat.state === 'disconnected'}
+        isDisabled={isTurnRunning(chat) || chat.state === 'disconnected'}
         isLoading={isTakingOver}
         onPress={() => void confirmTakeOver()}
       />

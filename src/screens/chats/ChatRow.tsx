@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Chat } from '../../chat/chat';
 import { formatRelativeTime, formatSpokenTime } from '../../chat/relativeTime';
+import { splitPath } from '../../chat/splitPath';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -10,8 +11,7 @@ import { SPACING } from '../../theme';
 import { ChatStateBadge, hasFailedTurn, STATE_LABELS } from './ChatStateBadge';
 
 function formatLocation({ workingDirectory, agentKind }: Chat): string {
-  const directoryName = workingDirectory.split('/').filter(Boolean).at(-1) ?? workingDirectory;
-  return `${directoryName} · ${AGENT_DESCRIPTORS[agentKind].name}`;
+  return `${splitPath(workingDirectory).name} · ${AGENT_DESCRIPTORS[agentKind].name}`;
 }
 
 function getPreview(chat: Chat): string {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { Chat, ChatState } from '../../chat/chat';
+import { isTurnRunning, type Chat, type ChatState } from '../../chat/chat';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon, type IconName } from '../../components/Icon';
@@ -23,8 +23,7 @@ const STATE_ICONS = {
 const FAILED_TURN_ICONS = { ...STATE_ICONS, finished: 'stop-circle-outline' } as const;
 
 export function hasFailedTurn(chat: Chat): boolean {
-  const isTurnRunning = chat.state === 'working' || chat.state === 'needs_input';
-  return chat.lastTurnOutcome === 'failed' && !isTurnRunning;
+  return chat.lastTurnOutcome === 'failed' && !isTurnRunning(chat);
 }
 
 function getStateColor(chat: Chat): ColorName {

@@ -1,37 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { StyleSheet, View } from 'react-native';
 import { CircleButton } from '../../components/CircleButton';
-import { EmptyState } from '../../components/EmptyState';
+import { NoHostsState } from '../../components/NoHostsState';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useActions } from '../../hooks/useApp';
+import { StateScrollView } from '../../components/StateScrollView';
 import { useHosts } from '../../hooks/useHosts';
-import { useHeaderHeight, useTabBarInset } from '../../theme';
 import { ChatList, type ChatListProps } from './ChatList';
-
-function NoHostsState() {
-  const navigation = useNavigation();
-  const { updateSettings } = useActions();
-  const paddingTop = useHeaderHeight();
-  const paddingBottom = useTabBarInset();
-  return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop, paddingBottom }}>
-      <EmptyState
-        icon="desktop-outline"
-        title="No hosts yet"
-        description="Add the computer your agents run on, or look around with sample chats first."
-      >
-        <Button label="Add host" isCompact onPress={() => navigation.navigate('HostEditor')} />
-        <Button
-          label="Try demo"
-          variant="secondary"
-          isCompact
-          onPress={() => updateSettings({ isDemoVisible: true })}
-        />
-      </EmptyState>
-    </ScrollView>
-  );
-}
 
 /** The chat list with its header: the Chats tab of a phone, and the top of the sidebar. */
 export function ChatsPane(listProps: ChatListProps) {
@@ -61,7 +35,16 @@ export function ChatsPane(listProps: ChatListProps) {
           )
         }
       />
-      {hasHosts ? <ChatList {...listProps} /> : <NoHostsState />}
+      {hasHosts ? (
+        <ChatList {...listProps} />
+      ) : (
+        <StateScrollView isTab>
+          <NoHostsState
+            title="No hosts yet"
+            description="Add the computer your agents run on, or look around with sample chats first."
+          />
+        </StateScrollView>
+      )}
     </View>
   );
 }

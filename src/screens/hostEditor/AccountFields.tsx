@@ -2,8 +2,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { HostFormValues } from '../../connection/hostForm';
 import { SPACING } from '../../theme';
-import { distributeAddress } from './distributeAddress';
 import { FormField } from './FormField';
+import { splitAddressIntoFields } from './splitAddressIntoFields';
 
 export function AccountFields() {
   const form = useFormContext<HostFormValues>();
@@ -23,7 +23,7 @@ export function AccountFields() {
         label="Address"
         placeholder="studio.local or 100.64.0.1"
         keyboardType="url"
-        onBlur={() => distributeAddress(form)}
+        onBlur={() => splitAddressIntoFields(form)}
       />
       <View style={styles.row}>
         <FormField

@@ -30,7 +30,7 @@ export function HostEditorScreen({ route }: RootScreenProps<'HostEditor'>) {
   });
   const closeEditor = useEditorExit(form.formState.isDirty);
 
-  const { runAction: save, isRunning: isSaving } = useHostFormAction(form, async values => {
+  const { runAction: saveForm, isRunning: isSaving } = useHostFormAction(form, async values => {
     const { notificationsEnabled } = host ?? values;
     await saveHost({ ...values, notificationsEnabled }, hostId);
     closeEditor();
@@ -41,7 +41,7 @@ export function HostEditorScreen({ route }: RootScreenProps<'HostEditor'>) {
       <ScrollScreen
         title={hostId ? 'Edit host' : 'Add host'}
         leading={<BackButton />}
-        footer={<Button label="Save" isLoading={isSaving} onPress={save} />}
+        footer={<Button label="Save" isLoading={isSaving} onPress={saveForm} />}
         scrollRef={scrollRef}
       >
         {host && <HostStatusBanner hostId={host.id} />}

@@ -5,7 +5,7 @@ import { useFeedback } from '../../components/FeedbackProvider';
 import { describeError } from '../../connection/describeError';
 import type { HostFormValues } from '../../connection/hostForm';
 import { SshError, type SshErrorCode } from '../../ssh/sshError';
-import { distributeAddress } from './distributeAddress';
+import { splitAddressIntoFields } from './splitAddressIntoFields';
 
 const FIELDS_BY_ERROR_CODE: Partial<Record<SshErrorCode, 'privateKey' | 'passphrase'>> = {
   key_is_public: 'privateKey',
@@ -53,7 +53,7 @@ export function useHostFormAction(
 
   function runAction() {
     // A tap on a button does not blur the address field.
-    distributeAddress(form);
+    splitAddressIntoFields(form);
     void form.handleSubmit(runWithValues)();
   }
 

@@ -13,7 +13,7 @@ interface ReviewDescription {
   mismatch?: { expectedKeyLabel: string; confirmation: Confirmation };
 }
 
-const IMPOSTOR_WARNING =
+const SPOOFING_WARNING =
   'If this isn’t your computer, whoever runs it can capture your password and everything you send.';
 
 /** Returns a host key review in the user's words. */
@@ -46,7 +46,7 @@ export function describeReview({ kind, hostName, address }: HostKeyReview): Revi
           expectedKeyLabel: 'In the scanned code',
           confirmation: {
             title: 'Trust a key that doesn’t match?',
-            message: IMPOSTOR_WARNING,
+            message: SPOOFING_WARNING,
             confirmLabel: 'Trust key',
           },
         },
@@ -63,7 +63,7 @@ export function describeReview({ kind, hostName, address }: HostKeyReview): Revi
           expectedKeyLabel: 'Key you trusted',
           confirmation: {
             title: 'Replace the pinned key?',
-            message: IMPOSTOR_WARNING,
+            message: SPOOFING_WARNING,
             confirmLabel: 'Replace key',
           },
         },

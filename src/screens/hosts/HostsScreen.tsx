@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
 import { CircleButton } from '../../components/CircleButton';
 import { useFeedback } from '../../components/FeedbackProvider';
+import { NoHostsState } from '../../components/NoHostsState';
 import { Row } from '../../components/Row';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
@@ -9,7 +10,6 @@ import { useActions } from '../../hooks/useApp';
 import { useHosts } from '../../hooks/useHosts';
 import type { Host } from '../../storage/host';
 import { HostRow } from './HostRow';
-import { NoHostsState } from './NoHostsState';
 
 export function HostsScreen() {
   const navigation = useNavigation();

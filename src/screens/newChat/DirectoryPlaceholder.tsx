@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { HostRequestState } from '../../components/HostRequestState';
 import { Row } from '../../components/Row';
 import { SPACING } from '../../theme';
-import { RequestState } from '../changes/RequestState';
 import type { DirectoryBrowser } from './useDirectoryBrowser';
 
 interface DirectoryPlaceholderProps {
@@ -34,7 +34,8 @@ export function DirectoryPlaceholder({ hostId, browser }: DirectoryPlaceholderPr
       />
     );
   }
-  if (!listing.data) return <RequestState hostId={hostId} subject="this folder" result={listing} />;
+  if (!listing.data)
+    return <HostRequestState hostId={hostId} subject="this folder" result={listing} />;
   return (
     <AppText variant="subhead" color="mutedText" isCentered style={styles.message}>
       {query === '' ? 'No folders inside this one.' : `No folder matches “${query}”.`}

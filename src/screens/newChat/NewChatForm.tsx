@@ -1,8 +1,10 @@
 import type { AgentKind } from '@porthole/protocol';
 import { useState, type ReactNode } from 'react';
+import { AgentSelector } from '../../components/AgentSelector';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CardListScreen } from '../../components/CardListScreen';
+import { HostRequestState } from '../../components/HostRequestState';
 import { CloseButton } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
@@ -11,11 +13,9 @@ import type { HostInfo } from '../../connection/connectionTestReport';
 import { useActions } from '../../hooks/useApp';
 import { useConnection, useRecentDirectories } from '../../hooks/useHosts';
 import { useSettings } from '../../hooks/useSettings';
-import { RequestState } from '../changes/RequestState';
-import { AgentSelector } from '../hosts/AgentSelector';
 import { describeAgentStatus } from '../hosts/describeAgentStatus';
-import { DirectoryPlaceholder } from './DirectoryPlaceholder';
 import { getInitialDirectory, joinPath } from './directoryPaths';
+import { DirectoryPlaceholder } from './DirectoryPlaceholder';
 import { DirectoryRow } from './DirectoryRow';
 import { DirectoryToolbar } from './DirectoryToolbar';
 import { NoAgentsState } from './NoAgentsState';
@@ -54,7 +54,7 @@ export function NewChatForm({ hostId, hostInfo, hostCard }: NewChatFormProps) {
       <ScrollScreen title="New chat" leading={<CloseButton />}>
         {hostCard}
         {isOffline(connection) ? (
-          <RequestState hostId={hostId} subject="this folder" result={browser.listing} />
+          <HostRequestState hostId={hostId} subject="this folder" result={browser.listing} />
         ) : (
           <NoAgentsState hostId={hostId} />
         )}

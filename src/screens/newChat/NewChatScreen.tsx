@@ -1,12 +1,12 @@
 import { useState } from 'react';
+import { HostRequestState } from '../../components/HostRequestState';
+import { NoHostsState } from '../../components/NoHostsState';
 import { CloseButton } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useHostRequest } from '../../hooks/useHostRequest';
 import { useConnectedHostIds, useHostInfo, useHosts } from '../../hooks/useHosts';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Host } from '../../storage/host';
-import { RequestState } from '../changes/RequestState';
-import { NoHostsState } from '../hosts/NoHostsState';
 import { HostCard } from './HostCard';
 import { NewChatForm } from './NewChatForm';
 
@@ -23,7 +23,7 @@ function HostNewChat({ host, onSelectHost }: { host: Host; onSelectHost(hostId: 
   return (
     <ScrollScreen title="New chat" leading={<CloseButton />}>
       {hostCard}
-      <RequestState hostId={host.id} subject="this host’s agents" result={firstRequest} />
+      <HostRequestState hostId={host.id} subject="this host’s agents" result={firstRequest} />
     </ScrollScreen>
   );
 }

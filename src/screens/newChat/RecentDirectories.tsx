@@ -1,5 +1,5 @@
 import { ScrollView } from 'react-native';
-import { splitPath } from '../../chat/changeSummary';
+import { splitPath } from '../../chat/splitPath';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';

@@ -4,6 +4,7 @@ import { matchesQuery } from '../../chat/matchesQuery';
 import { formatRelativeTime, formatSpokenTime } from '../../chat/relativeTime';
 import { CardListScreen } from '../../components/CardListScreen';
 import { EmptyState } from '../../components/EmptyState';
+import { HostRequestState } from '../../components/HostRequestState';
 import { Row } from '../../components/Row';
 import { BackButton } from '../../components/ScreenHeader';
 import { Spinner } from '../../components/Spinner';
@@ -12,7 +13,6 @@ import { useHostRequest } from '../../hooks/useHostRequest';
 import { useHostInfo } from '../../hooks/useHosts';
 import { useNow } from '../../hooks/useNow';
 import type { RootScreenProps } from '../../navigation/routes';
-import { RequestState } from '../changes/RequestState';
 import { abbreviatePath } from './directoryPaths';
 import { FilterField } from './FilterField';
 import { useChatStart } from './useChatStart';
@@ -61,7 +61,8 @@ export function ResumeSessionScreen({ route }: RootScreenProps<'ResumeSession'>)
   }
 
   function renderPlaceholder() {
-    if (!request.data) return <RequestState hostId={hostId} subject="sessions" result={request} />;
+    if (!request.data)
+      return <HostRequestState hostId={hostId} subject="sessions" result={request} />;
     if (sessions.length > 0) {
       return <EmptyState icon="search-outline" title="No results" description="Try fewer words." />;
     }

@@ -1,4 +1,4 @@
-import { splitPath } from '../../chat/changeSummary';
+import { splitPath } from '../../chat/splitPath';
 
 export interface Breadcrumb {
   kind: 'root' | 'home' | 'directory';

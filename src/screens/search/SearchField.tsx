@@ -1,11 +1,10 @@
 import { TextInput, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { IconButton } from '../../components/IconButton';
 import {
   BAR_MAX_FONT_SCALE,
   CIRCLE_BUTTON_SIZE,
   createStyleHook,
-  MIN_TARGET_SIZE,
   RADII,
   SHADOWS,
   SPACING,
@@ -39,13 +38,7 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
         style={styles.input}
       />
       {query !== '' && (
-        <Touchable
-          aria-label="Clear search"
-          onPress={() => onChange('')}
-          style={styles.clearButton}
-        >
-          <Icon name="close-circle" size={19} color="mutedText" />
-        </Touchable>
+        <IconButton icon="close-circle" label="Clear search" onPress={() => onChange('')} />
       )}
     </View>
   );
@@ -69,11 +62,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: SPACING.sm,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
-  },
-  clearButton: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 }));

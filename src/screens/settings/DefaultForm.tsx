@@ -1,13 +1,13 @@
 import { AGENT_DESCRIPTORS, AGENT_KINDS, type AgentKind } from '@porthole/protocol';
 import { useState } from 'react';
 import { matchesQuery } from '../../chat/matchesQuery';
+import { AgentSelector } from '../../components/AgentSelector';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { MAX_VISIBLE_OPTION_COUNT, OptionFilter } from '../../components/OptionFilter';
 import { OptionRow } from '../../components/OptionRow';
 import { useActions } from '../../hooks/useApp';
-import { AgentSelector } from '../hosts/AgentSelector';
 import { useDefaultOptions, type DefaultName } from './useDefaultOptions';
 
 function DefaultOptionList({ name, agentKind }: { name: DefaultName; agentKind: AgentKind }) {

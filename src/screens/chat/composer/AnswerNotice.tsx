@@ -3,8 +3,8 @@ import type { ComposerIntent } from '../../../chat/composerIntent';
 import { describeRequestSubject } from '../../../chat/requestSubject';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { BAR_MAX_FONT_SCALE, createStyleHook, MIN_TARGET_SIZE, SPACING } from '../../../theme';
+import { IconButton } from '../../../components/IconButton';
+import { BAR_MAX_FONT_SCALE, createStyleHook, SPACING } from '../../../theme';
 
 type AnswerIntent = Exclude<ComposerIntent, { kind: 'message' }>;
 
@@ -34,9 +34,7 @@ export function AnswerNotice({ intent, onDismiss }: { intent: AnswerIntent; onDi
           {describeRequestSubject(intent.request) ?? intent.request.text}
         </AppText>
       </View>
-      <Touchable aria-label="Send as a message instead" onPress={onDismiss} style={styles.dismiss}>
-        <Icon name="close" size={18} color="mutedText" />
-      </Touchable>
+      <IconButton icon="close" label="Send as a message instead" size={18} onPress={onDismiss} />
     </View>
   );
 }
@@ -53,10 +51,4 @@ const useStyles = createStyleHook(({ colors, isDark }) => ({
     borderColor: isDark ? colors.mutedSurface : colors.separator,
   },
   texts: { flex: 1 },
-  dismiss: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 }));

@@ -72,10 +72,10 @@ export function Composer({ children, ...options }: ComposerProps) {
     setIsPhotoAccessDenied(result === 'denied');
   }
 
-  function acceptSuggestion({ word, runsAtOnce }: Suggestion) {
+  function acceptSuggestion({ word, isSentImmediately }: Suggestion) {
     if (!target) return;
     setCaretIndex(undefined);
-    if (runsAtOnce && isConnected) {
+    if (isSentImmediately && isConnected) {
       setDraftText(chat, '');
       sendText(chat, word).then(onSent, showError);
     } else {

@@ -1,8 +1,8 @@
 import { AGENT_DESCRIPTORS, BUILT_IN_COMMANDS } from '@porthole/protocol';
 import { useState } from 'react';
-import { splitPath } from '../../../chat/changeSummary';
 import type { Chat } from '../../../chat/chat';
 import { filterCommands, type CompletionTarget } from '../../../chat/completion';
+import { splitPath } from '../../../chat/splitPath';
 import { useHostRequest } from '../../../hooks/useHostRequest';
 
 const MAX_SUGGESTION_COUNT = 50;
@@ -16,7 +16,7 @@ export interface Suggestion {
   description: string;
   /** Replaces the word before the caret. */
   word: string;
-  runsAtOnce: boolean;
+  isSentImmediately: boolean;
 }
 
 export function useSuggestions(chat: Chat, target: CompletionTarget | undefined): Suggestion[] {
@@ -36,7 +36,7 @@ export function useSuggestions(chat: Chat, target: CompletionTarget | undefined)
     return (paths ?? []).slice(0, MAX_SUGGESTION_COUNT).map(path => {
       const { name, directory } = splitPath(path);
       const word = AGENT_DESCRIPTORS[chat.agentKind].formatFileMention(path);
-      return { title: name, description: directory, word, runsAtOnce: false };
+      return { title: name, description: directory, word, isSentImmediately: false };
     });
   }
   return filterCommands(commands ?? BUILT_IN_COMMANDS, target.query)
@@ -45,6 +45,6 @@ export function useSuggestions(chat: Chat, target: CompletionTarget | undefined)
       title: argumentHint ? `/${name} ${argumentHint}` : `/${name}`,
       description,
       word: `/${name}`,
-      runsAtOnce: IMMEDIATE_COMMAND_NAMES.includes(name),
+      isSentImmediately: IMMEDIATE_COMMAND_NAMES.includes(name),
     }));
 }

@@ -18,7 +18,7 @@ const MIN_ROW_COUNT = 12;
 /** The space above a focused message, for the text that leads to it. */
 const FOCUS_MARGIN = 80;
 /** The list then opens at its very end, whatever its rows turn out to measure. */
-const PAST_THE_END = { viewOffset: 10_000 };
+const END_SCROLL_PARAMS = { viewOffset: 10_000 };
 const FADE_HEIGHT = 64;
 
 interface TimelineListProps {
@@ -91,7 +91,7 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
         keyExtractor={getRowKey}
         getItemType={getRowType}
         initialScrollIndex={hasFocus ? undefined : rows.length - 1}
-        initialScrollIndexParams={PAST_THE_END}
+        initialScrollIndexParams={END_SCROLL_PARAMS}
         onLoad={hasFocus ? revealFocusedRow : undefined}
         onStartReached={canLoadPage && hasOlderEvents ? () => loadOlderEvents(reference) : null}
         onStartReachedThreshold={PAGING_THRESHOLD}

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { Chat, ChatReference } from '../../../chat/chat';
+import { getLastSeq } from '../../../chat/eventLog';
 import { StreamSplitter } from '../../../chat/markdownBlocks';
 import {
   addReplyActions,
@@ -20,7 +21,7 @@ export function useTimelineRows(reference: ChatReference, { state }: Chat, trans
   splitter.setText(usePartialText(reference));
   const { closedBlocks, openBlock } = splitter;
   const isStreaming = openBlock !== undefined;
-  const replySeq = (events.at(-1)?.seq ?? 0) + 1;
+  const replySeq = getLastSeq(events) + 1;
 
   const folded = useMemo(() => {
     const rows = foldTimeline({ events, pendingRequests, queuedMessages, hasNewerEvents });

@@ -1,5 +1,5 @@
 import { AGENT_DESCRIPTORS, type AgentKind } from '@porthole/protocol';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from './SegmentedControl';
 
 interface AgentSelectorProps {
   agentKinds: readonly AgentKind[];

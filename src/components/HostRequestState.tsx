@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Skeleton, SkeletonBar } from '../../components/Skeleton';
-import { useConnectionStep } from '../../components/useConnectionStep';
-import { isOffline } from '../../connection/connectionState';
-import { describeConnection } from '../../connection/describeConnection';
-import type { AsyncResult } from '../../hooks/useAsyncResult';
-import { useConnection } from '../../hooks/useHosts';
-import { SPACING } from '../../theme';
+import { isOffline } from '../connection/connectionState';
+import { describeConnection } from '../connection/describeConnection';
+import type { AsyncResult } from '../hooks/useAsyncResult';
+import { useConnection } from '../hooks/useHosts';
+import { SPACING } from '../theme';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Skeleton, SkeletonBar } from './Skeleton';
+import { useConnectionStep } from './useConnectionStep';
 
 const SKELETON_WIDTHS = ['62%', '45%', '86%', '54%', '72%', '48%'] as const;
 
-interface RequestStateProps {
+interface HostRequestStateProps {
   hostId: string;
   /** What is being loaded, such as "the changes". */
   subject: string;
@@ -19,7 +19,7 @@ interface RequestStateProps {
 }
 
 /** Shows why a request has no data yet: it is loading, it failed, or the host is offline. */
-export function RequestState({ hostId, subject, result }: RequestStateProps) {
+export function HostRequestState({ hostId, subject, result }: HostRequestStateProps) {
   const connection = useConnection(hostId);
   const connectionStep = useConnectionStep(hostId, connection);
 
