@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import {
+  attachImage,
   getComposer,
   openChat,
   pressButton,
@@ -58,17 +59,15 @@ function createFaultScene(
   });
 }
 
-/** Attaches a screenshot of a part of the page. */
-async function attachImage(page: Page): Promise<void> {
-  const buffer = await page.screenshot({ clip: { x: 0, y: 40, width: 320, height: 240 } });
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Attach images');
-  await (await fileChooser).setFiles({ name: 'screenshot.png', mimeType: 'image/png', buffer });
-  await page.getByLabel('Remove image 1').waitFor();
+async function attachScreenshot(page: Page): Promise<void> {
+  await attachImage(
+    page,
+    await page.screenshot({ clip: { x: 0, y: 40, width: 320, height: 240 } }),
+  );
 }
 
 async function sendImage(page: Page): Promise<void> {
-  await attachImage(page);
+  await attachScreenshot(page);
   await sendMessage(page, 'The heading is cut off here.');
 }
 
@@ -125,7 +124,7 @@ export const CHAT_SCENES: Scene[] = [
     await waitForText(page, 'Send now');
   }),
   createScene('chat-long-draft', IDLE_CHAT, async page => {
-    await attachImage(page);
+    await attachScreenshot(page);
     await getComposer(page).fill('One more line of a long draft\n'.repeat(40));
   }),
   createScene('chat-image', IDLE_CHAT, async page => {

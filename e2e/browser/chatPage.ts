@@ -10,8 +10,15 @@ export function getComposer(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Message' });
 }
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return getButton(page, name).click();
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  const button = getButton(page, name);
+  // `click` would wait too, but it scrolls at each retry, which can move the button during the press.
+  await button.and(page.getByRole('button', { disabled: false })).waitFor();
+  await button.click();
 }
 
 export async function sendMessage(page: Page, text: string): Promise<void> {
@@ -22,10 +29,6 @@ export async function sendMessage(page: Page, text: string): Promise<void> {
 export async function selectMenuAction(page: Page, title: string): Promise<void> {
   await pressButton(page, 'Chat options');
   await page.getByRole('menuitem', { name: title }).click();
-}
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true }).last();
 }
 
 /** Finds text in the conversation, and not in the header or in Chats. */

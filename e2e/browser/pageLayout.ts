@@ -1,7 +1,8 @@
 import type { Locator, Page } from 'playwright-core';
-import { getButton, getComposer } from './chatPage';
+import { vi } from 'vitest';
+import { getButton, getComposer, getTimelineText } from './chatPage';
 
-const SCROLL_STEP = 500;
+const WAIT_OPTIONS = { timeout: 60_000 };
 
 export async function getBox(element: Locator) {
   const box = await element.boundingBox();
@@ -27,21 +28,27 @@ export async function isInChatView(element: Locator): Promise<boolean> {
   );
 }
 
-/** Scrolls what is in the middle of the window; a negative `distance` scrolls up. */
-export async function scrollBy(page: Page, distance: number): Promise<void> {
-  const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
-  await page.mouse.move(width / 2, height / 2);
-  await page.mouse.wheel(0, distance);
-  await waitForFrames(page);
-}
-
-/** Waits for the frame that applies an input event, and for the one that shows the app's reaction. */
+/** Waits for the frame that reports a change to the app, and for the one that shows its reaction. */
 export async function waitForFrames(page: Page): Promise<void> {
   await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
-/** Scrolls the chat up in steps, as a finger would, until `element` is in view. */
-export async function scrollUpTo(element: Locator): Promise<void> {
-  while (!(await isInChatView(element))) await scrollBy(element.page(), -SCROLL_STEP);
+/** Unlike a wheel event, this has taken effect when it resolves. */
+export async function scrollChatUp(page: Page, distance: number): Promise<void> {
+  await page.getByTestId('timeline').evaluate((list, top) => {
+    list.scrollTop -= top;
+  }, distance);
+  await waitForFrames(page);
+}
+
+/** Waits until a text of the chat that matches `pattern` is in view, and returns it. */
+export function findTextInView(page: Page, pattern: RegExp): Promise<Locator> {
+  return vi.waitUntil(async () => {
+    for (const text of await getTimelineText(page, pattern).allInnerTexts()) {
+      const element = getTimelineText(page, text);
+      if (await isInChatView(element)) return element;
+    }
+    return undefined;
+  }, WAIT_OPTIONS);
 }

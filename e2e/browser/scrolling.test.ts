@@ -9,7 +9,7 @@ import { test } from './browserTest';
 import { getButton, getTimelineText, openChat, pressButton, sendMessage } from './chatPage';
 import { openProjectChat, startComputer, startSandbox, startTurn } from './computer';
 import { addHost, browseDirectories } from './formPage';
-import { getBox, isInChatView, scrollBy, scrollUpTo, waitForFrames } from './pageLayout';
+import { findTextInView, getBox, isInChatView, scrollChatUp, waitForFrames } from './pageLayout';
 
 const CHAT_TITLE = 'Long history';
 
@@ -57,7 +57,7 @@ test('a long chat opens at its end and follows a new reply', async ({ launchApp 
 test('the jump button returns to the end', async ({ launchApp }) => {
   const page = await launchApp();
   await openLongChat(page);
-  await scrollUpTo(getTimelineText(page, 'Reply 540'));
+  await scrollChatUp(page, 2000);
 
   await pressButton(page, 'Jump to the end');
 
@@ -68,12 +68,8 @@ test('an earlier page does not move the text in view', async ({ launchApp }) => 
   const page = await launchApp();
   const resumeDaemon = await suspendDaemon(await openLongChat(page));
   const spinner = page.getByLabel('Loading earlier messages');
-  await scrollUpTo(spinner);
-  await scrollBy(page, -1000);
-  const replyText = await getTimelineText(page, /^Reply \d+$/)
-    .first()
-    .innerText();
-  const reply = getTimelineText(page, replyText);
+  while (!(await isInChatView(spinner))) await scrollChatUp(page, 100_000);
+  const reply = await findTextInView(page, /^Reply \d+$/);
   const { y } = await getBox(reply);
 
   resumeDaemon();
@@ -93,10 +89,10 @@ test('text that streams below does not move the text in view', async ({ launchAp
   await startTurn(page, computer, 'List the tables', [
     { type: 'pausedText', text: formatParagraphs('Table', 60) },
   ]);
-  await getTimelineText(page, 'Table 1').waitFor();
-  const route = getTimelineText(page, 'Route 40');
-  await scrollUpTo(route);
+  await findTextInView(page, /^Table 1$/);
+  await scrollChatUp(page, 800);
   await getButton(page, 'Jump to the end').waitFor();
+  const route = await findTextInView(page, /^Route \d+$/);
   const { y } = await getBox(route);
 
   await computer.host.model.releaseStreams();
@@ -127,10 +123,15 @@ test('a directory with 10,000 subdirectories scrolls to its last one', async ({ 
   const page = await launchApp();
   await addHost(page, sandbox);
   await browseDirectories(page, 'runs');
-  await getButton(page, 'run-1').waitFor();
+  await getButton(page, 'run-1').hover();
 
-  const lastRow = getButton(page, 'run-10000');
-  while (!(await lastRow.isVisible())) await scrollBy(page, 1_000_000);
+  // The list's height is an estimate, which grows as its rows are measured.
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 1_000_000);
+      return getButton(page, 'run-10000').isVisible();
+    })
+    .toBe(true);
 
   expect(await page.getByRole('button', { name: /^run-/ }).count()).toBeLessThan(100);
 });

@@ -4,7 +4,15 @@ import BottomSheet, {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, use, useEffect, useEffectEvent, useId, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -41,28 +49,20 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
   if (!isOpen) return null;
   return (
     <Portal>
-      <FooterContext key={portalKey} value={sheetProps.footer}>
-        <OpenSheet {...sheetProps} />
-      </FooterContext>
+      <OpenSheet key={portalKey} {...sheetProps} />
     </Portal>
   );
 }
 
 function SheetFooter(props: BottomSheetFooterProps) {
-  const styles = useStyles();
-  const paddingBottom = useBottomInset() + SPACING.sm;
-  return (
-    <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom }]}>{use(FooterContext)}</View>
-    </BottomSheetFooter>
-  );
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
 }
 
 function OpenSheet({ onDismiss, title, footer, children }: Omit<SheetProps, 'isOpen'>) {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top + SPACING.sm;
-  const bottomInset = useBottomInset();
-  const paddingBottom = (footer ? 0 : bottomInset) + SPACING.sm;
+  const bottomPadding = useBottomInset() + SPACING.sm;
+  const [footerHeight, setFooterHeight] = useState(0);
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - FORM_WIDTH) / 2);
 
   useSheetRegistration();
@@ -78,8 +78,18 @@ function OpenSheet({ onDismiss, title, footer, children }: Omit<SheetProps, 'isO
     return () => subscription.remove();
   }, []);
 
+  const footerView = footer ? (
+    <View
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: bottomPadding }]}
+    >
+      {footer}
+    </View>
+  ) : null;
+  const paddingBottom = footer ? footerHeight + SPACING.sm : bottomPadding;
+
   return (
-    <>
+    <FooterContext value={footerView}>
       <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
         <Pressable role="button" aria-label="Dismiss" onPress={onDismiss} style={styles.backdrop} />
       </Animated.View>
@@ -102,10 +112,7 @@ function OpenSheet({ onDismiss, title, footer, children }: Omit<SheetProps, 'isO
           handleIndicatorStyle={styles.handle}
           footerComponent={footer ? SheetFooter : undefined}
         >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            enableFooterMarginAdjustment={Boolean(footer)}
-          >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
               {title !== undefined && (
                 <AppText role="heading" variant="headline" color="heading" style={styles.title}>
@@ -117,7 +124,7 @@ function OpenSheet({ onDismiss, title, footer, children }: Omit<SheetProps, 'isO
           </BottomSheetScrollView>
         </BottomSheet>
       </Animated.View>
-    </>
+    </FooterContext>
   );
 }
 
