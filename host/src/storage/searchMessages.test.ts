@@ -50,6 +50,12 @@ test.each(['match', 'ma'])('returns the newest results for %s, up to the limit',
   );
 });
 
+test('finds an old match behind many newer messages with the same letters in another order', async () => {
+  const database = await createDatabase(['abcdef', ...Array(80).fill('defabc')]);
+
+  expect(await searchMessages(database, 'abcdef')).toMatchObject([{ seq: 1 }]);
+});
+
 test('finds a two-character query in the oldest and the newest of thousands of messages', async () => {
   const database = await createDatabase(['ok', ...Array(5000).fill('no'), 'ok']);
 

@@ -24,16 +24,32 @@ interface ScanStep {
   matchingIdsJson: string;
 }
 
+/**
+ * Matches the messages in which the trigrams that tile `query` are close together. The query as a phrase
+ * would be exact, but reads the index entries of every overlapping trigram, which is three times slower.
+ */
+function formatCandidateQuery(query: string): string {
+  const characters = [...query];
+  const phrases: string[] = [];
+  for (let offset = 0; offset < characters.length; offset += TRIGRAM_LENGTH) {
+    const end = Math.min(offset + TRIGRAM_LENGTH, characters.length);
+    const trigram = characters.slice(end - TRIGRAM_LENGTH, end).join('');
+    // A quoted FTS5 string has no syntax other than its doubled quotes.
+    phrases.push(`"${trigram.replaceAll('"', '""')}"`);
+  }
+  return `NEAR(${phrases.join(' ')}, ${characters.length})`;
+}
+
 function findIdsInIndex(database: Database.Database, query: string): number[] {
-  // A quoted FTS5 string has no syntax other than its doubled quotes.
-  const phrase = `"${query.replaceAll('"', '""')}"`;
-  return database
-    .prepare<[string], number>(
-      `SELECT rowid FROM message_index WHERE message_index MATCH ?
-       ORDER BY rowid DESC LIMIT ${MAX_SEARCH_RESULT_COUNT}`,
-    )
-    .pluck()
-    .all(phrase);
+  const selectCandidates = database.prepare<[string], { id: number; text: string }>(
+    'SELECT rowid AS id, text FROM message_index WHERE message_index MATCH ? ORDER BY rowid DESC',
+  );
+  const ids: number[] = [];
+  for (const { id, text } of selectCandidates.iterate(formatCandidateQuery(query))) {
+    if (createSearchExcerpt(text, query)) ids.push(id);
+    if (ids.length === MAX_SEARCH_RESULT_COUNT) break;
+  }
+  return ids;
 }
 
 /** SQLite's own functions fold ASCII only, so each combination of cases is searched for. */
@@ -50,13 +66,13 @@ function listSpellings(query: string): string[] {
 async function findIdsByScan(database: Database.Database, query: string): Promise<number[]> {
   const spellings = listSpellings(query);
   const isMatch = spellings.map(() => 'instr(text, ?)').join(' OR ');
-  // A bound number is a REAL, which FTS5 does not use to seek.
+  // FTS5 keeps the text in this ordinary table, which is faster to scan than the virtual one.
   const selectStep = database.prepare<unknown[], ScanStep>(
     `SELECT min(id) AS oldestId,
        json_group_array(id ORDER BY id DESC) FILTER (WHERE ${isMatch}) AS matchingIdsJson
      FROM (
-       SELECT rowid AS id, text FROM message_index WHERE rowid < CAST(? AS INTEGER)
-       ORDER BY rowid DESC LIMIT ${MESSAGES_PER_SCAN_STEP}
+       SELECT id, c0 AS text FROM message_index_content WHERE id < ?
+       ORDER BY id DESC LIMIT ${MESSAGES_PER_SCAN_STEP}
      )`,
   );
 
