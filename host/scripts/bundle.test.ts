@@ -1,10 +1,10 @@
 import { execFile } from 'node:child_process';
-import { copyFile, writeFile } from 'node:fs/promises';
+import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { createTestDirectory } from '../../dev/host/testFixtures';
-import { bundleHost } from './bundle.js';
+import { bundleHost, RELEASE_SOURCES } from './bundle.js';
 
 async function runScript(path: string): Promise<string> {
   return (await promisify(execFile)(process.execPath, [path])).stdout;
@@ -32,4 +32,18 @@ test('a rebuild keeps the chunks that an earlier build loads lazily', async () =
     'first\n',
     'second\n',
   ]);
+});
+
+// `import { z } from 'zod'` keeps all of zod, which every command would then parse. `import * as z` does not.
+test('the release build leaves out the unused parts of zod', async () => {
+  const outputDirectory = await createTestDirectory();
+  await bundleHost({ ...RELEASE_SOURCES, outputDirectory, entryName: 'porthole' });
+
+  const chunkDirectory = join(outputDirectory, 'chunks');
+  const chunkNames = await readdir(chunkDirectory);
+  const chunks = await Promise.all(
+    chunkNames.map(name => readFile(join(chunkDirectory, name), 'utf8')),
+  );
+
+  expect(chunks.some(chunk => chunk.includes('zod/v4/locales/de.js'))).toBe(false);
 });

@@ -4,6 +4,12 @@ import { version } from '../package.json';
 
 export const HOST_VERSION = version;
 
+/**
+ * Keeps V8's young generation from growing by tens of megabytes while replies stream. Other commands
+ * run without it, because any V8 flag invalidates Node's built-in code cache and so slows a start.
+ */
+export const DAEMON_NODE_FLAG = '--max-semi-space-size=1';
+
 /** Where this build of the session manager and the user's state are. */
 export interface Installation {
   entryPath: string;

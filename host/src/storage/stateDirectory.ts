@@ -1,6 +1,6 @@
 import { chmodSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
-import type { Installation } from '../installation';
+import { DAEMON_NODE_FLAG, type Installation } from '../installation';
 import { quoteForShell } from '../shellQuoting';
 
 const OWNER_ONLY_MODE = 0o700;
@@ -14,7 +14,10 @@ export function createStateDirectory({ stateDirectory }: Installation): void {
 /** Writes the script that the app runs. It holds absolute paths, since SSH gives no interactive `PATH`. */
 export function writeLauncher(installation: Installation): void {
   const { launcherPath, entryPath } = installation;
-  const script = `#!/bin/sh\nexec ${quoteForShell(process.execPath)} ${quoteForShell(entryPath)} "$@"\n`;
+  const script = `#!/bin/sh
+if [ "$1" = daemon ]; then node_flag=${DAEMON_NODE_FLAG}; else node_flag=; fi
+exec ${quoteForShell(process.execPath)} $node_flag ${quoteForShell(entryPath)} "$@"
+`;
   const temporaryPath = `${launcherPath}.${process.pid}`;
 
   createStateDirectory(installation);
