@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import {
   type HostClient,
   MAX_PAGE_BYTES,
-  MAX_PAGE_EVENT_COUNT,
+  FIRST_PAGE_EVENT_COUNT,
   MAX_REQUEST_LINE_BYTES,
   MAX_STEP_DETAIL_BYTES,
 } from '@porthole/protocol';
@@ -66,7 +66,7 @@ test('opening a chat of 20,000 events transfers only the newest page', async () 
 
   const page = await client.subscribeSession({ sessionId, afterSeq: 0 });
 
-  expect(page.events).toHaveLength(MAX_PAGE_EVENT_COUNT);
+  expect(page.events).toHaveLength(FIRST_PAGE_EVENT_COUNT);
   expect(page.events.at(-1)).toMatchObject({ text: 'Reply 20000' });
   expect(page.hasOlderEvents).toBe(true);
 });

@@ -6,6 +6,8 @@ export const MAX_REQUEST_LINE_BYTES = 2048 * KIBIBYTE;
 export const MAX_MESSAGE_TEXT_BYTES = 256 * KIBIBYTE;
 export const MAX_ATTACHMENT_COUNT = 10;
 export const MAX_PAGE_EVENT_COUNT = 200;
+/** For a chat that has nothing cached, whose screen is empty until this page has arrived. */
+export const FIRST_PAGE_EVENT_COUNT = 100;
 export const MAX_PAGE_BYTES = 256 * KIBIBYTE;
 export const MAX_EVENT_TEXT_BYTES = 256 * KIBIBYTE;
 export const MAX_STEP_DETAIL_BYTES = 256 * KIBIBYTE;

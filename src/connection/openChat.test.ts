@@ -166,7 +166,7 @@ describe('paging', () => {
   test('loads older pages back to the first event', async () => {
     const { app, computer, chat } = await openLongChat();
 
-    for (let pageIndex = 0; pageIndex < 4; pageIndex += 1) await app.actions.loadOlderEvents(chat);
+    for (let pageIndex = 0; pageIndex < 5; pageIndex += 1) await app.actions.loadOlderEvents(chat);
 
     expect(app.getTranscript(chat).events).toEqual(computer.readEvents());
     expect(app.getTranscript(chat).hasOlderEvents).toBe(false);
@@ -189,11 +189,11 @@ describe('paging', () => {
   });
 
   test('pages forward from a search hit until it joins the end', async () => {
-    const { app, computer, chat } = await openLongChat(600);
+    const { app, computer, chat } = await openLongChat(700);
 
     await app.actions.loadNewerEvents(chat);
 
-    expect(app.getTranscript(chat).events).toEqual(computer.readEvents().slice(549));
+    expect(app.getTranscript(chat).events).toEqual(computer.readEvents().slice(649));
     expect(app.getTranscript(chat).hasNewerEvents).toBe(false);
   });
 

@@ -1,6 +1,6 @@
 import { hasErrorCode, HostError } from '../errors';
 import { isRequestEvent, type RequestEvent, type SessionEvent, type TextEvent } from '../events';
-import { assertWithinLimit, MAX_PAGE_EVENT_COUNT } from '../limits';
+import { assertWithinLimit, FIRST_PAGE_EVENT_COUNT, MAX_PAGE_EVENT_COUNT } from '../limits';
 import type { HostNotification, MethodParams, MethodResult, StepDetail } from '../methods';
 import { type EventPage, readEventPage } from './eventPaging';
 import { getEventPlainText } from './eventText';
@@ -66,6 +66,7 @@ export class SessionLog {
     const page = this.readPage({
       afterSeq: isAheadOfHost ? 0 : afterSeq,
       beforeSeq: record.seq + 1,
+      limit: afterSeq === 0 ? FIRST_PAGE_EVENT_COUNT : MAX_PAGE_EVENT_COUNT,
     });
     const firstSeq = page.events[0]?.seq ?? record.seq + 1;
     return {

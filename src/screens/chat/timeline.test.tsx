@@ -148,10 +148,10 @@ describe('scrolling', () => {
   });
 
   test('to the start loads the earlier messages', async () => {
-    await openIdleChat({ history: createReplies(210) });
+    await openIdleChat({ history: createReplies(110) });
     expect(screen.getByLabelText('Loading earlier messages')).toBeOnTheScreen();
 
-    await scrollTimeline({ rowIndex: 0, rowCount: 202 });
+    await scrollTimeline({ rowIndex: 0, rowCount: 102 });
 
     await waitFor(() => expect(screen.queryByLabelText('Loading earlier messages')).toBeNull());
   });
