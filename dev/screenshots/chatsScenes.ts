@@ -5,7 +5,9 @@ import type { Scene } from './scene';
 
 async function selectSwipeAction(page: Page, title: string, label: string): Promise<void> {
   await swipeLeft(getChatRow(page, title));
-  await page.getByRole('button', { name: label, exact: true }).click();
+  const action = page.getByRole('button', { name: label, exact: true });
+  await action.click();
+  await action.waitFor({ state: 'hidden' });
 }
 
 async function searchFor(page: Page, query: string): Promise<void> {

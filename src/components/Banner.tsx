@@ -35,7 +35,7 @@ export function Banner({ tone = 'neutral', icon, title, message, action, style }
         </View>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <AppText variant="subhead" weight="semibold" color={color} isCentered>
+            <AppText variant="subhead" weight="semibold" color={color}>
               {action.label}
             </AppText>
           </Touchable>

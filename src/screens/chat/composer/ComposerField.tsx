@@ -1,5 +1,11 @@
-import type { ComponentRef, ReactNode, Ref } from 'react';
-import { Platform, TextInput, useWindowDimensions, View } from 'react-native';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import {
+  Platform,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Icon } from '../../../components/Icon';
 import { Spinner } from '../../../components/Spinner';
@@ -16,8 +22,9 @@ import {
 } from '../../../theme';
 
 /** With this cap, the header, the field and the keyboard fit together in a 568-point window. */
-const MAX_WINDOW_FRACTION = 0.24;
+const MAX_WINDOW_FRACTION = 0.18;
 const ACTION_CIRCLE_SIZE = 38;
+const INPUT_VERTICAL_PADDING = 11;
 
 interface ComposerFieldProps {
   inputRef: Ref<ComponentRef<typeof TextInput>>;
@@ -45,12 +52,27 @@ function useSendsOnEnter(): boolean {
   return Platform.OS === 'android' && isSplit && !isSoftKeyboardVisible;
 }
 
+/** Text that has wrapped moves above the buttons. It stays there until it is cleared, or it would jump back and forth. */
+function useStackedLayout(text: string) {
+  const { fontScale } = useWindowDimensions();
+  const [isStacked, setIsStacked] = useState(false);
+  if (isStacked && text === '') setIsStacked(false);
+
+  function handleInputLayout({ nativeEvent }: LayoutChangeEvent) {
+    const textHeight = nativeEvent.layout.height - 2 * INPUT_VERTICAL_PADDING;
+    if (textHeight > 1.5 * TYPOGRAPHY.body.lineHeight * fontScale) setIsStacked(true);
+  }
+
+  return { isStacked, handleInputLayout };
+}
+
 export function ComposerField(props: ComposerFieldProps) {
   const { text, action, canSend, isAttaching, onSend } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
   const sendsOnEnter = useSendsOnEnter();
+  const { isStacked, handleInputLayout } = useStackedLayout(text);
   const isStop = action === 'stop';
   const isActionDisabled = !isStop && !canSend;
 
@@ -62,7 +84,7 @@ export function ComposerField(props: ComposerFieldProps) {
           aria-label="Attach images"
           disabled={isAttaching}
           onPress={props.onAttach}
-          style={styles.button}
+          style={[styles.button, styles.attachButton]}
         >
           {isAttaching ? <Spinner size={18} /> : <Icon name="add" size={26} />}
         </Touchable>
@@ -83,13 +105,14 @@ export function ComposerField(props: ComposerFieldProps) {
           onSubmitEditing={() => canSend && onSend()}
           onChangeText={props.onChangeText}
           onSelectionChange={({ nativeEvent }) => props.onCaretMove(nativeEvent.selection.end)}
-          style={[styles.input, { maxHeight }]}
+          onLayout={handleInputLayout}
+          style={[styles.input, isStacked && styles.stackedInput, { maxHeight }]}
         />
         <Touchable
           aria-label={isStop ? 'Stop' : 'Send'}
           disabled={isActionDisabled}
           onPress={isStop ? props.onStop : onSend}
-          style={styles.button}
+          style={[styles.button, styles.actionButton]}
         >
           <View style={[styles.actionCircle, isActionDisabled && styles.disabledCircle]}>
             <Icon name={isStop ? 'stop' : 'arrow-up'} size={isStop ? 15 : 21} color="onPrimary" />
@@ -106,23 +129,31 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.input,
     boxShadow: SHADOWS.floating,
   },
-  row: { flexDirection: 'row', alignItems: 'flex-end', padding: SPACING.xs },
+  row: { minHeight: MIN_TARGET_SIZE, margin: SPACING.xs, justifyContent: 'center' },
+  attachButton: { left: 0 },
+  actionButton: { right: 0 },
   button: {
+    position: 'absolute',
+    bottom: 0,
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
   input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'center',
-    paddingTop: 11,
-    paddingBottom: 11,
-    paddingLeft: 0,
-    paddingRight: SPACING.xs,
+    marginHorizontal: MIN_TARGET_SIZE,
+    paddingTop: INPUT_VERTICAL_PADDING,
+    paddingBottom: INPUT_VERTICAL_PADDING,
+    paddingHorizontal: 0,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
+  },
+  stackedInput: {
+    marginHorizontal: SPACING.md,
+    marginTop: SPACING.md,
+    marginBottom: MIN_TARGET_SIZE,
+    paddingTop: 0,
+    paddingBottom: 0,
   },
   actionCircle: {
     width: ACTION_CIRCLE_SIZE,

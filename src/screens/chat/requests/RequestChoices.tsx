@@ -19,7 +19,7 @@ interface RequestChoicesProps {
 }
 
 export function RequestChoices({ request, isDetailComplete }: RequestChoicesProps) {
-  const { reference, onTypeAnswer } = useTimelineContext();
+  const { reference, startFollowing, onTypeAnswer } = useTimelineContext();
   const { answerRequest } = useActions();
   const { triggerHaptic } = useServices();
   const { showError } = useFeedback();
@@ -39,6 +39,7 @@ export function RequestChoices({ request, isDetailComplete }: RequestChoicesProp
     setIsSubmitting(true);
     try {
       await answerRequest(reference, { requestSeq: request.seq, selectedChoiceNumbers });
+      startFollowing();
     } catch (error) {
       showError(error);
       setIsSubmitting(false);

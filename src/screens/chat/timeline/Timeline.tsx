@@ -43,10 +43,10 @@ export function Timeline(props: TimelineProps) {
     controls.startFollowing();
   }, [endRequestCount, showLatestEvents, reference, controls]);
 
-  const { stopFollowing } = controls;
+  const { startFollowing, stopFollowing } = controls;
   const context = useMemo(
-    () => ({ reference, streamedReply, expandedKeys, stopFollowing, onTypeAnswer }),
-    [reference, streamedReply, expandedKeys, stopFollowing, onTypeAnswer],
+    () => ({ reference, streamedReply, expandedKeys, startFollowing, stopFollowing, onTypeAnswer }),
+    [reference, streamedReply, expandedKeys, startFollowing, stopFollowing, onTypeAnswer],
   );
 
   // The list must not open on the activity line alone, before the messages above it have loaded.

@@ -8,6 +8,8 @@ export interface TimelineContextValue {
   streamedReply: { readonly text: string };
   /** Kept outside the rows, because the list recycles them. */
   expandedKeys: Set<string>;
+  /** Scrolls to the end, and keeps it in view as the agent continues. */
+  startFollowing(): void;
   /** Keeps the list still while content that the user opened grows. */
   stopFollowing(): void;
   /** Asks the composer for a typed answer to, or a note on, a request. */
