@@ -5,9 +5,9 @@ import type { Scene } from './scene';
 
 async function selectSwipeAction(page: Page, title: string, label: string): Promise<void> {
   await swipeLeft(getChatRow(page, title));
-  const action = page.getByRole('button', { name: label, exact: true });
-  await action.click();
-  await action.waitFor({ state: 'hidden' });
+  const getAction = (name: string) => page.getByRole('button', { name, exact: true });
+  await getAction(label).click();
+  await getAction('Mute').waitFor({ state: 'hidden' });
 }
 
 async function searchFor(page: Page, query: string): Promise<void> {
