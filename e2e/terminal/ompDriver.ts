@@ -1,19 +1,16 @@
-import pWaitFor from 'p-wait-for';
 import { ompFixture } from '../contract/ompFixture';
 import type { TerminalDriver } from './terminalDriver';
 import type { TmuxTerminal } from './tmuxTerminal';
+import { waitUntil } from './waitUntil';
 
 /** OMP ignores Enter until it has started, so a command without effect is submitted until the composer clears. */
 async function waitUntilSubmitEnabled(terminal: TmuxTerminal): Promise<void> {
   await terminal.submitText('/fast status');
-  await pWaitFor(
-    async () => {
-      const isInComposer = (await terminal.readScreen()).includes('╰─ /fast status');
-      if (isInComposer) await terminal.pressKeys(['Enter']);
-      return !isInComposer;
-    },
-    { timeout: 90_000, interval: 250 },
-  );
+  await waitUntil(async () => {
+    const isInComposer = (await terminal.readScreen()).includes('╰─ /fast status');
+    if (isInComposer) await terminal.pressKeys(['Enter']);
+    return !isInComposer;
+  }, 250);
 }
 
 export const ompDriver: TerminalDriver = {

@@ -2,12 +2,10 @@ import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import pWaitFor from 'p-wait-for';
 import { isProcessRunning, processTable } from '../../host/src/processes/processTable';
 import { terminateProcessTree } from '../../host/src/processes/processTree';
 import type { AgentHome } from '../contract/agentFixture';
-
-const WAIT_OPTIONS = { timeout: 60_000, interval: 100 };
+import { waitUntil } from './waitUntil';
 
 /** A program in a real terminal. */
 export interface TmuxTerminal {
@@ -65,7 +63,7 @@ export async function openTmuxTerminal(
     const isExpected = (screen: string) =>
       typeof expected === 'string' ? screen.includes(expected) : expected.test(screen);
     try {
-      await pWaitFor(async () => isExpected(await readScreen()), WAIT_OPTIONS);
+      await waitUntil(async () => isExpected(await readScreen()));
     } catch (error) {
       throw new Error(`expected ${expected} on the screen:\n${await readScreen()}`, {
         cause: error,
