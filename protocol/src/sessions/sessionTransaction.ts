@@ -13,7 +13,7 @@ type WithoutSeq<Event> = Event extends unknown ? Omit<Event, 'seq'> : never;
 export type TransactionOutput =
   { type: 'event'; event: SessionEvent } | { type: 'delta'; text: string };
 
-export function hasPendingAgentRequest(session: StoredSession): boolean {
+function hasPendingAgentRequest(session: StoredSession): boolean {
   return session.pendingRequests.some(request => request.kind !== 'picker');
 }
 
