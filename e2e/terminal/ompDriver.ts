@@ -11,6 +11,8 @@ async function waitUntilSubmitEnabled(terminal: TmuxTerminal): Promise<void> {
     if (isInComposer) await terminal.pressKeys(['Enter']);
     return !isInComposer;
   }, 250);
+  // Text that is pasted before the command has finished can be cleared with it.
+  await terminal.waitForScreen('Usage: /fast');
 }
 
 export const ompDriver: TerminalDriver = {
