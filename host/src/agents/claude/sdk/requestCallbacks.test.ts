@@ -25,7 +25,7 @@ function createCallbacks({ isDirectoryTrusted = false } = {}) {
   const emitUpdates = (newUpdates: AgentUpdate[]) => void updates.push(...newUpdates);
   const prompts = new PendingPrompts(emitUpdates);
   const callbacks = createRequestCallbacks(
-    { cwd: '/work/api', origin: 'app', isDirectoryTrusted, emitUpdates },
+    { cwd: '/code/api', origin: 'app', isDirectoryTrusted, emitUpdates },
     prompts,
   );
   const waitForRequest = () =>

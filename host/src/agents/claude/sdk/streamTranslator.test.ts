@@ -5,7 +5,7 @@ import { translateSdkMessage } from './streamTranslator';
 
 /** Messages arrive as JSON lines, so they can have any form whatever the SDK's types say. */
 function translateMessages(...messages: object[]) {
-  const conversation = new ConversationTranslator('/work/api', new TaskList());
+  const conversation = new ConversationTranslator('/code/api', new TaskList());
   return messages.flatMap(message =>
     translateSdkMessage(JSON.parse(JSON.stringify(message)), conversation),
   );
@@ -92,14 +92,14 @@ describe('replies', () => {
 
 describe('steps', () => {
   test('labels a file outside the working directory with its whole path', () => {
-    const updates = translateMessages(createCall('Read', { file_path: '/work/other/a.ts' }));
+    const updates = translateMessages(createCall('Read', { file_path: '/code/other/a.ts' }));
 
-    expect(updates).toMatchObject([{ step: { type: 'read', label: '/work/other/a.ts' } }]);
+    expect(updates).toMatchObject([{ step: { type: 'read', label: '/code/other/a.ts' } }]);
   });
 
   test('shows a created file as added lines', () => {
     const updates = translateMessages(
-      createCall('Write', { file_path: '/work/api/src/a.ts' }),
+      createCall('Write', { file_path: '/code/api/src/a.ts' }),
       createResult({ content: 'Created' }, { type: 'create', content: 'one\ntwo\n' }),
     );
 

@@ -6,7 +6,7 @@ import { HookServer } from './hookServer';
 
 const HOOK_INPUT = JSON.stringify({
   session_id: 'session',
-  cwd: '/work',
+  cwd: '/code',
   tool_name: 'Bash',
   tool_input: { command: 'make' },
 });

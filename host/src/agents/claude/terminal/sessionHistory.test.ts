@@ -8,7 +8,7 @@ import { createTestDirectory } from '../../../../../dev/host/testFixtures';
 import { getTranscriptPath } from '../claudeFiles';
 import { listRecentSessions, readHistory } from './sessionHistory';
 
-const CWD = '/work/api';
+const CWD = '/code/api';
 
 function formatMessage(type: string, content: unknown, fields: object = {}): string {
   const message = { content, model: 'claude-opus-5-6' };

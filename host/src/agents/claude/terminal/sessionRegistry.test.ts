@@ -13,7 +13,7 @@ async function listSessionIds(entryText: string): Promise<string[]> {
 }
 
 function formatEntry(fields: object): string {
-  return JSON.stringify({ pid: process.pid, sessionId: 'session', cwd: '/work', ...fields });
+  return JSON.stringify({ pid: process.pid, sessionId: 'session', cwd: '/code', ...fields });
 }
 
 test('lists the entry of a running process', async () => {

@@ -13,7 +13,7 @@ function createEntry(status: string, statusUpdatedAt: number): RegistryEntry {
     pid: 1,
     identity,
     sessionId: 'session',
-    cwd: '/work',
+    cwd: '/code',
     startedAt: 0,
     status,
     waitingFor,
@@ -28,7 +28,7 @@ function createDialogs(entry = createEntry('waiting', HOOK_START_MS)) {
   async function connectHook() {
     const finish = vi.fn();
     const { signal } = new AbortController();
-    const ask = { ...CALL, cwd: '/work', suggestions: [] };
+    const ask = { ...CALL, cwd: '/code', suggestions: [] };
     const finished = dialogs.handleHook({
       agentSessionId: 'session',
       ask,

@@ -36,7 +36,7 @@ async function writeRegistryEntry(context: AgentContext, entryFields: object): P
     procStart: String((await processTable.findProcess(process.pid))?.startTime),
     startedAt: Date.now(),
     sessionId: 'session',
-    cwd: '/work',
+    cwd: '/code',
     entrypoint: 'cli',
     ...entryFields,
   });
@@ -44,7 +44,7 @@ async function writeRegistryEntry(context: AgentContext, entryFields: object): P
 
 function createOptions(updates: AgentUpdate[] = []): ExistingSessionOptions {
   return {
-    cwd: '/work',
+    cwd: '/code',
     agentSessionId: 'session',
     permissionMode: 'default',
     origin: 'terminal',
@@ -68,7 +68,7 @@ async function attachRegisteredSession(context: AgentContext) {
 /** Attaches to a session whose last turn ended at `TURN_END_MS`. */
 async function attachSession(entryFields: object) {
   const context = await createContext();
-  await writeJsonLine(getTranscriptPath(context, '/work', 'session'), {
+  await writeJsonLine(getTranscriptPath(context, '/code', 'session'), {
     type: 'system',
     subtype: 'turn_duration',
     timestamp: new Date(TURN_END_MS).toISOString(),
