@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { HostError } from './errors';
 
 export const AGENT_KINDS = ['claude', 'codex', 'omp'] as const;
 export const agentKindSchema = z.enum(AGENT_KINDS);
@@ -42,6 +43,14 @@ export const AGENT_DESCRIPTORS: Record<AgentKind, AgentDescriptor> = {
     formatFileMention: path => `@${quoteIfSpaced(path)}`,
   },
 };
+
+export function createNotInstalledError(kind: AgentKind): HostError {
+  const { name, installCommand } = AGENT_DESCRIPTORS[kind];
+  return new HostError(
+    'agent_not_installed',
+    `${name} isn’t installed on this computer. Install it with “${installCommand}”.`,
+  );
+}
 
 export const modelSchema = z.object({
   value: z.string(),

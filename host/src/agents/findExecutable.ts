@@ -1,4 +1,4 @@
-import { AGENT_DESCRIPTORS, type AgentKind, HostError } from '@porthole/protocol';
+import { type AgentKind, createNotInstalledError } from '@porthole/protocol';
 import which from 'which';
 import type { AgentContext } from './agentContext';
 
@@ -18,10 +18,5 @@ export async function findExecutable(
 export async function getAgentExecutable(context: SearchContext, kind: AgentKind): Promise<string> {
   const executablePath = await findExecutable(context, kind);
   if (executablePath) return executablePath;
-
-  const { name, installCommand } = AGENT_DESCRIPTORS[kind];
-  throw new HostError(
-    'agent_not_installed',
-    `${name} isn’t installed on this computer. Install it with “${installCommand}”.`,
-  );
+  throw createNotInstalledError(kind);
 }

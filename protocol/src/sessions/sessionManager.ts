@@ -1,4 +1,4 @@
-import { AGENT_DESCRIPTORS, AGENT_KINDS, type AgentKind } from '../agents';
+import { AGENT_KINDS, type AgentKind, createNotInstalledError } from '../agents';
 import { HostError } from '../errors';
 import { MAX_TITLE_LENGTH } from '../limits';
 import type { HostNotification, MethodParams } from '../methods';
@@ -283,11 +283,7 @@ export class SessionManager {
   private async loadInstalledAdapter(agent: AgentKind): Promise<AgentAdapter> {
     const adapter = await this.loadAdapter(agent);
     if (await adapter.isInstalled()) return adapter;
-    const { name, installCommand } = AGENT_DESCRIPTORS[agent];
-    throw new HostError(
-      'agent_not_installed',
-      `${name} isn’t installed on this computer. Install it with “${installCommand}”.`,
-    );
+    throw createNotInstalledError(agent);
   }
 
   private async resolveTrustedDirectory(
