@@ -7,7 +7,10 @@ const NATIVE_CONNECT_TIMEOUT_MS = CONNECT_TIMEOUT_MS + 2000;
 
 type WriteCallback = (error?: Error | null) => void;
 
-/** A react-native-tcp-socket connection as a stream. ssh2 discards writes to anything else. */
+/**
+ * A react-native-tcp-socket connection as a stream, since ssh2 discards writes to anything else.
+ * On Android, `write` or `setNoDelay` on a closed socket throws in native code and ends the app.
+ */
 export class TcpSocketStream extends Duplex {
   connecting = true;
   private readonly socket = new TcpSocket.Socket();
@@ -17,7 +20,6 @@ export class TcpSocketStream extends Duplex {
     this.socket.on('connect', () => this.handleConnect());
     this.socket.on('data', chunk => this.push(chunk));
     this.socket.on('error', error => this.destroy(error));
-    // The library closes the native socket at `end`, so no write may follow that event either.
     this.socket.on('end', () => this.handleClose());
     this.socket.on('close', () => this.handleClose());
     this.socket.connect({ host: address, port, connectTimeout: NATIVE_CONNECT_TIMEOUT_MS });
@@ -26,10 +28,15 @@ export class TcpSocketStream extends Duplex {
   /** The native socket is never paused, because SSH's channel windows already bound the inflow. */
   override _read(): void {}
 
-  /** Joins the packets that queued up during the previous write into one native call. */
-  override _writev(writes: { chunk: Buffer }[], callback: WriteCallback): void {
+  /**
+   * ssh2 writes a packet in three parts. Waiting for each native acknowledgement would hold the
+   * later parts until the JavaScript thread is idle. The native queue keeps their order, and a
+   * failed write also emits `error`.
+   */
+  override _write(chunk: Buffer, _encoding: BufferEncoding, callback: WriteCallback): void {
     if (this.socket.destroyed) return callback(new Error('the socket is closed'));
-    this.socket.write(Buffer.concat(writes.map(({ chunk }) => chunk)), undefined, callback);
+    this.socket.write(chunk);
+    callback();
   }
 
   override _final(callback: WriteCallback): void {
@@ -43,14 +50,15 @@ export class TcpSocketStream extends Duplex {
   }
 
   private handleConnect(): void {
-    // On Android, `setNoDelay` throws in native code for a destroyed socket.
-    if (this.destroyed) return;
+    if (this.socket.destroyed) return;
     this.socket.setNoDelay(true);
     this.connecting = false;
     this.emit('connect');
   }
 
   private handleClose(): void {
+    // The library closes the native socket at `end`, but does not set `destroyed`.
+    this.socket.destroy();
     // The last bytes can hold the server's reason for disconnecting, so they are read first.
     if (this.readableLength === 0) this.destroy();
     else this.once('end', () => this.destroy()).push(null);
