@@ -14,8 +14,8 @@ type AuthenticatorOptions = Pick<
 };
 
 /**
- * Chooses the authentication requests of one login. The credential is sent once and no other method
- * follows a rejection, because servers ban addresses after repeated failures.
+ * Chooses the authentication requests of one login. No request follows a rejection, because servers
+ * ban addresses after repeated failures.
  */
 export class Authenticator {
   private readonly options: AuthenticatorOptions;
@@ -35,9 +35,7 @@ export class Authenticator {
     // `none` signs in to Tailscale SSH, and makes other servers list their methods.
     if (allowedMethods === null) return { type: 'none', username };
     if (!this.credential) return this.createCredentialRequest(allowedMethods);
-
-    const needsSecondFactor = isPartialSuccess && allowedMethods.includes('keyboard-interactive');
-    if (needsSecondFactor) return this.createInteractiveRequest();
+    if (isPartialSuccess) return this.createSecondFactorRequest(allowedMethods);
     throw new SshError('authentication_failed', `the server rejected the login of ${username}`);
   }
 
@@ -61,6 +59,22 @@ export class Authenticator {
     throw new SshError(
       'authentication_failed',
       `credential method is ${credential.method}, but the server allows ${allowedMethods.join(', ')}`,
+    );
+  }
+
+  private async createSecondFactorRequest(
+    allowedMethods: AuthenticationType[],
+  ): Promise<AnyAuthMethod> {
+    // PAM can ask again for a password that the server has just accepted.
+    this.hasSentPassword = false;
+    if (allowedMethods.includes('keyboard-interactive')) return this.createInteractiveRequest();
+    if (allowedMethods.includes('password')) {
+      const [password = ''] = await this.askUser('', [{ prompt: 'Password:', echo: false }]);
+      return { type: 'password', username: this.options.username, password };
+    }
+    throw new SshError(
+      'authentication_failed',
+      `the server also requires ${allowedMethods.join(' or ')}`,
     );
   }
 
