@@ -1,16 +1,9 @@
 import type { ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
-import {
-  createRpcClient,
-  type HostClient,
-  HostError,
-  type HostNotification,
-} from '@porthole/protocol';
+import { createRpcClient, type HostClient, HostError } from '@porthole/protocol';
 
 export interface HostConnection {
   client: HostClient;
-  /** Every notification so far. */
-  notifications: HostNotification[];
   /** The `porthole connect` process. */
   child: ChildProcessWithoutNullStreams;
   /** Resolves when that process has ended. */
@@ -21,7 +14,6 @@ export interface HostConnection {
 /** Runs an RPC client over a `porthole connect` process, and resolves after the handshake. */
 export function openHostConnection(child: ChildProcessWithoutNullStreams): Promise<HostConnection> {
   return new Promise((resolve, reject) => {
-    const notifications: HostNotification[] = [];
     let errorOutput = '';
 
     const {
@@ -30,7 +22,7 @@ export function openHostConnection(child: ChildProcessWithoutNullStreams): Promi
       close: closeClient,
     } = createRpcClient({
       writeText: text => child.stdin.write(text),
-      onHandshake: () => resolve({ client, notifications, child, closed, close }),
+      onHandshake: () => resolve({ client, child, closed, close }),
     });
     const closed = once(child, 'close').then(() => {
       const error = new HostError('connection_closed', `porthole connect ended: ${errorOutput}`);
@@ -44,7 +36,6 @@ export function openHostConnection(child: ChildProcessWithoutNullStreams): Promi
       return closed;
     }
 
-    client.addNotificationListener(notification => notifications.push(notification));
     child.stdout.setEncoding('utf8').on('data', receiveText);
     child.stderr.setEncoding('utf8').on('data', chunk => (errorOutput += chunk));
     child.stdin.on('error', () => closeClient());

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { HostClient } from '@porthole/protocol';
-import { expect, onTestFinished, test } from 'vitest';
-import { createTestHost } from '../../dev/host/testHost';
+import { expect, test } from 'vitest';
+import { createHostForTest } from '../../dev/host/testFixtures';
 import { openHostClient } from '../../dev/ssh/openHostClient';
 import { startOpenSshFixture } from './openSshFixture';
 
@@ -11,8 +11,7 @@ const DIRECTORY_NAME = "it's $HOME [x] 日本";
 
 /** Starts sshd in front of an installed session manager, whose daemon the first connect starts. */
 async function startComputer(shell: string) {
-  const host = await createTestHost();
-  onTestFinished(host.dispose);
+  const host = await createHostForTest();
   const { connect } = await startOpenSshFixture({ shell, homeDirectory: host.homeDirectory });
   return {
     homeDirectory: host.homeDirectory,

@@ -1,9 +1,10 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { appendFile, mkdir, mkdtemp, readFile, realpath, rm, writeFile } from 'node:fs/promises';
+import { appendFile, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createServer, type Socket } from 'node:net';
-import { tmpdir, userInfo } from 'node:os';
+import { userInfo } from 'node:os';
 import path from 'node:path';
+import { createTemporaryDirectory } from '../../dev/host/testHost';
 import { listenOnLoopback } from '../../dev/ssh/loopback';
 import { startNetworkProxy } from '../../dev/ssh/networkProxy';
 import { findProgram, formatSessionScript, formatSshdConfig } from './sshdConfig';
@@ -52,7 +53,7 @@ export interface OpenSshServer {
 export async function startOpenSshServer(
   options: OpenSshServerOptions = {},
 ): Promise<OpenSshServer> {
-  const directory = await realpath(await mkdtemp(path.join(tmpdir(), 'sshd-')));
+  const directory = await createTemporaryDirectory();
   const homeDirectory = options.homeDirectory ?? path.join(directory, 'home');
   const configPath = path.join(directory, 'sshd_config');
   const logPath = path.join(directory, 'sshd.log');

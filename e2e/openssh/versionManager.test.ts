@@ -3,8 +3,8 @@ import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { AGENT_KINDS } from '@porthole/protocol';
-import { expect, onTestFinished, test } from 'vitest';
-import { createTestHost } from '../../dev/host/testHost';
+import { expect, test } from 'vitest';
+import { createHostForTest } from '../../dev/host/testFixtures';
 import { openHostClient } from '../../dev/ssh/openHostClient';
 import { startOpenSshFixture } from './openSshFixture';
 
@@ -29,8 +29,7 @@ async function installVersionManager(homeDirectory: string): Promise<string> {
 }
 
 test('runs the agents with a Node that only an interactive shell has on its PATH', async () => {
-  const host = await createTestHost({ agents: 'real' });
-  onTestFinished(host.dispose);
+  const host = await createHostForTest({ agents: 'real' });
   const nodePath = await installVersionManager(host.homeDirectory);
   // `start` writes this Node into the launcher. The daemon is then stopped, as by a reboot.
   const env = { ...host.environment, PATH: path.dirname(nodePath) };

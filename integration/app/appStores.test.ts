@@ -1,35 +1,15 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { expect, onTestFinished, test, vi } from 'vitest';
-import { startSandboxHost } from '../../dev/sandbox/sandboxHost';
-import { createNodeSshClient } from '../../dev/ssh/nodeSshClient';
-import { createMemoryServices } from '../../dev/standIns/memoryServices';
+import { expect, test, vi } from 'vitest';
 import { getChatKey } from '../../src/chat/chat';
-import { createHostFormValues } from '../../src/connection/hostForm';
-import { createAppStores } from '../../src/stores/createAppStores';
+import { startSandboxApp } from './sandboxApp';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 
-/** Opens a new chat through the app's stores, the real SSH client and the real daemon. */
 async function openSandboxChat() {
-  const sandbox = await startSandboxHost({ delayFactor: 0 });
-  const stores = createAppStores(createMemoryServices({ sshClient: createNodeSshClient() }));
-  onTestFinished(async () => {
-    await stores.stop();
-    await sandbox.stop();
-  });
-  await stores.start();
-
+  const { sandbox, stores, hostId } = await startSandboxApp();
   const { actions } = stores;
-  const { address, port, username, password, homeDirectory } = sandbox;
-  const values = { ...createHostFormValues(), address, port: String(port), username, password };
-  const hostId = await actions.saveHost(values);
-  await vi.waitUntil(() => stores.keyReviews.getState().length > 0, WAIT_OPTIONS);
-  actions.answerHostKeyReview(true);
-  const isConnected = () => stores.connections.getState()[hostId]?.status === 'connected';
-  await vi.waitUntil(isConnected, WAIT_OPTIONS);
-
-  const workingDirectory = homeDirectory;
+  const workingDirectory = sandbox.homeDirectory;
   const chat = await actions.createChat({ hostId, agentKind: 'claude', workingDirectory });
   actions.openChat(chat);
   const getTranscript = () => stores.transcripts.getState()[getChatKey(chat)];
@@ -92,7 +72,6 @@ test.each([
   const { launcherPath } = sandbox.sessionManager;
   const script = await readFile(launcherPath, 'utf8');
   await writeFile(launcherPath, breakScript(script));
-  onTestFinished(() => writeFile(launcherPath, script));
 
   actions.reconnectHost(chat.hostId);
 

@@ -12,7 +12,7 @@ const AGENT_DELAY_FACTOR = 0.2;
 
 function getItem<Item>(items: Item[], index: number): Item {
   const item = items[index % items.length];
-  if (item === undefined) throw new Error(`index ${index} names no item`);
+  if (item === undefined) throw new Error(`items is empty, so index ${index} has no item`);
   return item;
 }
 
@@ -30,7 +30,7 @@ async function finishWork(client: HostClient, sessionId: string): Promise<void> 
 }
 
 class FaultSimulation {
-  /** How often each thing happened, by name. */
+  /** The number of faults, answers and events, by name. */
   readonly counts: Record<string, number> = {};
   readonly devices: SimulatedDevice[] = [];
   private readonly chats: ChatRecord[] = [];
@@ -88,7 +88,7 @@ class FaultSimulation {
     const hostEvents = await listAllEvents(client, chat.sessionId);
     expectCompleteLog(hostEvents, chat);
     hostEvents.forEach(event =>
-      this.count(`event: ${'status' in event ? event.status : event.kind}`),
+      this.incrementCount(`event: ${'status' in event ? event.status : event.kind}`),
     );
 
     for (const device of this.devices) {
@@ -137,12 +137,13 @@ class FaultSimulation {
     if (requestSeq === undefined) return;
     const attempt = device.answerRequest(requestSeq, choiceNumber).then(
       () => {
-        this.count('answer: acknowledged');
+        this.incrementCount('answer: acknowledged');
         chat.acknowledgedAnswers.push({ requestSeq, choiceNumber });
       },
       (error: unknown) => {
-        if (hasErrorCode(error, 'request_not_pending')) this.count('answer: refused');
-        else if (hasErrorCode(error, 'connection_closed')) this.count('answer: connection lost');
+        if (hasErrorCode(error, 'request_not_pending')) this.incrementCount('answer: refused');
+        else if (hasErrorCode(error, 'connection_closed'))
+          this.incrementCount('answer: connection lost');
         else this.answerErrors.push(error);
       },
     );
@@ -150,16 +151,16 @@ class FaultSimulation {
   }
 
   private async injectFault(name: FaultName, device: SimulatedDevice): Promise<void> {
-    this.count(`fault: ${name}`);
+    this.incrementCount(`fault: ${name}`);
     await (name === 'killDaemon' ? this.sandbox.sessionManager.killDaemon() : device[name]());
   }
 
-  private count(name: string): void {
+  private incrementCount(name: string): void {
     this.counts[name] = (this.counts[name] ?? 0) + 1;
   }
 }
 
-/** Plays `plan` against a new daemon and checks the outcome. Resolves to how often each thing happened. */
+/** Plays `plan` against a new daemon and checks the outcome. Resolves to the counts. */
 export async function runFaultSimulation(
   size: SimulationSize,
   plan: Round[],

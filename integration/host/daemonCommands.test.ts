@@ -14,9 +14,9 @@ async function markDaemonAsOutdated({ daemonRecordPath }: TestHost): Promise<voi
 }
 
 async function startBusyHost() {
-  const started = await startHostWithSession();
-  await sendPrompt(started.client, started.sessionId, 'test:hang', 'working');
-  return started;
+  const fixture = await startHostWithSession();
+  await sendPrompt(fixture.client, fixture.sessionId, 'test:hang', 'working');
+  return fixture;
 }
 
 test('start runs the daemon and prints its status', async () => {

@@ -107,12 +107,12 @@ async function startInhibitedTurn() {
   const script = `#!/bin/sh\ntouch '${markerPath}'\ncat\nrm -f '${markerPath}'\n`;
   await writeFile(join(binDirectory, 'systemd-inhibit'), script, { mode: 0o755 });
   await writeFile(join(binDirectory, 'caffeinate'), script, { mode: 0o755 });
-  const started = await startHostWithSession({
+  const fixture = await startHostWithSession({
     environment: { PATH: `${binDirectory}:/usr/bin:/bin` },
   });
-  await sendPrompt(started.client, started.sessionId, 'test:hang', 'working');
+  await sendPrompt(fixture.client, fixture.sessionId, 'test:hang', 'working');
   await expect.poll(() => existsSync(markerPath)).toBe(true);
-  return { ...started, isSleepInhibited: () => existsSync(markerPath) };
+  return { ...fixture, isSleepInhibited: () => existsSync(markerPath) };
 }
 
 test('inhibits sleep until the running turn ends', async () => {

@@ -1,9 +1,10 @@
-import { readdir } from 'node:fs/promises';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { formatDetachedSleepCommand, waitForPidFile } from '../../dev/host/pidFiles';
 import {
   createHostForTest,
+  createSession,
   getPendingRequestSeq,
   listAllEvents,
   sendPrompt,
@@ -104,4 +105,25 @@ test('sendMessage is idempotent across a restart', async () => {
   expect(await newClient.sendMessage(params)).toEqual(firstResult);
   const events = await listAllEvents(newClient, sessionId);
   expect(events.filter(event => event.role === 'user')).toHaveLength(1);
+});
+
+test('a chat whose directory was deleted before a restart says so', async () => {
+  const { host, client } = await startHostWithSession();
+  const directory = join(host.homeDirectory, 'project');
+  await mkdir(directory);
+  const sessionId = await createSession(client, directory);
+  await host.stopDaemon();
+  await rm(directory, { recursive: true });
+  const { client: newClient } = await host.connect();
+
+  await newClient.sendMessage({ sessionId, messageId: 'message', text: 'Hello' });
+
+  await expect
+    .poll(() => listAllEvents(newClient, sessionId))
+    .toContainEqual(
+      expect.objectContaining({
+        severity: 'error',
+        text: expect.stringContaining(`The folder ${directory} doesn’t exist`),
+      }),
+    );
 });

@@ -226,6 +226,17 @@ describe.each([
     expect(results.map(({ sessionId }) => sessionId)).toEqual([newer.sessionId, older.sessionId]);
   });
 
+  test('finds no message of a deleted chat', async () => {
+    const query = randomUUID();
+    const { client, sessionId } = await openChat();
+    await sendPrompt(client, sessionId, query);
+    expect((await client.searchMessages({ query })).results).toMatchObject([{ sessionId }]);
+
+    await client.deleteSession({ sessionId });
+
+    expect((await client.searchMessages({ query })).results).toEqual([]);
+  });
+
   test.each<[string, (client: HostClient, sessionId: string) => Promise<unknown>]>([
     ['session_not_found', client => client.listEvents({ sessionId: 'missing' })],
     ['directory_not_found', client => createSession(client, '~/missing')],

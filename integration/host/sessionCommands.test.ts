@@ -15,14 +15,14 @@ import {
 
 /** Starts `events --follow` on a session with one finished turn, and waits for its first output. */
 async function startFollowing() {
-  const started = await startHostWithSession();
-  await sendPrompt(started.client, started.sessionId, 'test:echo stored');
-  const child = started.host.spawnCommand(['events', started.sessionId, '--follow']);
+  const fixture = await startHostWithSession();
+  await sendPrompt(fixture.client, fixture.sessionId, 'test:echo stored');
+  const child = fixture.host.spawnCommand(['events', fixture.sessionId, '--follow']);
   let output = '';
   child.stdout.setEncoding('utf8').on('data', chunk => (output += chunk));
   const closed = once(child, 'close');
   await expect.poll(() => output).toContain('stored');
-  return { ...started, child, closed, getOutput: () => output };
+  return { ...fixture, child, closed, getOutput: () => output };
 }
 
 test('new starts a chat in a directory relative to the working directory', async () => {

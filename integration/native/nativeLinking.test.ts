@@ -1,10 +1,10 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
+import { createTestDirectory } from '../../dev/host/testFixtures';
 import { getProjectPath, PROJECT_ROOT } from './projectFiles';
 
 const CODEGEN_TIMEOUT_MS = 300_000;
@@ -62,8 +62,7 @@ describe('autolinking', () => {
 
 describe('codegen', { timeout: CODEGEN_TIMEOUT_MS }, () => {
   async function generateFileNames(platform: 'ios' | 'android'): Promise<string[]> {
-    const outputDirectory = await mkdtemp(path.join(tmpdir(), 'porthole-codegen-'));
-    onTestFinished(() => rm(outputDirectory, { recursive: true, force: true }));
+    const outputDirectory = await createTestDirectory();
     await runScript('scripts/generate-codegen-artifacts.js', [
       `--path=${PROJECT_ROOT}`,
       `--targetPlatform=${platform}`,

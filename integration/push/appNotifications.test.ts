@@ -1,46 +1,28 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createSession, sendPrompt } from '../../dev/host/testFixtures';
 import { ANDROID_REQUEST, IOS_REQUEST, startHarnessForTest } from '../../dev/push/testFixtures';
-import { startSandboxHost } from '../../dev/sandbox/sandboxHost';
-import { createNodeSshClient } from '../../dev/ssh/nodeSshClient';
-import { createMemoryServices } from '../../dev/standIns/memoryServices';
+import { createFakeLifecycle } from '../../dev/standIns/fakeLifecycle';
+import { createFakePushChannel } from '../../dev/standIns/fakePushChannel';
 import { RegistrationStore } from '../../host/src/notifications/registrationStore';
 import { openDatabase } from '../../host/src/storage/database';
-import { createHostFormValues } from '../../src/connection/hostForm';
 import type { PushToken } from '../../src/platform/pushChannel';
-import { createAppStores } from '../../src/stores/createAppStores';
+import { startSandboxApp } from '../app/sandboxApp';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 
 /** Connects the app's stores to the real daemon over SSH, and turns notifications on through the real relay. */
 async function startAppWithNotifications({ platform, token }: PushToken = IOS_REQUEST) {
   const { relay, providers } = await startHarnessForTest();
-  const sandbox = await startSandboxHost({ delayFactor: 0 });
-  const services = createMemoryServices({
-    sshClient: createNodeSshClient(),
+  const lifecycle = createFakeLifecycle();
+  const pushChannel = createFakePushChannel();
+  pushChannel.token = { platform, token };
+  const { sandbox, stores, hostId } = await startSandboxApp({
+    lifecycle,
+    pushChannel,
     defaultRelayUrl: relay.url,
   });
-  services.pushChannel.token = { platform, token };
-  const stores = createAppStores(services);
-  onTestFinished(async () => {
-    await stores.stop();
-    await sandbox.stop();
-  });
-  await stores.start();
-
   const { actions } = stores;
-  const { address, port, username, password, sessionManager } = sandbox;
-  const hostId = await actions.saveHost({
-    ...createHostFormValues(),
-    address,
-    port: String(port),
-    username,
-    password,
-  });
-  await vi.waitUntil(() => stores.keyReviews.getState().length > 0, WAIT_OPTIONS);
-  actions.answerHostKeyReview(true);
-  const getConnectionStatus = () => stores.connections.getState()[hostId]?.status;
-  await vi.waitUntil(() => getConnectionStatus() === 'connected', WAIT_OPTIONS);
+  const { sessionManager } = sandbox;
 
   const database = openDatabase(sessionManager.databasePath);
   onTestFinished(() => void database.close());
@@ -52,14 +34,15 @@ async function startAppWithNotifications({ platform, token }: PushToken = IOS_RE
   const { client } = await sessionManager.connect();
   const chat = { hostId, chatId: await createSession(client) };
   return {
-    ...services,
+    lifecycle,
+    pushChannel,
     stores,
     actions,
     client,
     chat,
     providers,
     getRegistration,
-    getConnectionStatus,
+    getConnectionStatus: () => stores.connections.getState()[hostId]?.status,
     waitForDelivery: () => vi.waitUntil(() => providers.deliveries[0], WAIT_OPTIONS),
     listTexts: () => providers.deliveries.map(({ payload }) => payload.text),
   };

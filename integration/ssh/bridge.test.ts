@@ -1,8 +1,6 @@
-import { mkdtemp, realpath, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { createTestDirectory } from '../../dev/host/testFixtures';
 import { serveConfinedSftp } from '../../dev/sandbox/confinedSftp';
 import { type SshBridge, startSshBridge } from '../../dev/ssh/bridgeServer';
 import { createBridgeSshClient } from '../../dev/ssh/bridgeSshClient';
@@ -42,8 +40,7 @@ test('carries the input, output and exit code of a command', async () => {
 });
 
 test('carries a file in both directions, with progress', async () => {
-  const directory = await realpath(await mkdtemp(path.join(tmpdir(), 'bridge-')));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = await createTestDirectory();
   const { target } = await startSshFixture({
     serveSession: session => session.on('sftp', accept => serveConfinedSftp(accept(), directory)),
   });

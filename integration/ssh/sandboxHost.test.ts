@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { createTestDirectory } from '../../dev/host/testFixtures';
 import { type SandboxHost, startSandboxHost } from '../../dev/sandbox/sandboxHost';
 import { createNodeSshClient } from '../../dev/ssh/nodeSshClient';
 import { openHostClient } from '../../dev/ssh/openHostClient';
@@ -64,14 +64,8 @@ test('stores an upload in its home directory', async () => {
 });
 
 describe('outside its home directory', () => {
-  async function createOutsideDirectory(): Promise<string> {
-    const directory = await mkdtemp(path.join(tmpdir(), 'outside-'));
-    onTestFinished(() => rm(directory, { recursive: true }));
-    return directory;
-  }
-
   test('refuses an upload to a parent directory', async () => {
-    const outsidePath = path.join(await createOutsideDirectory(), 'photo.jpg');
+    const outsidePath = path.join(await createTestDirectory(), 'photo.jpg');
 
     const result = upload(path.relative(sandbox.homeDirectory, outsidePath));
 
@@ -80,7 +74,7 @@ describe('outside its home directory', () => {
   });
 
   test('refuses a download through a symbolic link', async () => {
-    const outsideDirectory = await createOutsideDirectory();
+    const outsideDirectory = await createTestDirectory();
     await writeFile(path.join(outsideDirectory, 'notes.txt'), 'private');
     await symlink(outsideDirectory, path.join(sandbox.homeDirectory, 'link'));
 

@@ -1,9 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, readFile, realpath, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { readFile } from 'node:fs/promises';
 import ssh2, { type AuthContext } from 'ssh2';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { createTestDirectory } from '../../../dev/host/testFixtures';
 import { serveConfinedSftp } from '../../../dev/sandbox/confinedSftp';
 import { createConnectOptions, runCommand } from '../../../dev/ssh/sshTestDriver';
 import type { SshConnectOptions } from '../../../src/ssh/sshClient';
@@ -85,8 +84,7 @@ test('decodes characters that arrive one byte a packet', async () => {
 });
 
 test('uploads a file of many packets', async () => {
-  const directory = await realpath(await mkdtemp(path.join(tmpdir(), 'phone-')));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = await createTestDirectory();
   const { target } = await startSshFixture({
     serveSession: session => session.on('sftp', accept => serveConfinedSftp(accept(), directory)),
   });
