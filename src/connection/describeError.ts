@@ -1,4 +1,9 @@
-import { getErrorMessage, HostError, type HostErrorCode } from '@porthole/protocol';
+import {
+  getErrorMessage,
+  HostError,
+  type HostErrorCode,
+  QUEUE_LIMIT_NAME,
+} from '@porthole/protocol';
 import { SshError, type SshErrorCode } from '../ssh/sshError';
 import { StorageError, type StorageErrorCode } from '../storage/documents';
 import { ConnectionError } from './connectionState';
@@ -34,7 +39,10 @@ const SSH_ERROR_TEXTS: Record<SshErrorCode, string> = {
 const HOST_ERROR_TEXTS: Record<HostErrorCode, string | ((error: HostError) => string)> = {
   invalid_request: error => `The computer refused the request: ${error.message}`,
   unknown_method: 'Update Porthole on the computer to use this.',
-  limit_exceeded: error => `That is too large: ${error.message}.`,
+  limit_exceeded: ({ details, message }) =>
+    details.limitName === QUEUE_LIMIT_NAME
+      ? `${details.limit} messages are already queued. Withdraw one, or retry when the agent has taken one.`
+      : `That is too large: ${message}.`,
   session_not_found: 'This chat no longer exists on the computer.',
   session_busy: 'The agent is still working. Stop it or let it finish first.',
   request_not_pending: 'That was already answered or cancelled.',

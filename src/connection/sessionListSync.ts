@@ -1,5 +1,5 @@
 import type { HostClient, HostNotification, Session } from '@porthole/protocol';
-import { type ChatReference, getChatKey, isChatKeyOfHost } from '../chat/chat';
+import type { ChatReference } from '../chat/chat';
 import { createListenerSet } from '../platform/listenerSet';
 import type { AppData } from '../storage/appData';
 import { setEntry } from '../storage/recordStore';
@@ -21,6 +21,7 @@ function applyNotification(sessions: Session[], { method, params }: HostNotifica
 export function createSessionListSync({ data, pool, reportError }: SessionListSyncOptions) {
   const stateListeners = createListenerSet<{ chat: ChatReference; session: Session }>();
   const removalListeners = createListenerSet<ChatReference>();
+  const listListeners = createListenerSet<{ hostId: string; sessions: Session[] }>();
 
   function getSessions(hostId: string): Session[] {
     return data.sessions.getState()[hostId] ?? [];
@@ -85,10 +86,7 @@ export function createSessionListSync({ data, pool, reportError }: SessionListSy
       const sessions = await fetchSessions(link.client);
       if (pool.getOpenLink(hostId) !== link) return;
       storeSessions(hostId, sessions, { isPolled: true });
-      const chatKeys = new Set(sessions.map(({ id }) => getChatKey({ hostId, chatId: id })));
-      await data.messageCache.removeChats(
-        chatKey => isChatKeyOfHost(chatKey, hostId) && !chatKeys.has(chatKey),
-      );
+      listListeners.emitValue({ hostId, sessions });
     } catch (error) {
       reportError(error);
     }
@@ -118,6 +116,8 @@ export function createSessionListSync({ data, pool, reportError }: SessionListSy
     },
     onSessionStateChange: stateListeners.addListener,
     onSessionRemoved: removalListeners.addListener,
+    /** Reports each complete list from a host, which the cached list is not always. */
+    onSessionsListed: listListeners.addListener,
   };
 }
 export type SessionListSync = ReturnType<typeof createSessionListSync>;
