@@ -7,8 +7,8 @@ import {
 } from '@porthole/protocol';
 import { createSearchExcerpt } from '@porthole/protocol/sessions';
 import type Database from 'better-sqlite3';
+import { createCandidateQuery, TRIGRAM_LENGTH } from './candidateQuery';
 
-const TRIGRAM_LENGTH = 3;
 const MESSAGES_PER_SCAN_STEP = 2000;
 
 interface MessageRow {
@@ -24,28 +24,12 @@ interface ScanStep {
   matchingIdsJson: string;
 }
 
-/**
- * Matches the messages in which the trigrams that tile `query` are close together. The query as a phrase
- * would be exact, but reads the index entries of every overlapping trigram, which is three times slower.
- */
-function formatCandidateQuery(query: string): string {
-  const characters = [...query];
-  const phrases: string[] = [];
-  for (let offset = 0; offset < characters.length; offset += TRIGRAM_LENGTH) {
-    const end = Math.min(offset + TRIGRAM_LENGTH, characters.length);
-    const trigram = characters.slice(end - TRIGRAM_LENGTH, end).join('');
-    // A quoted FTS5 string has no syntax other than its doubled quotes.
-    phrases.push(`"${trigram.replaceAll('"', '""')}"`);
-  }
-  return `NEAR(${phrases.join(' ')}, ${characters.length})`;
-}
-
 function findIdsInIndex(database: Database.Database, query: string): number[] {
   const selectCandidates = database.prepare<[string], { id: number; text: string }>(
     'SELECT rowid AS id, text FROM message_index WHERE message_index MATCH ? ORDER BY rowid DESC',
   );
   const ids: number[] = [];
-  for (const { id, text } of selectCandidates.iterate(formatCandidateQuery(query))) {
+  for (const { id, text } of selectCandidates.iterate(createCandidateQuery(database, query))) {
     if (createSearchExcerpt(text, query)) ids.push(id);
     if (ids.length === MAX_SEARCH_RESULT_COUNT) break;
   }
