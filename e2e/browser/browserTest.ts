@@ -11,7 +11,7 @@ interface BrowserFixtures {
   launchApp(options?: DevicePageOptions): Promise<Page>;
 }
 
-/** A test that fails on any uncaught error in the app, and leaves a picture of its last screen. */
+/** A test that fails on any uncaught error in the app, and saves a screenshot of its last screen. */
 export const test = baseTest.extend<BrowserFixtures>({
   browser: [
     // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
@@ -24,18 +24,17 @@ export const test = baseTest.extend<BrowserFixtures>({
   ],
   async launchApp({ browser, task }, use) {
     const pages: Page[] = [];
-    const uncaughtErrors: Error[] = [];
 
     await use(async (options = { seed: {} }) => {
       const page = await openDevicePage(browser, inject('previewUrl'), options);
-      page.on('pageerror', error => uncaughtErrors.push(error));
       pages.push(page);
       return page;
     });
 
-    const fileName = `${task.name.replace(/\W+/g, '-')}.png`;
+    const fileName = `${task.fullTestName.replace(/[^\p{L}\p{N}]+/gu, '-')}.png`;
     await pages.at(-1)?.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${fileName}` });
+    const errorsByPage = await Promise.all(pages.map(page => page.pageErrors({ filter: 'all' })));
     await Promise.all(pages.map(page => page.close()));
-    expect(uncaughtErrors).toEqual([]);
+    expect(errorsByPage.flat()).toEqual([]);
   },
 });

@@ -3,7 +3,7 @@ import { DEVICES } from '../../dev/preview/devices';
 import { test } from './browserTest';
 import { getButton, getComposer, getTimelineText, openChat } from './chatPage';
 import { type DevicePageOptions, relaunchApp } from './devicePage';
-import { getBox, isInChatView } from './pageLayout';
+import { getBox, isInChatView, waitForFrames } from './pageLayout';
 
 const EDGE_CASES: DevicePageOptions = { seed: { hosts: ['edgeCases'] } };
 const LONG_DRAFT = 'One more line\n'.repeat(40);
@@ -55,6 +55,7 @@ test('a 40-line draft leaves room for Send and the keyboard on a small phone', a
   await openChat(page, 'Wide content');
 
   await getComposer(page).fill(LONG_DRAFT);
+  await waitForFrames(page);
 
   const menuButton = await getBox(getButton(page, 'Chat options'));
   const composer = await getBox(getComposer(page));
@@ -71,5 +72,5 @@ test('a 40-line draft is still there after a relaunch', async ({ launchApp }) =>
   await relaunchApp(page);
   await openChat(page, 'Wide content');
 
-  expect(await getComposer(page).inputValue()).toBe(LONG_DRAFT);
+  await expect.poll(() => getComposer(page).inputValue()).toBe(LONG_DRAFT);
 });

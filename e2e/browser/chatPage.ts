@@ -14,6 +14,12 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true }).last();
 }
 
+export function listButtonLabels(page: Page, name: RegExp): Promise<(string | null)[]> {
+  return page
+    .getByRole('button', { name })
+    .evaluateAll(buttons => buttons.map(button => button.ariaLabel));
+}
+
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   const button = getButton(page, name);
   // `click` would wait too, but it scrolls at each retry, which can move the button during the press.

@@ -2,6 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import { onTestFinished } from 'vitest';
+import { createGitRepository } from '../../dev/host/gitRepository';
 import { type SandboxHost, startSandboxHost } from '../../dev/sandbox/sandboxHost';
 import type { AgentFixture } from '../contract/agentFixture';
 import { type AgentHost, startAgentHost } from '../contract/agentHost';
@@ -11,6 +12,12 @@ import { sendMessage, waitForTurnEnd } from './chatPage';
 import { addHost, startChat } from './formPage';
 
 export const PROJECT_NAME = 'storefront';
+
+export const COMMITTED_FILES = {
+  '.gitignore': 'build/\n',
+  'README.md': '# Storefront\n',
+  'src/config.ts': "export const host = 'localhost';\nexport const port = 80;\n",
+};
 
 /** OpenSSH in front of the shipped daemon and one real agent, whose model is a mock. */
 export interface Computer {
@@ -33,6 +40,13 @@ export async function serveHost(host: AgentHost): Promise<Computer> {
 
 export async function startComputer(fixture: AgentFixture): Promise<Computer> {
   return serveHost(await startAgentHost(fixture));
+}
+
+/** Starts a computer whose project is a git repository with a clean working tree. */
+export async function startComputerWithRepository(fixture: AgentFixture): Promise<Computer> {
+  const computer = await startComputer(fixture);
+  await createGitRepository(computer.projectDirectory, COMMITTED_FILES);
+  return computer;
 }
 
 /** Starts the host of `npm run dev`: the real daemon with the scripted agent. It stops when the test ends. */

@@ -1,17 +1,19 @@
 import { expect } from 'vitest';
 import { test } from './browserTest';
-import { approveRequest, openChat } from './chatPage';
+import { approveRequest, getComposer, openChat, pressButton } from './chatPage';
 import { getChatRow, swipeLeft } from './devicePage';
+import { advanceToLastWelcomePage } from './formPage';
+import { getBox } from './pageLayout';
 
 test('Continue leads through the welcome to the demo chats', async ({ launchApp }) => {
   const page = await launchApp({ seed: undefined });
 
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByLabel('Page 2 of 3').waitFor();
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Try demo' }).click();
+  await advanceToLastWelcomePage(page);
+  await pressButton(page, 'Try demo');
 
-  expect(await getChatRow(page, 'Fix login redirect').textContent()).toContain('Needs input');
+  await expect
+    .poll(() => getChatRow(page, 'Fix login redirect').textContent())
+    .toContain('Needs input');
 });
 
 test('an approval in Demo gets its reply without any network request', async ({ launchApp }) => {
@@ -32,11 +34,10 @@ test('an approval in Demo gets its reply without any network request', async ({ 
 
 test('swiping a row and pressing Pin moves the chat to the top', async ({ launchApp }) => {
   const page = await launchApp({ seed: { isDemoVisible: true } });
-  const getRowTop = async (title: string) =>
-    (await getChatRow(page, title).boundingBox())?.y ?? NaN;
+  const getRowTop = async (title: string) => (await getBox(getChatRow(page, title))).y;
 
   await swipeLeft(getChatRow(page, 'Update onboarding copy'));
-  await page.getByRole('button', { name: 'Pin', exact: true }).click();
+  await pressButton(page, 'Pin');
 
   await expect
     .poll(
@@ -51,9 +52,10 @@ test('a tablet in landscape lays the conversation out to the right of the list',
 }) => {
   const page = await launchApp({ seed: { isDemoVisible: true }, device: 'tablet' });
 
-  await getChatRow(page, 'Fix login redirect').click();
+  await openChat(page, 'Fix login redirect');
 
-  const composerBox = await page.getByLabel('Message', { exact: true }).boundingBox();
-  const rowBox = await getChatRow(page, 'Fix login redirect').boundingBox();
-  expect(composerBox?.x).toBeGreaterThan(rowBox ? rowBox.x + rowBox.width : Infinity);
+  const row = await getBox(getChatRow(page, 'Fix login redirect'));
+  await expect
+    .poll(async () => (await getBox(getComposer(page))).x)
+    .toBeGreaterThan(row.x + row.width);
 });

@@ -61,6 +61,8 @@ export function getChatRow(page: Page, title: string): Locator {
 
 /** Drags from the right edge of `element` to its left edge. */
 export async function swipeLeft(element: Locator): Promise<void> {
+  // Waits until the list has positioned its rows.
+  await element.hover();
   const box = await element.boundingBox();
   if (!box) throw new Error(`element ${element} is not visible`);
   const { mouse } = element.page();

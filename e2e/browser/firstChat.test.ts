@@ -16,7 +16,7 @@ import {
   waitForTurnEnd,
 } from './chatPage';
 import { openProjectChat, PROJECT_NAME, startComputer, startSandbox, startTurn } from './computer';
-import { addHost, saveHost, startChat } from './formPage';
+import { addHost, advanceToLastWelcomePage, saveHost, startChat } from './formPage';
 
 const COMMAND = 'echo "redirect fixed" > result.txt';
 const COMMAND_REPLY: ModelReply = { type: 'runCommands', commands: [COMMAND] };
@@ -26,9 +26,7 @@ test('a first launch leads to Claude Code running an approved command', async ({
   const resultPath = join(computer.projectDirectory, 'result.txt');
   const page = await launchApp({ seed: undefined });
 
-  await pressButton(page, 'Continue');
-  await page.getByLabel('Page 2 of 3').waitFor();
-  await pressButton(page, 'Continue');
+  await advanceToLastWelcomePage(page);
   await pressButton(page, 'Add host');
   await saveHost(page, computer.sshServer);
   await page.getByText(computer.sshServer.fingerprint).waitFor();

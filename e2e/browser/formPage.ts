@@ -18,6 +18,13 @@ export function fillField(page: Page, label: string, text: string): Promise<void
   return page.getByLabel(label, { exact: true }).fill(text);
 }
 
+export async function advanceToLastWelcomePage(page: Page): Promise<void> {
+  await pressButton(page, 'Continue');
+  await page.getByLabel('Page 2 of 3').waitFor();
+  await pressButton(page, 'Continue');
+  await page.getByLabel('Page 3 of 3').waitFor();
+}
+
 /** Fills in the open Host Editor and saves it, which opens Host Key Review. */
 export async function saveHost(page: Page, login: Login): Promise<void> {
   await fillField(page, 'Name', HOST_NAME);

@@ -23,7 +23,7 @@ test('a model that is made the default shows in the header and Settings, and get
   await pressButton(page, 'Back');
   await selectTab(page, 'Settings');
 
-  expect(await getButton(page, /^Default model/).textContent()).toContain('Sonnet');
+  await expect.poll(() => getButton(page, /^Default model/).textContent()).toContain('Sonnet');
   expect(computer.host.model.listRequests('Summarize the project')).toMatchObject([
     { model: expect.stringContaining('sonnet') },
   ]);
