@@ -3,7 +3,6 @@ import { getInstallation } from '../installation';
 import { hasSystemErrorCode } from '../systemErrors';
 import { runConnect } from './connectCommand';
 import { EXIT_FAILURE } from './exitCodes';
-import { printError } from './output';
 
 export interface CliOptions {
   /** The built entry file, which the launcher and the daemon's process run. */
@@ -36,7 +35,6 @@ export async function runCli(options: CliOptions): Promise<void> {
   try {
     await runCommand(options);
   } catch (error) {
-    printError(error);
-    process.exitCode = EXIT_FAILURE;
+    (await import('./reportFailure')).reportFailure(error);
   }
 }
