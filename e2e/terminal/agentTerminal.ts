@@ -34,6 +34,14 @@ export class AgentTerminal {
     ]);
   }
 
+  /** Starts a new session as a job of an interactive shell. After Ctrl-Z, Enter continues it. */
+  static async startAsShellJob(host: AgentHost, driver: TerminalDriver): Promise<AgentTerminal> {
+    const cwd = await host.sandbox.createProjectDirectory();
+    const command = [driver.fixture.executableName, ...driver.launchArguments].join(' ');
+    const script = `${command}; echo Suspended; read; fg`;
+    return AgentTerminal.open(host, driver, cwd, ['bash', '--norc', '-i', '-c', script]);
+  }
+
   /** Runs `porthole resume` for `chat`. */
   static resume(host: AgentHost, driver: TerminalDriver, chat: ChatDriver): Promise<AgentTerminal> {
     return AgentTerminal.open(host, driver, chat.directory, [

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 import type { AgentHost } from '../contract/agentHost';
+import type { ChatDriver } from '../contract/chatDriver';
 import { createContractTest } from '../contract/contractHost';
 import { getReceivedText, LONG_REPLY_TEXT } from '../contract/modelScript';
 import { writeTextFile } from '../contract/textFiles';
@@ -11,12 +12,16 @@ import { ompDriver } from './ompDriver';
 
 const test = createContractTest(() => startTerminalHost(ompDriver));
 
-/** Opens a terminal and waits until its extension has connected. */
-async function openChat(host: AgentHost) {
-  const terminal = await AgentTerminal.start(host, ompDriver);
+/** Waits until the terminal's extension has connected. */
+async function waitForControllableChat(terminal: AgentTerminal): Promise<ChatDriver> {
   const chat = await terminal.waitForChat();
   await expect.poll(async () => (await chat.getSession()).terminal?.acceptsPrompts).toBe(true);
-  return { terminal, chat };
+  return chat;
+}
+
+async function openChat(host: AgentHost) {
+  const terminal = await AgentTerminal.start(host, ompDriver);
+  return { terminal, chat: await waitForControllableChat(terminal) };
 }
 
 describe('prompts from the phone', () => {
@@ -57,6 +62,22 @@ describe('prompts from the phone', () => {
       'Count the syllables.',
     );
   });
+});
+
+test('fails a prompt to a suspended terminal, and gives the model only its retry', async ({
+  host,
+}) => {
+  const terminal = await AgentTerminal.startAsShellJob(host, ompDriver);
+  const chat = await waitForControllableChat(terminal);
+  await terminal.tmux.pressKeys(['C-z']);
+  await terminal.tmux.waitForScreen('Suspended');
+
+  await chat.runTurn('Deploy the site');
+  await terminal.tmux.pressKeys(['Enter']);
+  await chat.runTurn('Deploy the site');
+
+  expect(await chat.getErrorText()).toContain('suspended');
+  expect(host.model.listRequests('Deploy the site')).toHaveLength(1);
 });
 
 describe('slash commands from the phone', () => {
@@ -146,8 +167,7 @@ describe('when the daemon is unavailable', () => {
     await terminal.startCommand('Work without the daemon', 'touch created');
 
     await host.restartDaemon();
-    const chat = await terminal.waitForChat();
-    await expect.poll(async () => (await chat.getSession()).terminal?.acceptsPrompts).toBe(true);
+    const chat = await waitForControllableChat(terminal);
     await chat.approveRequest(await chat.waitForRequest());
 
     await expect.poll(() => existsSync(join(terminal.cwd, 'created'))).toBe(true);

@@ -69,6 +69,7 @@ export interface ExtensionApi {
 }
 
 export type ExtensionCommand =
+  | { type: 'ping' }
   | { type: 'prompt'; message: string }
   | { type: 'abort' }
   | { type: 'compact'; customInstructions?: string }
@@ -178,8 +179,11 @@ class DaemonLink {
   private async answerCommand(line: string): Promise<void> {
     let id: string | undefined;
     try {
-      const command: ExtensionCommand & { id: string } = JSON.parse(line);
+      const command: ExtensionCommand & { id: string; deadlineMs: number } = JSON.parse(line);
       id = command.id;
+      // The command waited in the socket while OMP was suspended, and the user may have repeated it.
+      if (Date.now() > command.deadlineMs)
+        throw new Error('OMP didn’t respond in time. Try again.');
       this.send({ type: 'response', id, success: true, data: await this.runCommand(command) });
     } catch (error) {
       this.send({
@@ -194,6 +198,8 @@ class DaemonLink {
   private runCommand(command: ExtensionCommand): unknown {
     const { api, context } = this;
     switch (command.type) {
+      case 'ping':
+        return undefined;
       case 'prompt':
         return api.sendUserMessage(command.message);
       case 'abort':

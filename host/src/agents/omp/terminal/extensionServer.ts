@@ -8,10 +8,17 @@ import { type ExtensionEvent, extensionEventSchema, helloSchema } from './extens
 import type { TerminalProcess } from './terminalProcesses';
 
 const MAX_LINE_BYTES = 16 * 1024 * 1024;
+/** The extension discards a command that it reads later than this. */
+const COMMAND_EXPIRY_MS = 10_000;
+/** Longer than `COMMAND_EXPIRY_MS`, so that a command cannot start after it was reported as failed. */
+const PING_TIMEOUT_MS = 11_000;
+const UNRESPONSIVE_MESSAGE =
+  'OMP’s terminal isn’t responding. If it was suspended with Ctrl-Z, run “fg” there, then try again.';
 
 /** The extension in one terminal, for the one session that it introduced. */
 export interface ExtensionConnection {
   terminal: TerminalProcess;
+  /** Rejects when the terminal does not start `command` in time, after which it never runs. */
   sendCommand(command: ExtensionCommand): Promise<unknown>;
   /** Events are dropped while this is unset; the transcript and `get_state` cover them. */
   onEvent?: (event: ExtensionEvent) => void;
@@ -20,6 +27,23 @@ export interface ExtensionConnection {
 interface ServerCallbacks {
   onChange(): void;
   onError(error: unknown): void;
+}
+
+/**
+ * A command can take a whole turn to finish, so the timeout applies to a ping behind it. The extension
+ * reads commands in order, and has therefore started `command` when it answers the ping.
+ */
+function sendExpiringCommand(channel: CommandChannel, command: ExtensionCommand): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const deadlineMs = Date.now() + COMMAND_EXPIRY_MS;
+    const timer = setTimeout(
+      () => reject(new HostError('agent_failed', UNRESPONSIVE_MESSAGE)),
+      PING_TIMEOUT_MS,
+    );
+    const clearTimer = () => clearTimeout(timer);
+    channel.sendCommand({ ...command, deadlineMs }).then(resolve, reject);
+    channel.sendCommand({ type: 'ping', deadlineMs }).then(clearTimer, clearTimer);
+  });
 }
 
 /** Accepts the extensions' connections on a Unix socket that only the user can reach. */
@@ -82,7 +106,7 @@ export class ExtensionServer {
         transcriptPath: hello.sessionFile,
         cwd: hello.cwd,
       },
-      sendCommand: command => channel.sendCommand(command),
+      sendCommand: command => sendExpiringCommand(channel, command),
     });
     this.callbacks.onChange();
   }
