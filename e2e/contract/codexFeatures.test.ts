@@ -156,6 +156,21 @@ describe('after Porthole’s daemon is killed', () => {
       .toEqual(expect.arrayContaining(['first', 'second']));
   });
 
+  test('cancels the card of a plan, and takes the answer as a message', async ({ host }) => {
+    const chat = await host.createChat({ permissionMode: codexFixture.planMode });
+    await chat.startTurn('Plan the import', [{ type: 'proposePlan', plan: '1. Parse the file' }]);
+    const request = await chat.waitForRequest();
+
+    await host.restartDaemon();
+    await expect.poll(() => chat.findAnswer(request)).toMatchObject({ outcome: 'cancelled' });
+    await chat.pickSetting('/permissions', 'ask');
+    await chat.runTurn('Go ahead with it');
+
+    expect(host.model.listRequests('Go ahead with it').at(-1)?.assistantTexts).toEqual([
+      expect.stringContaining('1. Parse the file'),
+    ]);
+  });
+
   test('shows the reply of a turn that ended in the meantime', async ({ host, chat }) => {
     await chat.startPausedTurn('Write while nobody looks', PAUSED_TEXT);
 
