@@ -57,7 +57,9 @@ test('a long chat opens at its end and follows a new reply', async ({ launchApp 
 test('the jump button returns to the end', async ({ launchApp }) => {
   const page = await launchApp();
   await openLongChat(page);
-  await scrollChatUp(page, 2000);
+  // A distance in pixels is not a number of rows, because unmeasured rows have estimated heights.
+  const earlierReplies = getTimelineText(page, /^Reply [1-4]\d\d$/);
+  while ((await earlierReplies.count()) === 0) await scrollChatUp(page, 1000);
 
   await pressButton(page, 'Jump to the end');
 

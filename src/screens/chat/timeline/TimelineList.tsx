@@ -49,6 +49,8 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
   const hasFocus = focusIndex >= 0;
   // A page that arrived during the scroll to `focusIndex` would shift that index.
   const [isPositioned, setIsPositioned] = useState(!hasFocus);
+  // For as long as it has an initial index, a new list returns to it, also from the user's scroll.
+  const [hasInitialIndex, setHasInitialIndex] = useState(!hasFocus);
 
   const canLoadPage =
     isPositioned && status === 'live' && !isLoadingPage && errorMessage === undefined;
@@ -90,9 +92,9 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        initialScrollIndex={hasFocus ? undefined : rows.length - 1}
+        initialScrollIndex={hasInitialIndex ? rows.length - 1 : undefined}
         initialScrollIndexParams={END_SCROLL_PARAMS}
-        onLoad={hasFocus ? revealFocusedRow : undefined}
+        onLoad={hasFocus ? revealFocusedRow : () => setHasInitialIndex(false)}
         onStartReached={canLoadPage && hasOlderEvents ? () => loadOlderEvents(reference) : null}
         onStartReachedThreshold={PAGING_THRESHOLD}
         onEndReached={canLoadPage && hasNewerEvents ? () => loadNewerEvents(reference) : null}
