@@ -1,7 +1,16 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { MIN_TARGET_SIZE, RADII, SPACING, TONE_COLORS, useTheme, type Tone } from '../theme';
+import {
+  MIN_TARGET_SIZE,
+  RADII,
+  SPACING,
+  TONE_COLORS,
+  useIsLargeText,
+  useTheme,
+  type Tone,
+} from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { LineMarker } from './LineMarker';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
@@ -16,12 +25,17 @@ interface BannerProps {
 /** A condition that lasts, with the user's next step. */
 export function Banner({ tone = 'neutral', icon, title, message, action, style }: BannerProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = tone === 'neutral' ? 'text' : TONE_COLORS[tone].text;
   return (
     <View style={[styles.banner, { backgroundColor: colors[TONE_COLORS[tone].fill] }, style]}>
-      <Icon name={icon} size={20} color={color} />
+      {!isLargeText && (
+        <LineMarker variant={title === undefined ? 'caption' : 'subhead'}>
+          <Icon name={icon} size={20} color={color} />
+        </LineMarker>
+      )}
       <View style={styles.content}>
-        <View accessible role="alert" style={styles.texts}>
+        <View accessible role="alert" style={[styles.texts, isLargeText && styles.fullWidthTexts]}>
           {title !== undefined && (
             <AppText variant="subhead" weight="semibold" color={color}>
               {title}
@@ -48,8 +62,8 @@ export function Banner({ tone = 'neutral', icon, title, message, action, style }
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
+    paddingVertical: SPACING.md,
     paddingHorizontal: 14,
     borderRadius: RADII.button,
   },
@@ -60,9 +74,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
-    paddingVertical: SPACING.md,
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 1 },
+  fullWidthTexts: { flexBasis: '100%' },
   action: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,

@@ -1,5 +1,12 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import { createStyleHook, MIN_TARGET_SIZE, RADII, SPACING, type ColorName } from '../theme';
+import {
+  createStyleHook,
+  MIN_TARGET_SIZE,
+  RADII,
+  SPACING,
+  useIsLargeText,
+  type ColorName,
+} from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
@@ -37,6 +44,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -53,7 +61,9 @@ export function Button({
       ]}
     >
       {isLoading && <Spinner size={16} color={color} />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 16 : 20} color={color} />}
+      {icon && !isLoading && !isLargeText && (
+        <Icon name={icon} size={isCompact ? 16 : 20} color={color} />
+      )}
       <AppText
         variant={isCompact ? 'subhead' : 'body'}
         weight="semibold"

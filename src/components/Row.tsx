@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../theme';
+import { SPACING, useIsLargeText } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { RowFrame, type RowFrameProps } from './RowFrame';
 
-export interface RowProps {
+export interface RowProps extends Pick<RowFrameProps, 'onPress' | 'hasChevron'> {
   label: string;
   description?: string;
   icon?: IconName;
+  /** Moves below `label` where the two do not fit on one line. */
   value?: string;
   /** Drawn after `value`. */
   accessory?: ReactNode;
-  onPress?(): void;
-  /** Defaults to true for a row with `onPress`. */
-  hasChevron?: boolean;
-  isDestructive?: boolean;
   /** Replaces the label that joins `label`, `description` and `value`. */
   accessibilityLabel?: string;
 }
@@ -27,57 +24,43 @@ export function Row({
   icon,
   value,
   accessory,
-  onPress,
-  hasChevron = onPress !== undefined,
-  isDestructive = false,
   accessibilityLabel = [label, description, value].filter(Boolean).join(', '),
+  ...frameProps
 }: RowProps) {
-  const color = isDestructive ? 'danger' : 'text';
-  const content = (
-    <>
-      {icon && <Icon name={icon} color={color} />}
-      <View style={styles.labels}>
-        <AppText color={color} weight={description ? 'medium' : 'regular'}>
-          {label}
-        </AppText>
+  const isLargeText = useIsLargeText();
+  return (
+    <RowFrame accessibilityLabel={accessibilityLabel} {...frameProps}>
+      {icon && !isLargeText && <Icon name={icon} />}
+      <View style={styles.texts}>
+        <View style={styles.firstLine}>
+          <AppText weight={description ? 'medium' : 'regular'} style={styles.text}>
+            {label}
+          </AppText>
+          {value !== undefined && (
+            <AppText variant="callout" color="mutedText" numberOfLines={1} style={styles.text}>
+              {value}
+            </AppText>
+          )}
+        </View>
         {description !== undefined && (
           <AppText variant="caption" color="mutedText">
             {description}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText variant="callout" color="mutedText" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {accessory}
-      {hasChevron && <Icon name="chevron-forward" size={18} color="mutedText" />}
-    </>
-  );
-
-  if (!onPress) return <View style={styles.row}>{content}</View>;
-  return (
-    <Touchable
-      feedback="highlight"
-      aria-label={accessibilityLabel}
-      onPress={onPress}
-      style={styles.row}
-    >
-      {content}
-    </Touchable>
+    </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 50,
+  texts: { flex: 1, gap: 1 },
+  firstLine: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
   },
-  labels: { flex: 1, gap: 1 },
-  value: { maxWidth: '45%' },
+  text: { flexShrink: 1 },
 });

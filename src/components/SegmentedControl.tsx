@@ -1,5 +1,12 @@
 import { View } from 'react-native';
-import { createStyleHook, MIN_TARGET_SIZE, RADII, SHADOWS, SPACING } from '../theme';
+import {
+  createStyleHook,
+  MIN_TARGET_SIZE,
+  RADII,
+  SHADOWS,
+  SPACING,
+  useIsLargeText,
+} from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -17,8 +24,13 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isLargeText && styles.verticalTrack]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -53,6 +65,7 @@ const useStyles = createStyleHook(({ colors, isDark }) => ({
     // On a dark sheet a shadow does not show, so a line marks the track.
     boxShadow: isDark ? `inset 0 0 0 1px ${colors.border}` : SHADOWS.card,
   },
+  verticalTrack: { flexDirection: 'column' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

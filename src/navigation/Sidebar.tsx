@@ -11,9 +11,9 @@ import {
   createStyleHook,
   MIN_TARGET_SIZE,
   RADII,
-  SIDEBAR_WIDTH,
   SPACING,
   useBottomInset,
+  useLayout,
 } from '../theme';
 import { createOpenChatAction, createShowTabAction, getRouteChat } from './actions';
 import type { RootNavigation } from './routes';
@@ -28,6 +28,7 @@ export interface SidebarProps {
 
 export function Sidebar({ state, navigation }: SidebarProps) {
   const styles = useStyles();
+  const { sidebarWidth } = useLayout();
   const leftInset = useSafeAreaInsets().left;
   const paddingBottom = useBottomInset();
   const selectedChat = state.routes.flatMap(route => getRouteChat(route) ?? []).at(-1);
@@ -40,7 +41,7 @@ export function Sidebar({ state, navigation }: SidebarProps) {
   );
 
   return (
-    <View style={[styles.sidebar, { width: SIDEBAR_WIDTH + leftInset, paddingLeft: leftInset }]}>
+    <View style={[styles.sidebar, { width: sidebarWidth + leftInset, paddingLeft: leftInset }]}>
       <ChatsPane isInSidebar selectedChat={selectedChat} onOpenChat={openChat} />
       <View role="tablist" style={[styles.footer, { paddingBottom }]}>
         {FOOTER_TABS.map(name => {

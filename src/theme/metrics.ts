@@ -14,7 +14,6 @@ export const RADII = {
 export const MIN_TARGET_SIZE = 44;
 export const CIRCLE_BUTTON_SIZE = 48;
 export const TAB_BAR_HEIGHT = 60;
-export const SIDEBAR_WIDTH = 340;
 export const READING_WIDTH = 720;
 export const FORM_WIDTH = 600;
 

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { revealInvisibleCharacters } from '../../chat/controlCharacters';
 import type { DiffLine } from '../../chat/diffLines';
-import { createStyleHook, SPACING } from '../../theme';
+import { createStyleHook, SPACING, useIsLargeText } from '../../theme';
 import { AppText } from '../AppText';
 import { HighlightedCode } from '../code/HighlightedCode';
 import { Touchable } from '../Touchable';
@@ -36,6 +36,8 @@ export const DiffLineRow = memo(function DiffLineRow({
 }: DiffLineRowProps) {
   const styles = useStyles();
   const characterWidth = CHARACTER_WIDTH * useWindowDimensions().fontScale;
+  // At a large font scale, full-width indentation would leave no room for the code.
+  const indentWidth = useIsLargeText() ? CHARACTER_WIDTH / 2 : characterWidth;
   const text = revealInvisibleCharacters(line.text.slice(0, MAX_LINE_LENGTH));
 
   if (line.type === 'file' || line.type === 'hunk' || line.type === 'note') {
@@ -44,7 +46,7 @@ export const DiffLineRow = memo(function DiffLineRow({
         variant="code"
         color={line.type === 'file' ? 'text' : 'mutedText'}
         weight={line.type === 'file' ? 'semibold' : undefined}
-        style={[styles.text, styles.remark]}
+        style={[styles.text, styles.remark, onPress && styles.pressableRow]}
       >
         {line.type === 'hunk' ? `··· ${text}` : text}
       </AppText>
@@ -53,7 +55,7 @@ export const DiffLineRow = memo(function DiffLineRow({
 
   const { marker, color, label } = SOURCE_LINE_TYPES[line.type];
   const code = text.replace(HANGING_INDENT_PATTERN, '');
-  const paddingLeft = (text.length - code.length) * characterWidth;
+  const paddingLeft = (text.length - code.length) * indentWidth;
   const hiddenLength = line.text.length - MAX_LINE_LENGTH;
   const rowProps = {
     'aria-label': `${label} ${line.lineNumber ?? ''}: ${text}`,
@@ -97,7 +99,7 @@ export const DiffLineRow = memo(function DiffLineRow({
 const useStyles = createStyleHook(({ colors }) => ({
   row: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.md },
   pressableRow: { paddingVertical: 3, paddingHorizontal: SPACING.lg },
-  context: {},
+  context: { backgroundColor: colors.surface },
   added: { backgroundColor: colors.diffAddedFill },
   removed: { backgroundColor: colors.diffRemovedFill },
   text: { fontSize: FONT_SIZE },

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
-import { createStyleHook, SPACING, TYPOGRAPHY } from '../../theme';
+import { createStyleHook, SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { LineMarker } from '../LineMarker';
 
 interface ListItemProps {
   item: ASTNode;
@@ -13,23 +14,23 @@ interface ListItemProps {
 
 function ListMarker({ item, list }: Omit<ListItemProps, 'children'>) {
   const styles = useStyles();
-  const height = TYPOGRAPHY.prose.lineHeight * useWindowDimensions().fontScale;
   if (item.attributes.task !== undefined) {
     const isDone = item.attributes.task === 'done';
     return (
-      <View
+      <LineMarker
+        variant="prose"
         accessible
         role="checkbox"
         aria-checked={isDone}
         aria-disabled
-        style={[styles.checkbox, { height }]}
+        style={styles.checkbox}
       >
         <Icon
           name={isDone ? 'checkbox' : 'square-outline'}
           size={18}
           color={isDone ? 'success' : 'mutedText'}
         />
-      </View>
+      </LineMarker>
     );
   }
   const itemNumber = Number(list?.attributes.start ?? 1) + item.index;
@@ -62,7 +63,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   listItem: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   listItemContent: { flex: 1, gap: SPACING.xs },
   marker: { minWidth: 18, textAlign: 'center', fontVariant: ['tabular-nums'] },
-  checkbox: { justifyContent: 'center', marginRight: 2 },
+  checkbox: { marginRight: 2 },
   blockquote: {
     gap: SPACING.sm,
     paddingLeft: SPACING.md,

@@ -7,7 +7,7 @@ import { splitPath } from '../../chat/splitPath';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { SPACING } from '../../theme';
+import { SPACING, useIsLargeText } from '../../theme';
 import { ChatStateBadge, hasFailedTurn, STATE_LABELS } from './ChatStateBadge';
 
 function formatLocation({ workingDirectory, agentKind }: Chat): string {
@@ -40,6 +40,7 @@ interface ChatRowProps extends ComponentProps<typeof Touchable> {
 }
 
 export function ChatRow({ chat, now, style, ...touchableProps }: ChatRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       {...touchableProps}
@@ -51,7 +52,7 @@ export function ChatRow({ chat, now, style, ...touchableProps }: ChatRowProps) {
         <AppText
           weight={chat.state === 'needs_input' ? 'semibold' : 'medium'}
           color="heading"
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           style={styles.shrinking}
         >
           {chat.title}
@@ -75,16 +76,18 @@ export function ChatRow({ chat, now, style, ...touchableProps }: ChatRowProps) {
           {getPreview(chat)}
         </AppText>
       </View>
-      <View style={[styles.line, styles.lastLine]}>
-        <Icon
-          name={chat.terminal ? 'terminal-outline' : 'folder-outline'}
-          size={14}
-          color="mutedText"
-        />
-        <AppText variant="footnote" color="mutedText" numberOfLines={1} style={styles.location}>
-          {formatLocation(chat)}
-          {chat.terminal && ' · Terminal'}
-        </AppText>
+      <View style={[styles.lastLine, isLargeText ? styles.stack : styles.line]}>
+        <View style={[styles.line, styles.location]}>
+          <Icon
+            name={chat.terminal ? 'terminal-outline' : 'folder-outline'}
+            size={14}
+            color="mutedText"
+          />
+          <AppText variant="footnote" color="mutedText" numberOfLines={1} style={styles.shrinking}>
+            {formatLocation(chat)}
+            {chat.terminal && ' · Terminal'}
+          </AppText>
+        </View>
         <ChatStateBadge chat={chat} />
       </View>
     </Touchable>
@@ -94,9 +97,10 @@ export function ChatRow({ chat, now, style, ...touchableProps }: ChatRowProps) {
 const styles = StyleSheet.create({
   row: { gap: 1, paddingVertical: SPACING.md, paddingHorizontal: SPACING.listGutter },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  lastLine: { marginTop: 2 },
+  stack: { alignItems: 'flex-start', gap: 2 },
+  lastLine: { justifyContent: 'space-between', marginTop: 2 },
   shrinking: { flexShrink: 1 },
   time: { marginLeft: 'auto', paddingLeft: SPACING.xs, flexShrink: 0 },
   marker: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  location: { flex: 1 },
+  location: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -44,17 +44,19 @@ export function HostHeader({ section }: { section: ChatSection }) {
   return (
     <View style={styles.header}>
       <View style={styles.line}>
-        <StatusDot tone={tone} />
-        <AppText
-          role="heading"
-          variant="subhead"
-          weight="semibold"
-          color="heading"
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {host.name}
-        </AppText>
+        <View style={styles.identity}>
+          <StatusDot tone={tone} />
+          <AppText
+            role="heading"
+            variant="subhead"
+            weight="semibold"
+            color="heading"
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {host.name}
+          </AppText>
+        </View>
         {isRetrying && (
           <Touchable
             aria-label={`${label}. Retry ${host.name} now`}
@@ -82,9 +84,22 @@ export function HostHeader({ section }: { section: ChatSection }) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.listGutter },
-  line: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  identity: {
+    minHeight: MIN_TARGET_SIZE,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  name: { flexShrink: 1 },
   status: { fontVariant: ['tabular-nums'] },
-  retryButton: { minHeight: MIN_TARGET_SIZE, maxWidth: '62%', justifyContent: 'center' },
+  retryButton: { minHeight: MIN_TARGET_SIZE, flexShrink: 1, justifyContent: 'center' },
   banner: { marginBottom: SPACING.xs },
 });

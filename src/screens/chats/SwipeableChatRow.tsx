@@ -124,6 +124,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.field,
     backgroundColor: colors.skeleton,
   },

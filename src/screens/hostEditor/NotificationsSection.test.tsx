@@ -58,7 +58,7 @@ test('a refused permission turns the switch off and links to the system settings
   await setNotifications(true);
   await pressButton('Turn on');
 
-  await pressButton('Open settings');
+  await pressButton('Open Settings');
 
   expect(await findSettledSwitch(false)).toBeOnTheScreen();
   await waitFor(() => expect(record.systemSettingsOpenCount).toBe(1));

@@ -46,7 +46,7 @@ export function NotificationsSection({ host }: { host: Host | undefined }) {
     const isConfirmed = await requestConfirmation({
       title: 'Notifications aren’t allowed',
       message: 'Allow notifications for Porthole in the system settings, then turn them on here.',
-      confirmLabel: 'Open settings',
+      confirmLabel: 'Open Settings',
       isDestructive: false,
     });
     if (isConfirmed) await openSystemSettings();

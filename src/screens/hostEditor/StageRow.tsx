@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { LineMarker } from '../../components/LineMarker';
 import { Spinner } from '../../components/Spinner';
 import { SPACING } from '../../theme';
 
@@ -24,7 +25,9 @@ export function StageRow({ label, status, errorMessage, details = [] }: StageRow
   const { spokenLabel, icon } = STATUSES[status];
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>{icon}</View>
+      <LineMarker variant="callout" style={styles.icon}>
+        {icon}
+      </LineMarker>
       <View style={styles.texts}>
         <AppText
           aria-label={`${label}, ${spokenLabel}`}
@@ -51,6 +54,6 @@ export function StageRow({ label, status, errorMessage, details = [] }: StageRow
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
-  icon: { width: 22, height: 22, alignItems: 'center', justifyContent: 'center' },
+  icon: { width: 22 },
   texts: { flex: 1, gap: 2 },
 });

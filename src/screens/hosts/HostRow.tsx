@@ -2,28 +2,26 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
+import { RowFrame } from '../../components/RowFrame';
 import { StatusDot } from '../../components/StatusDot';
-import { Touchable } from '../../components/Touchable';
 import { describeConnection } from '../../connection/describeConnection';
 import { useConnection } from '../../hooks/useHosts';
 import type { Host } from '../../storage/host';
-import { createStyleHook, RADII, SPACING, TONE_COLORS } from '../../theme';
+import { createStyleHook, RADII, SPACING, TONE_COLORS, useIsLargeText } from '../../theme';
 import { formatHostAddress } from './hostAddress';
 
 export function HostRow({ host, onPress }: { host: Host; onPress(): void }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { label, tone } = describeConnection(useConnection(host.id));
   const address = formatHostAddress(host);
   return (
-    <Touchable
-      feedback="highlight"
-      aria-label={`${host.name}, ${label}, ${address}`}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <View style={styles.iconTile}>
-        <Icon name={host.isDemo ? 'flask-outline' : 'desktop-outline'} />
-      </View>
+    <RowFrame accessibilityLabel={`${host.name}, ${label}, ${address}`} onPress={onPress}>
+      {!isLargeText && (
+        <View style={styles.iconTile}>
+          <Icon name={host.isDemo ? 'flask-outline' : 'desktop-outline'} />
+        </View>
+      )}
       <View style={styles.details}>
         <View style={styles.nameLine}>
           <AppText weight="medium" numberOfLines={2} style={styles.wrappingText}>
@@ -46,19 +44,11 @@ export function HostRow({ host, onPress }: { host: Host; onPress(): void }) {
           </AppText>
         </View>
       </View>
-      <Icon name="chevron-forward" size={18} color="mutedText" />
-    </Touchable>
+    </RowFrame>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-  },
   iconTile: {
     width: 42,
     height: 42,

@@ -50,8 +50,7 @@ export function ResumeSessionScreen({ route }: RootScreenProps<'ResumeSession'>)
     return (
       <Row
         label={title}
-        description={description}
-        value={formatRelativeTime(updatedAt, now)}
+        description={`${description} · ${formatRelativeTime(updatedAt, now)}`}
         accessibilityLabel={`${title}, ${description}, ${formatSpokenTime(updatedAt, now)}`}
         accessory={isOpening && <Spinner size={18} />}
         hasChevron={!isOpening}

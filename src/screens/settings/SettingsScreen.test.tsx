@@ -29,6 +29,7 @@ test('the chosen appearance outlasts a relaunch', async () => {
 
 test.each([
   ['tablet', 'row'],
+  ['portraitTablet', 'row'],
   ['phone', 'column'],
 ] as const)('on a %s the two groups of sections form a %s', async (device, flexDirection) => {
   await openSettings({ seed: {}, device });

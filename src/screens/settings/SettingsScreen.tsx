@@ -14,7 +14,7 @@ import { DefaultSettings } from './DefaultSettings';
 import { NotificationSettings } from './NotificationSettings';
 
 /** The narrowest pane whose rows fit in two columns at the default font scale. */
-const TWO_COLUMN_MIN_WIDTH = 660;
+const TWO_COLUMN_MIN_WIDTH = 500;
 const TWO_COLUMN_MAX_WIDTH = 960;
 
 const APPEARANCES = [

@@ -4,6 +4,7 @@ import type { InputRequest } from '../../../chat/composerIntent';
 import { describeRequestSubject } from '../../../chat/requestSubject';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { LineMarker } from '../../../components/LineMarker';
 import { Touchable } from '../../../components/Touchable';
 import { createStyleHook, RADII, SPACING } from '../../../theme';
 import { useExpansion } from '../timeline/timelineContext';
@@ -53,7 +54,9 @@ export function AnsweredRequest({ request, answer }: AnsweredRequestProps) {
           </AppText>
         )}
         <View style={styles.answer}>
-          <Icon name={icon} size={18} color={color} />
+          <LineMarker variant="subhead">
+            <Icon name={icon} size={18} color={color} />
+          </LineMarker>
           <AppText
             variant="subhead"
             weight="semibold"

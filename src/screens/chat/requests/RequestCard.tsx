@@ -1,31 +1,30 @@
 import type { ApprovalEvent } from '@porthole/protocol';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { InputRequest } from '../../../chat/composerIntent';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Icon } from '../../../components/Icon';
+import { LineMarker } from '../../../components/LineMarker';
 import { Spinner } from '../../../components/Spinner';
 import { useApprovalDetail } from '../../../hooks/useTranscript';
-import { createStyleHook, RADII, SHADOWS, SPACING, TYPOGRAPHY } from '../../../theme';
+import { createStyleHook, RADII, SHADOWS, SPACING } from '../../../theme';
 import { useTimelineContext } from '../timeline/timelineContext';
 import { ApprovalDetail } from './ApprovalDetail';
 import { RequestChoices } from './RequestChoices';
 
 function RequestHeading({ request }: { request: InputRequest }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const isApproval = request.kind === 'approval';
   const variant = isApproval ? 'subhead' : 'body';
   return (
     <View style={styles.heading}>
-      {/* The marker's box is one line high, which aligns it with the first line at any font scale. */}
-      <View style={[styles.marker, { height: TYPOGRAPHY[variant].lineHeight * fontScale }]}>
+      <LineMarker variant={variant}>
         <Icon
           name={isApproval ? 'shield-half' : 'help-circle'}
           size={isApproval ? 16 : 20}
           color="attention"
         />
-      </View>
+      </LineMarker>
       <AppText
         role="heading"
         variant={variant}
@@ -94,7 +93,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     boxShadow: SHADOWS.card,
   },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  marker: { justifyContent: 'center' },
   headingText: { flex: 1 },
   loading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 }));

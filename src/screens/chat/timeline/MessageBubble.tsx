@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { PagedItems } from '../../../components/code/PagedItems';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import { Icon, type IconName } from '../../../components/Icon';
+import { LineMarker } from '../../../components/LineMarker';
 import { Touchable } from '../../../components/Touchable';
 import { useServices } from '../../../hooks/useApp';
 import { createStyleHook, MIN_TARGET_SIZE, RADII, SPACING, type ColorName } from '../../../theme';
@@ -31,7 +32,9 @@ function StatusLine({ label, icon, color, actions }: MessageStatus) {
   return (
     <View style={styles.statusLine}>
       <View style={styles.status}>
-        <Icon name={icon} size={14} color={color} />
+        <LineMarker variant="caption">
+          <Icon name={icon} size={14} color={color} />
+        </LineMarker>
         <AppText variant="caption" color={color} style={styles.statusLabel}>
           {label}
         </AppText>
@@ -115,7 +118,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   status: {
     maxWidth: '100%',
     flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: 6,
   },

@@ -2,6 +2,7 @@ import type { TextEvent } from '@porthole/protocol';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { LineMarker } from '../../../components/LineMarker';
 import { createStyleHook, RADII, SPACING } from '../../../theme';
 import { ContextMeter } from './ContextMeter';
 import { LongText } from './LongText';
@@ -14,13 +15,13 @@ export function Notice({ event }: { event: TextEvent }) {
   const color = isError ? 'danger' : 'mutedText';
   return (
     <View role={isError ? 'alert' : undefined} style={[styles.notice, isError && styles.error]}>
-      <View style={styles.icon}>
+      <LineMarker variant="subhead">
         <Icon
           name={isError ? 'alert-circle' : 'information-circle-outline'}
           size={17}
           color={color}
         />
-      </View>
+      </LineMarker>
       <View style={styles.text}>
         <LongText
           text={event.text}
@@ -38,6 +39,5 @@ export function Notice({ event }: { event: TextEvent }) {
 const useStyles = createStyleHook(({ colors }) => ({
   notice: { flexDirection: 'row', gap: SPACING.sm },
   error: { padding: SPACING.md, borderRadius: RADII.field, backgroundColor: colors.dangerFill },
-  icon: { paddingTop: 1 },
   text: { flex: 1 },
 }));
