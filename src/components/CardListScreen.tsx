@@ -13,7 +13,10 @@ import {
 import { EdgeFade } from './EdgeFade';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-interface CardListScreenProps<Item> extends Pick<ScreenHeaderProps, 'title' | 'leading'> {
+interface CardListScreenProps<Item> extends Pick<
+  ScreenHeaderProps,
+  'title' | 'leading' | 'trailing'
+> {
   /** Sections that scroll with the list, above the card. */
   header?: ReactNode;
   /** The card's first row. */

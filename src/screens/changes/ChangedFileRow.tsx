@@ -1,12 +1,11 @@
 import type { ChangedFile } from '@porthole/protocol';
-import { View } from 'react-native';
-import { revealInvisibleCharacters } from '../../chat/controlCharacters';
+import { StyleSheet, View } from 'react-native';
 import { splitPath } from '../../chat/splitPath';
 import { AppText } from '../../components/AppText';
 import { describeLineCounts, LineCounts } from '../../components/diff/LineCounts';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { createStyleHook, RADII, SPACING, TONE_COLORS, useTheme, type Tone } from '../../theme';
+import { RowFrame } from '../../components/RowFrame';
+import { RADII, TONE_COLORS, useIsLargeText, useTheme, type Tone } from '../../theme';
+import { formatFilePath } from './formatFilePath';
 
 const STATUSES: Record<ChangedFile['status'], { letter: string; label: string; tone: Tone }> = {
   modified: { letter: 'M', label: 'Modified', tone: 'attention' },
@@ -18,61 +17,57 @@ const STATUSES: Record<ChangedFile['status'], { letter: string; label: string; t
 };
 
 export function ChangedFileRow({ file, onPress }: { file: ChangedFile; onPress(): void }) {
-  const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { letter, label, tone } = STATUSES[file.status];
-  const path = revealInvisibleCharacters(file.path);
+  const path = formatFilePath(file.path);
   const { name, directory } = splitPath(path);
-  const status = file.previousPath ? `${label} from ${file.previousPath}` : label;
+  const status = file.previousPath ? `${label} from ${formatFilePath(file.previousPath)}` : label;
+  const textProps = {
+    numberOfLines: isLargeText ? undefined : 1,
+    ellipsizeMode: 'middle',
+  } as const;
+  const counts = file.isBinary ? (
+    <AppText variant="caption" color="mutedText">
+      Binary
+    </AppText>
+  ) : (
+    <LineCounts {...file} />
+  );
 
   return (
-    <Touchable
-      feedback="highlight"
-      aria-label={`${path}, ${status}, ${file.isBinary ? 'binary' : describeLineCounts(file)}`}
+    <RowFrame
+      accessibilityLabel={`${path}, ${status}, ${file.isBinary ? 'binary' : describeLineCounts(file)}`}
       onPress={onPress}
-      style={styles.row}
     >
-      <View style={[styles.status, { backgroundColor: colors[TONE_COLORS[tone].fill] }]}>
-        <AppText variant="caption" weight="bold" color={TONE_COLORS[tone].text}>
-          {letter}
-        </AppText>
-      </View>
+      {!isLargeText && (
+        <View style={[styles.status, { backgroundColor: colors[TONE_COLORS[tone].fill] }]}>
+          <AppText variant="caption" weight="bold" color={TONE_COLORS[tone].text}>
+            {letter}
+          </AppText>
+        </View>
+      )}
       <View style={styles.names}>
-        <AppText weight="medium" numberOfLines={1} ellipsizeMode="middle">
+        <AppText weight="medium" {...textProps}>
           {name}
         </AppText>
-        <AppText variant="caption" color="mutedText" numberOfLines={1} ellipsizeMode="middle">
+        <AppText variant="caption" color="mutedText" {...textProps}>
           {directory && !file.previousPath ? `${status} · ${directory}` : status}
         </AppText>
+        {isLargeText && counts}
       </View>
-      {file.isBinary ? (
-        <AppText variant="caption" color="mutedText">
-          Binary
-        </AppText>
-      ) : (
-        <LineCounts {...file} />
-      )}
-      <Icon name="chevron-forward" size={16} color="mutedText" />
-    </Touchable>
+      {!isLargeText && counts}
+    </RowFrame>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.listGutter,
-    borderTopWidth: 1,
-    borderColor: colors.separator,
-  },
+const styles = StyleSheet.create({
   status: {
-    minWidth: 30,
-    minHeight: 30,
+    width: 30,
+    height: 30,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.block,
   },
   names: { flex: 1 },
-}));
+});

@@ -36,6 +36,19 @@ test('tapping a line quotes it into the composer with its path and number', asyn
   expect(getComposer()).toHaveDisplayValue("src/config.ts:12 > version: '2.4.0',");
 });
 
+test.each([
+  ['Next file', 'legacy.py'],
+  ['Previous file', 'run.py'],
+])('"%s" in a diff opens its neighbor in the list', async (label, expectedName) => {
+  await openSampleChat('Speed up search index');
+  await selectMenuAction('Changes');
+  await pressButton(/^indexer\/build\.py, Modified/);
+
+  await pressButton(label);
+
+  expect(await screen.findByRole('heading', { name: expectedName })).toBeOnTheScreen();
+});
+
 test('a binary file says that it has no lines', async () => {
   await openSampleChat('Release 2.4 checklist');
   await selectMenuAction('Changes');

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DiffList } from '../../components/diff/DiffView';
+import { describeLineCounts, LineCounts } from '../../components/diff/LineCounts';
 import { EmptyState } from '../../components/EmptyState';
 import { HostRequestState } from '../../components/HostRequestState';
 import { BackButton, ScreenHeader } from '../../components/ScreenHeader';
@@ -15,6 +16,8 @@ import { useHostRequest } from '../../hooks/useHostRequest';
 import { createOpenChatAction } from '../../navigation/actions';
 import type { RootScreenProps } from '../../navigation/routes';
 import { BAR_MAX_FONT_SCALE, SPACING, useBottomInset, useHeaderHeight } from '../../theme';
+import { FILE_PAGER_HEIGHT, FilePager } from './FilePager';
+import { formatFilePath } from './formatFilePath';
 
 const BINARY_STATE = {
   icon: 'document-outline',
@@ -29,7 +32,7 @@ const NO_LINES_STATE = {
 } as const;
 
 function FileTitle({ path }: { path: string }) {
-  const { name, directory } = splitPath(path);
+  const { name, directory } = splitPath(formatFilePath(path));
   const textProps = {
     numberOfLines: 1,
     ellipsizeMode: 'middle',
@@ -52,11 +55,14 @@ function FileTitle({ path }: { path: string }) {
 export function FileDiffScreen({ route, navigation }: RootScreenProps<'FileDiff'>) {
   const { hostId, chatId, path } = route.params;
   const paddingTop = useHeaderHeight();
-  const paddingBottom = useBottomInset();
+  const paddingBottom = useBottomInset() + FILE_PAGER_HEIGHT + SPACING.lg;
   const { appendDraftQuote } = useActions();
   const { triggerHaptic } = useServices();
   const result = useHostRequest(hostId, 'getFileDiff', { sessionId: chatId, path });
   const file = result.data;
+  const changedFiles =
+    useHostRequest(hostId, 'listChangedFiles', { sessionId: chatId }).data?.files ?? [];
+  const change = changedFiles.find(candidate => candidate.path === path);
 
   const quoteLine = useCallback(
     ({ type, text, lineNumber = 1 }: DiffLine) => {
@@ -85,9 +91,16 @@ export function FileDiffScreen({ route, navigation }: RootScreenProps<'FileDiff'
           contentContainerStyle={{ paddingTop, paddingBottom }}
           ListHeaderComponent={
             <View style={styles.notes}>
-              <AppText variant="caption" color="mutedText">
-                Tap a line to quote it in your message.
-              </AppText>
+              <View style={styles.hintLine}>
+                <AppText variant="caption" color="mutedText" style={styles.hint}>
+                  Tap a line to quote it in your message.
+                </AppText>
+                {change && (
+                  <View accessible aria-label={describeLineCounts(change)}>
+                    <LineCounts {...change} />
+                  </View>
+                )}
+              </View>
               {file.isTruncated && (
                 <Banner
                   icon="information-circle-outline"
@@ -113,6 +126,11 @@ export function FileDiffScreen({ route, navigation }: RootScreenProps<'FileDiff'
           )}
         </StateScrollView>
       )}
+      <FilePager
+        paths={changedFiles.map(changedFile => changedFile.path)}
+        currentPath={path}
+        onSelect={nextPath => navigation.setParams({ path: nextPath })}
+      />
     </View>
   );
 }
@@ -125,4 +143,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
+  hintLine: { flexDirection: 'row', gap: SPACING.sm },
+  hint: { flex: 1 },
 });
