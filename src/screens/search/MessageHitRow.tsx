@@ -5,11 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import type { MessageSearchHit } from '../../hooks/useHostRequest';
 import { createStyleHook, SPACING } from '../../theme';
-
-/** An excerpt is the message's source on one line, where heading, bold and code marks are noise. */
-function removeMarkdownMarks(text: string): string {
-  return text.replace(/#{2,6} |\*\*|`+/g, '');
-}
+import { splitExcerpt } from './splitExcerpt';
 
 interface MessageHitRowProps {
   hit: MessageSearchHit;
@@ -22,8 +18,8 @@ interface MessageHitRowProps {
 
 export function MessageHitRow({ hit, chat, hostName, now, onPress }: MessageHitRowProps) {
   const styles = useStyles();
-  const { excerpt, matchIndex, matchLength, createdAt } = hit;
-  const matchEndIndex = matchIndex + matchLength;
+  const { excerpt, createdAt } = hit;
+  const { prefix, match, suffix } = splitExcerpt(hit);
   const details = [hostName, createdAt && formatRelativeTime(createdAt, now)].filter(Boolean);
   return (
     <Touchable
@@ -41,11 +37,11 @@ export function MessageHitRow({ hit, chat, hostName, now, onPress }: MessageHitR
         </AppText>
       </View>
       <AppText variant="subhead" color="secondaryText" numberOfLines={3}>
-        {removeMarkdownMarks(excerpt.slice(0, matchIndex))}
+        {prefix}
         <AppText variant="subhead" weight="semibold" color="attention" style={styles.match}>
-          {excerpt.slice(matchIndex, matchEndIndex)}
+          {match}
         </AppText>
-        {removeMarkdownMarks(excerpt.slice(matchEndIndex))}
+        {suffix}
       </AppText>
     </Touchable>
   );
