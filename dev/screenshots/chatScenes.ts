@@ -10,6 +10,7 @@ import {
 import { setFaults } from '../../e2e/browser/devicePage';
 import type { PreviewFaults } from '../preview/previewControls';
 import type { SampleHostName } from '../standIns/sampleHosts';
+import { openNewChat } from './newChatScenes';
 import type { Scene } from './scene';
 
 const APPROVAL_CHAT = 'Fix login redirect';
@@ -136,6 +137,11 @@ export const CHAT_SCENES: Scene[] = [
     await waitForText(page, 'Ask me what to work on');
     await pressButton(page, 'Image 1');
   }),
+  createScene('chat-uploading', IDLE_CHAT, async page => {
+    await setFaults(page, { isDroppingResponses: true });
+    await sendImage(page);
+    await waitForText(page, 'Uploading');
+  }),
   createScene('chat-upload-failed', IDLE_CHAT, async page => {
     await setFaults(page, { uploadErrorCode: 'sftp_failed' });
     await sendImage(page);
@@ -175,6 +181,12 @@ export const CHAT_SCENES: Scene[] = [
     },
   },
   createScene('chat-empty', 'No messages', undefined, 'edgeCases'),
+  createScene(
+    'chat-empty-offline',
+    'No messages',
+    page => setFaults(page, { isNetworkOff: true }),
+    'edgeCases',
+  ),
   createScene('chat-wide-content', 'Wide content', undefined, 'edgeCases'),
   createScene('chat-long-reply', 'Long reply', undefined, 'edgeCases'),
   createScene('chat-hidden-characters', 'Hidden characters', undefined, 'edgeCases'),
@@ -192,7 +204,7 @@ export const CHANGES_SCENES: Scene[] = [
   createScene('changes-binary', WORKING_CHAT, page => openFile(page, /binary$/)),
   createScene('changes-quote', APPROVAL_CHAT, async page => {
     await openFile(page, /session\.ts, /);
-    await pressButton(page, /^Added line/);
+    await pressButton(page, /^Added line 23/);
   }),
   createScene('changes-clean', TERMINAL_CHAT, page => selectMenuAction(page, 'Changes')),
   createScene(
@@ -201,6 +213,18 @@ export const CHANGES_SCENES: Scene[] = [
     page => selectMenuAction(page, 'Changes'),
     'edgeCases',
   ),
+  {
+    name: 'changes-no-commits',
+    seed: { hosts: ['studio'] },
+    async prepare(page) {
+      await openNewChat(page, 'Filter folders');
+      await page.getByRole('searchbox').fill('~/code/starter');
+      await pressButton(page, /^Go to ~/);
+      await pressButton(page, 'Use this folder');
+      await selectMenuAction(page, 'Changes');
+      await waitForText(page, 'No commits yet');
+    },
+  },
   createScene('changes-offline', REPORT_CHAT, async page => {
     await setFaults(page, { isNetworkOff: true });
     await selectMenuAction(page, 'Changes');

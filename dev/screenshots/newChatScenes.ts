@@ -3,7 +3,7 @@ import { pressButton } from '../../e2e/browser/chatPage';
 import { selectOption } from '../../e2e/browser/formPage';
 import type { Scene } from './scene';
 
-async function openNewChat(page: Page, ...buttonNames: (string | RegExp)[]): Promise<void> {
+export async function openNewChat(page: Page, ...buttonNames: (string | RegExp)[]): Promise<void> {
   await page.getByRole('button', { name: 'New chat', exact: true }).first().click();
   for (const name of buttonNames) await pressButton(page, name);
 }

@@ -7,15 +7,22 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon, maxFontSizeMultiplier }: BadgeProps) {
   const { colors } = useTheme();
   const { text, fill } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={13} color={text} />}
-      <AppText variant="footnote" weight="semibold" color={text}>
+      <AppText
+        variant="footnote"
+        weight="semibold"
+        color={text}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -24,6 +31,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
@@ -31,4 +39,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
   },
+  label: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { AGENT_DESCRIPTORS, formatEffortLevel } from '@porthole/protocol';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Chat } from '../../chat/chat';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -9,16 +10,12 @@ import { BackButton, ScreenHeader } from '../../components/ScreenHeader';
 import { StatusDot } from '../../components/StatusDot';
 import { describeConnection } from '../../connection/describeConnection';
 import { useConnection, useHost } from '../../hooks/useHosts';
-import {
-  BAR_MAX_FONT_SCALE,
-  SPACING,
-  TYPOGRAPHY,
-  useHeaderHeight,
-  useLayout,
-  type Tone,
-} from '../../theme';
+import { BAR_MAX_FONT_SCALE, SPACING, useHeaderHeight, useLayout, type Tone } from '../../theme';
 import { ChatMenu } from './ChatMenu';
 import { LOW_CONTEXT_USAGE_PERCENT } from './timeline/ContextMeter';
+
+/** The height of one line of badges at the default font scale, used until they are measured. */
+const INITIAL_BADGES_HEIGHT = 20;
 
 interface ChatBadge {
   label: string;
@@ -43,17 +40,18 @@ function getBadges(chat: Chat | undefined): ChatBadge[] {
     const leftPercent = Math.max(0, Math.round(100 - usagePercent));
     badges.push({ label: `${leftPercent}% context left`, icon: 'pie-chart', tone: 'attention' });
   }
-  if (chat?.terminal)
+  if (chat?.terminal) {
     badges.push({ label: 'In a terminal', icon: 'terminal-outline', tone: 'neutral' });
+  }
   return badges;
 }
 
-/** The height of the header together with the chat's badges. */
-export function useChatHeaderHeight(chat: Chat | undefined): number {
-  const headerHeight = useHeaderHeight();
-  const { fontScale } = useWindowDimensions();
-  const badgeRowHeight = TYPOGRAPHY.footnote.lineHeight * fontScale + SPACING.lg;
-  return getBadges(chat).length > 0 ? headerHeight + badgeRowHeight : headerHeight;
+/** `height` covers the header and the chat's badges, which wrap and so must be measured. */
+export function useChatHeaderLayout(chat: Chat | undefined) {
+  const barHeight = useHeaderHeight();
+  const [badgesHeight, setBadgesHeight] = useState(INITIAL_BADGES_HEIGHT);
+  const hasBadges = getBadges(chat).length > 0;
+  return { height: hasBadges ? barHeight + badgesHeight + SPACING.md : barHeight, setBadgesHeight };
 }
 
 function ChatTitle({ chat }: { chat: Chat }) {
@@ -97,10 +95,13 @@ function ChatTitle({ chat }: { chat: Chat }) {
   );
 }
 
-export function ChatHeader({ chat }: { chat: Chat | undefined }) {
+interface ChatHeaderProps extends ReturnType<typeof useChatHeaderLayout> {
+  chat: Chat | undefined;
+}
+
+export function ChatHeader({ chat, height, setBadgesHeight }: ChatHeaderProps) {
   const { isSplit } = useLayout();
   const barHeight = useHeaderHeight();
-  const height = useChatHeaderHeight(chat);
   const badges = getBadges(chat);
 
   return (
@@ -115,16 +116,14 @@ export function ChatHeader({ chat }: { chat: Chat | undefined }) {
         {chat && <ChatTitle chat={chat} />}
       </ScreenHeader>
       {badges.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={[styles.badgeRow, { top: barHeight - SPACING.xs }]}
-          contentContainerStyle={[styles.badges, isSplit && styles.splitBadges]}
+        <View
+          onLayout={({ nativeEvent }) => setBadgesHeight(nativeEvent.layout.height)}
+          style={[styles.badges, isSplit && styles.splitBadges, { top: barHeight - SPACING.xs }]}
         >
           {badges.map(badge => (
-            <Badge key={badge.icon} {...badge} />
+            <Badge key={badge.icon} {...badge} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} />
           ))}
-        </ScrollView>
+        </View>
       )}
     </View>
   );
@@ -144,7 +143,16 @@ const styles = StyleSheet.create({
   splitTitle: { paddingLeft: SPACING.md },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   detailsText: { flexShrink: 1 },
-  badgeRow: { position: 'absolute', left: 0, right: 0, zIndex: 2 },
-  badges: { flexGrow: 1, justifyContent: 'center', gap: 6, paddingHorizontal: SPACING.lg },
+  badges: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    zIndex: 2,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.lg,
+  },
   splitBadges: { justifyContent: 'flex-start', paddingHorizontal: SPACING.xxl },
 });

@@ -12,9 +12,8 @@ import { SAMPLE_MESSAGES } from '../../demo/sampleMessages';
 import { useActions } from '../../hooks/useApp';
 import { useConnection, useHost } from '../../hooks/useHosts';
 import { READING_WIDTH, SPACING } from '../../theme';
-import { useChatHeaderHeight } from './ChatHeader';
 
-interface ChatPlaceholderProps {
+interface PlaceholderContentProps {
   reference: ChatReference;
   chat: Chat | undefined;
   transcript: Transcript;
@@ -58,13 +57,24 @@ function NewChatState({ chat }: { chat: Chat }) {
   );
 }
 
-function PlaceholderContent({ reference, chat, transcript }: ChatPlaceholderProps) {
+function PlaceholderContent({ reference, chat, transcript }: PlaceholderContentProps) {
   const navigation = useNavigation();
   const { reloadChat, reconnectHost } = useActions();
   const connection = useConnection(reference.hostId);
   const hasLoaded = transcript.status === 'live' || transcript.errorMessage !== undefined;
+  const isUnavailable = transcript.status !== 'loading' && isOffline(connection);
 
-  if (transcript.status !== 'loading' && isOffline(connection)) {
+  // Every message sets the preview, so a chat without one has nothing left to load.
+  if (isUnavailable && chat?.preview === '') {
+    return (
+      <EmptyState
+        icon="chatbubble-outline"
+        title="No messages yet"
+        description="Write the first one now, and send it when the computer is connected again."
+      />
+    );
+  }
+  if (isUnavailable) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
@@ -111,15 +121,18 @@ function PlaceholderContent({ reference, chat, transcript }: ChatPlaceholderProp
   );
 }
 
+interface ChatPlaceholderProps extends PlaceholderContentProps {
+  topInset: number;
+}
+
 /** Takes the place of the messages while there are none to show. */
-export function ChatPlaceholder(props: ChatPlaceholderProps) {
-  const paddingTop = useChatHeaderHeight(props.chat);
+export function ChatPlaceholder({ topInset, ...contentProps }: ChatPlaceholderProps) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingTop }]}
+      contentContainerStyle={[styles.content, { paddingTop: topInset }]}
     >
-      <PlaceholderContent {...props} />
+      <PlaceholderContent {...contentProps} />
     </ScrollView>
   );
 }

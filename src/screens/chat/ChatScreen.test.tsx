@@ -154,6 +154,14 @@ describe('without a connection', () => {
     expect(await screen.findByText('Not on this device yet')).toBeOnTheScreen();
   });
 
+  test('a chat without messages does not claim that they are missing', async () => {
+    const { services } = await openIdleChat({ history: [] });
+
+    await act(async () => services.sshClient.setFaults({ isNetworkOff: true }));
+
+    expect(await screen.findByRole('heading', { name: 'No messages yet' })).toBeOnTheScreen();
+  });
+
   test.each([
     ['Host unreachable', 'Retry', { isNetworkOff: true }],
     ['Authentication failed', 'Edit host', { isLoginRejected: true }],

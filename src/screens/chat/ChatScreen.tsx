@@ -9,7 +9,7 @@ import { useOpenChat, useTranscript } from '../../hooks/useTranscript';
 import type { RootScreenProps } from '../../navigation/routes';
 import { createStyleHook, SPACING, useBottomInset } from '../../theme';
 import { ChatDock } from './ChatDock';
-import { ChatHeader, useChatHeaderHeight } from './ChatHeader';
+import { ChatHeader, useChatHeaderLayout } from './ChatHeader';
 import { ChatPlaceholder } from './ChatPlaceholder';
 import { PickerSheet } from './PickerSheet';
 import { Timeline } from './timeline/Timeline';
@@ -24,7 +24,7 @@ function OpenChat({ reference, focusSeq }: OpenChatProps) {
   useOpenChat(reference, { isFocused: useIsFocused(), targetSeq: focusSeq });
   const chat = useChat(reference);
   const transcript = useTranscript(reference);
-  const headerHeight = useChatHeaderHeight(chat);
+  const headerLayout = useChatHeaderLayout(chat);
   const bottomInset = useBottomInset();
   /** The request whose card asked the composer for a typed answer or a note. */
   const [chosenRequestSeq, setChosenRequestSeq] = useState<number>();
@@ -35,17 +35,24 @@ function OpenChat({ reference, focusSeq }: OpenChatProps) {
     if (newestRequest) AccessibilityInfo.announceForAccessibility(newestRequest.text);
   }, [newestRequest]);
 
-  const placeholder = <ChatPlaceholder reference={reference} chat={chat} transcript={transcript} />;
+  const placeholder = (
+    <ChatPlaceholder
+      reference={reference}
+      chat={chat}
+      transcript={transcript}
+      topInset={headerLayout.height}
+    />
+  );
   return (
     <View style={styles.screen}>
-      <ChatHeader chat={chat} />
+      <ChatHeader chat={chat} {...headerLayout} />
       <KeyboardAvoidingView
         behavior="padding"
         // The keyboard covers the home indicator, so the dock's inset slides behind it.
         keyboardVerticalOffset={SPACING.sm - bottomInset}
         style={styles.screen}
       >
-        <View style={[styles.content, { minHeight: headerHeight }]}>
+        <View style={[styles.content, { minHeight: headerLayout.height }]}>
           {chat ? (
             <Timeline
               reference={reference}
@@ -53,7 +60,7 @@ function OpenChat({ reference, focusSeq }: OpenChatProps) {
               transcript={transcript}
               focusSeq={focusSeq}
               sentCount={sentCount}
-              topInset={headerHeight}
+              topInset={headerLayout.height}
               placeholder={placeholder}
               onTypeAnswer={setChosenRequestSeq}
             />

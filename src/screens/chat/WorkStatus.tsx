@@ -1,4 +1,4 @@
-import type { SessionEvent, Task } from '@porthole/protocol';
+import type { SessionEvent } from '@porthole/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,15 +7,11 @@ import type { Chat } from '../../chat/chat';
 import { AppText } from '../../components/AppText';
 import { describeLineCounts, LineCounts } from '../../components/diff/LineCounts';
 import { Icon } from '../../components/Icon';
+import { ProgressRing } from '../../components/ProgressRing';
 import { Touchable } from '../../components/Touchable';
 import { useHostRequest } from '../../hooks/useHostRequest';
-import { createStyleHook, MIN_TARGET_SIZE, RADII, SPACING } from '../../theme';
-
-const TASK_STATUSES = {
-  pending: { icon: 'ellipse-outline', color: 'mutedText', label: 'To do' },
-  in_progress: { icon: 'radio-button-on', color: 'text', label: 'In progress' },
-  completed: { icon: 'checkmark-circle', color: 'success', label: 'Done' },
-} as const;
+import { createStyleHook, MIN_TARGET_SIZE, RADII } from '../../theme';
+import { TaskList } from './TaskList';
 
 interface ChipProps {
   label: string;
@@ -35,30 +31,6 @@ function Chip({ label, isExpanded, onPress, children }: ChipProps) {
     >
       <View style={styles.chip}>{children}</View>
     </Touchable>
-  );
-}
-
-function TaskList({ tasks }: { tasks: Task[] }) {
-  const styles = useStyles();
-  return (
-    <View role="list" style={styles.tasks}>
-      {tasks.map(({ text, status }, index) => {
-        const { icon, color, label } = TASK_STATUSES[status];
-        return (
-          <View key={index} accessible aria-label={`${label}: ${text}`} style={styles.task}>
-            <Icon name={icon} size={18} color={color} />
-            <AppText
-              variant="subhead"
-              color={status === 'completed' ? 'mutedText' : 'text'}
-              weight={status === 'in_progress' ? 'semibold' : 'regular'}
-              style={styles.taskText}
-            >
-              {text}
-            </AppText>
-          </View>
-        );
-      })}
-    </View>
   );
 }
 
@@ -104,7 +76,7 @@ export function WorkStatus({ chat, events }: { chat: Chat; events: SessionEvent[
             isExpanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
           >
-            <Icon name="checkmark-done" size={15} color="secondaryText" />
+            <ProgressRing fraction={completedCount / tasks.length} />
             <AppText variant="caption" weight="medium" color="secondaryText">
               {progress}
             </AppText>
@@ -144,14 +116,4 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
-  tasks: {
-    gap: 10,
-    padding: 14,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADII.card,
-    backgroundColor: colors.surface,
-  },
-  task: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  taskText: { flex: 1 },
 }));

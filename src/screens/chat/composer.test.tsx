@@ -88,6 +88,15 @@ describe('the Return key', () => {
       Platform.OS === 'android' ? 'submit' : 'newline',
     );
   });
+
+  test('sends the draft when the field submits', async () => {
+    const { prompts } = await openIdleChat({}, 'tablet');
+    await typeDraft('Run the tests');
+
+    await fireEvent(getComposer(), 'submitEditing');
+
+    await waitFor(() => expect(prompts).toMatchObject([{ text: 'Run the tests' }]));
+  });
 });
 
 test('Stop becomes Send when the user types during a turn', async () => {

@@ -90,8 +90,8 @@ export function Composer({ children, ...options }: ComposerProps) {
 
   return (
     <>
-      {suggestions.length > 0 && (
-        <SuggestionList suggestions={suggestions} onSelect={acceptSuggestion} />
+      {target && suggestions.length > 0 && (
+        <SuggestionList kind={target.kind} suggestions={suggestions} onSelect={acceptSuggestion} />
       )}
       <DockScrollView isHidden={suggestions.length > 0}>
         {children}
