@@ -19,7 +19,7 @@ import { SearchScreen } from '../screens/search/SearchScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
-import { useLayout } from '../theme';
+import { useLayout, useTheme } from '../theme';
 import { AppEvents } from './AppEvents';
 import type { RootStackParamList } from './routes';
 import { SplitView } from './SplitView';
@@ -43,6 +43,7 @@ export function RootStack() {
   const hasSeenWelcome = useSettings(settings => settings.welcomeSeen);
   const { answerHostKeyReview } = useActions();
   const { isSplit } = useLayout();
+  const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
 
@@ -69,6 +70,8 @@ export function RootStack() {
       )}
       screenOptions={({ route }) => ({
         headerShown: false,
+        // On iOS the native stack's screens control the status bar, and `StatusBar` has no effect.
+        statusBarStyle: isDark || route.name === 'ImageViewer' ? 'light' : 'dark',
         animation: getAnimation(route.name),
         contentStyle: { paddingLeft: isSplit ? 0 : insets.left, paddingRight: insets.right },
       })}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -15,7 +15,6 @@ export function ImageViewerScreen({ route, navigation }: RootScreenProps<'ImageV
 
   return (
     <View style={styles.screen}>
-      <StatusBar barStyle="light-content" />
       {hasFailed ? (
         <AppText color="onViewer" isCentered>
           This image can’t be shown.
