@@ -49,6 +49,8 @@ const messageStatusEventSchema = baseEventSchema.extend({
   status: z.enum(['queued', 'delivered', 'withdrawn', 'unconfirmed']),
   /** With `queued`: the message waits for `resumeQueue`. */
   isPaused: z.boolean().optional(),
+  /** With `delivered` or `unconfirmed`: a copy of the message's event, unless that is the previous one. */
+  message: textEventSchema.optional(),
 });
 export type MessageStatusEvent = z.infer<typeof messageStatusEventSchema>;
 

@@ -5,6 +5,9 @@ const KIBIBYTE = 1024;
 export const MAX_REQUEST_LINE_BYTES = 2048 * KIBIBYTE;
 export const MAX_MESSAGE_TEXT_BYTES = 256 * KIBIBYTE;
 export const MAX_ATTACHMENT_COUNT = 10;
+/** Paused messages count too. Every subscription's result holds the whole queue. */
+export const MAX_QUEUED_MESSAGE_COUNT = 20;
+export const QUEUE_LIMIT_NAME = 'queued message count';
 export const MAX_PAGE_EVENT_COUNT = 200;
 /** For a chat that has nothing cached, whose screen is empty until this page has arrived. */
 export const FIRST_PAGE_EVENT_COUNT = 100;

@@ -29,3 +29,13 @@ export function readEventPage(
   }
   return { events: range.order === 'descending' ? events.reverse() : events, hasMoreEvents };
 }
+
+export function findEvent(
+  store: SessionStore,
+  sessionId: string,
+  seq: number,
+): SessionEvent | undefined {
+  const range: EventRange = { afterSeq: seq - 1, beforeSeq: seq + 1, order: 'ascending' };
+  const [event] = store.iterateEvents(sessionId, range);
+  return event;
+}

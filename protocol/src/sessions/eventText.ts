@@ -1,8 +1,12 @@
 import type { SessionEvent } from '../events';
 import { takeUtf8Prefix } from '../utf8';
-import { removeMarkdownMarkers } from './textLimits';
 
 const MAX_SOURCE_BYTES = 8192;
+
+/** Removes the Markdown markers that would show in a one-line preview or a notification. */
+function removeMarkdownMarkers(markdown: string): string {
+  return markdown.replace(/^(```.*|#{1,6} |> |[-*] )/gm, '').replace(/\*\*|`/g, '');
+}
 
 /** Returns what `event` says in plain words, for a preview or a notification, if it says anything. */
 export function getEventPlainText(event: SessionEvent): string | undefined {

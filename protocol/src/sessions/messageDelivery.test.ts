@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { HostError } from '../errors';
-import { MAX_MESSAGE_TEXT_BYTES } from '../limits';
+import { MAX_MESSAGE_TEXT_BYTES, MAX_QUEUED_MESSAGE_COUNT, QUEUE_LIMIT_NAME } from '../limits';
 import { FakeAgent } from './testing/fakeAgent';
 import { startTestHost } from './testing/testHost';
 
@@ -114,6 +114,120 @@ test('a new message passes the paused ones', async () => {
   await chat.send('third');
 
   expect(getPromptTexts(chat.agent)).toEqual(['first', 'third']);
+});
+
+describe('between Stop and the end of the turn', () => {
+  /** Queues "second", stops the turn and sends "correction". The test ends the turn. */
+  async function createStoppingChat() {
+    const { createWorkingChat, handlers } = startTestHost();
+    const chat = await createWorkingChat();
+    chat.agent.interruptTurn = async () => undefined;
+    await chat.send('second');
+    await handlers.interruptSession({ sessionId: chat.sessionId });
+    await chat.send('correction');
+    return { ...chat, handlers };
+  }
+
+  test('a new message is delivered when the turn ends', async () => {
+    const chat = await createStoppingChat();
+
+    chat.agent.emit({ type: 'turnEnded', outcome: 'interrupted' });
+
+    await expect.poll(() => getPromptTexts(chat.agent)).toEqual(['first', 'correction']);
+  });
+
+  test('an earlier follow-up stays paused', async () => {
+    const chat = await createStoppingChat();
+
+    chat.agent.emit({ type: 'turnEnded', outcome: 'interrupted' });
+
+    expect(chat.findMessageStatus('second')).toMatchObject({ isPaused: true });
+  });
+
+  test('a resumed queue is delivered when the turn ends', async () => {
+    const chat = await createStoppingChat();
+    await chat.handlers.resumeQueue({ sessionId: chat.sessionId });
+
+    chat.agent.emit({ type: 'turnEnded', outcome: 'interrupted' });
+
+    await expect.poll(() => getPromptTexts(chat.agent)).toEqual(['first', 'second']);
+  });
+
+  test('a new message is paused when the terminal quits, so it starts no agent', async () => {
+    const chat = await createStoppingChat();
+
+    chat.agent.emit(
+      { type: 'terminal', status: { acceptsPrompts: true, needsHooks: false } },
+      { type: 'closed' },
+    );
+
+    expect(chat.findMessageStatus('correction')).toMatchObject({ isPaused: true });
+  });
+});
+
+test('an interrupt in a terminal pauses the queue, also after an earlier Stop', async () => {
+  const { createWorkingChat, handlers } = startTestHost();
+  const chat = await createWorkingChat();
+  await handlers.interruptSession({ sessionId: chat.sessionId });
+  await chat.send('second');
+  await chat.send('third');
+
+  chat.agent.emit({ type: 'turnEnded', outcome: 'interrupted' });
+
+  expect(chat.findMessageStatus('third')).toMatchObject({ isPaused: true });
+});
+
+describe('a full queue', () => {
+  async function createChatWithFullQueue() {
+    const { createWorkingChat, handlers } = startTestHost();
+    const chat = await createWorkingChat();
+    for (let index = 0; index < MAX_QUEUED_MESSAGE_COUNT; index++) {
+      await chat.send(`follow-up ${index}`);
+    }
+    return { ...chat, handlers };
+  }
+
+  test('refuses a new message and stores nothing', async () => {
+    const chat = await createChatWithFullQueue();
+
+    await expect(chat.send('extra')).rejects.toMatchObject({
+      code: 'limit_exceeded',
+      details: { limitName: QUEUE_LIMIT_NAME, limit: MAX_QUEUED_MESSAGE_COUNT },
+    });
+    expect(chat.readTexts('user')).not.toContain('extra');
+  });
+
+  test('acknowledges the retry of a message that it holds', async () => {
+    const chat = await createChatWithFullQueue();
+
+    await expect(chat.send('follow-up 0')).resolves.toEqual({ seq: 3 });
+  });
+
+  test('accepts a message after a withdrawal', async () => {
+    const chat = await createChatWithFullQueue();
+    await chat.handlers.withdrawMessage({ sessionId: chat.sessionId, messageId: 'follow-up 0' });
+
+    await chat.send('extra');
+
+    expect(chat.findMessageStatus('extra')).toMatchObject({ status: 'queued' });
+  });
+});
+
+test('the status that delivers a queued message repeats it', async () => {
+  const chat = await startTestHost().createWorkingChat();
+  const { seq } = await chat.send('second');
+
+  chat.agent.emit({ type: 'turnEnded', outcome: 'completed' });
+
+  await expect
+    .poll(() => chat.findMessageStatus('second'))
+    .toMatchObject({ message: { seq, text: 'second' } });
+});
+
+test('the status that directly follows its message does not repeat it', async () => {
+  const chat = await startTestHost().createWorkingChat();
+
+  expect(chat.findMessageStatus('first')).toMatchObject({ seq: 2, message: undefined });
 });
 
 test('keeps the message and shows the cause when the agent cannot start', async () => {

@@ -15,7 +15,7 @@ import type { SessionLog } from './sessionLog';
 import type { QueuedMessage } from './sessionStore';
 import type { SessionTransaction } from './sessionTransaction';
 import { getSourceKey } from './storageKeys';
-import { beginTurn, failTurn } from './turnRules';
+import { beginTurn, failTurn, requestStop } from './turnRules';
 
 const TERMINAL_OWNS_SESSION_MESSAGE =
   'This chat is open in a terminal on the computer. Continue it on this phone first.';
@@ -39,15 +39,25 @@ function beginDelivery(transaction: SessionTransaction): QueuedMessage | undefin
 /** Hands a session's queued messages to its agent, one turn at a time and each at most once. */
 export class MessageDelivery {
   private isConnecting = false;
+  private pendingSettingChangeCount = 0;
+  private lastSettingChange: Promise<void> = Promise.resolve();
 
   constructor(
     private readonly log: SessionLog,
     private readonly connection: AgentConnection,
   ) {}
 
+  private get isBlocked(): boolean {
+    return this.pendingSettingChangeCount > 0 || this.log.isClosed;
+  }
+
+  private get canDeliver(): boolean {
+    return !this.isBlocked && findNextMessage(this.log.session) !== undefined;
+  }
+
   /** Stores the message and returns its `seq`. An idle agent gets it after that same single disk write. */
   enqueue(params: MethodParams<'sendMessage'>): number {
-    const { agent } = this.connection;
+    const agent = this.isBlocked ? undefined : this.connection.agent;
     const { seq, message } = this.log.commit(transaction => ({
       seq: enqueueMessage(transaction, params),
       message: agent && beginDelivery(transaction),
@@ -67,16 +77,28 @@ export class MessageDelivery {
   }
 
   /** A full disk must not keep a runaway agent working, so this write may wait. */
-  pause(): void {
-    this.log.commitOrDefer(transaction => setQueuePaused(transaction, true));
+  pauseForStop(): void {
+    this.log.commitOrDefer(requestStop);
   }
 
   resume(): void {
     this.log.commit(transaction => setQueuePaused(transaction, false));
   }
 
+  /** Runs `changeSetting` after earlier changes and before any further delivery. */
+  runSettingChange(changeSetting: () => Promise<void>): Promise<void> {
+    this.pendingSettingChangeCount += 1;
+    this.lastSettingChange = this.lastSettingChange
+      .then(changeSetting, changeSetting)
+      .finally(() => {
+        this.pendingSettingChangeCount -= 1;
+        this.deliverIfReady();
+      });
+    return this.lastSettingChange;
+  }
+
   deliverIfReady(): void {
-    if (findNextMessage(this.log.session)) void this.connectAndDeliver();
+    if (this.canDeliver) void this.connectAndDeliver();
   }
 
   /** Connects the agent, even with nothing to deliver yet. A failure is shown in the chat. */
@@ -85,7 +107,7 @@ export class MessageDelivery {
     this.isConnecting = true;
     try {
       const agent = await this.connection.connect();
-      if (!findNextMessage(this.log.session)) return;
+      if (!this.canDeliver) return;
       assertAcceptsPrompts(this.log);
       const message = this.log.commit(beginDelivery);
       if (message) void this.handToAgent(agent, message);

@@ -1,4 +1,5 @@
 import type { MessageStatusEvent } from '../events';
+import { assertWithinLimit, MAX_QUEUED_MESSAGE_COUNT, QUEUE_LIMIT_NAME } from '../limits';
 import type { MethodParams } from '../methods';
 import type { QueuedMessage, StoredSession } from './sessionStore';
 import {
@@ -15,7 +16,7 @@ type Message = Omit<MethodParams<'sendMessage'>, 'sessionId'>;
 
 export function appendMessageStatus(
   transaction: SessionTransaction,
-  fields: Pick<MessageStatusEvent, 'messageId' | 'status' | 'isPaused'>,
+  fields: Pick<MessageStatusEvent, 'messageId' | 'status' | 'isPaused' | 'message'>,
 ): void {
   transaction.appendEvent({ role: 'system', kind: 'message_status', ...fields });
 }
@@ -39,12 +40,13 @@ export function appendUserMessage(
 /** Stores `message` and adds it to the queue. It shows as queued only when other work is ahead of it. */
 export function enqueueMessage(transaction: SessionTransaction, message: Message): number {
   const { messageId, text } = message;
+  const { queue } = transaction.session;
+  assertWithinLimit(QUEUE_LIMIT_NAME, queue.length + 1, MAX_QUEUED_MESSAGE_COUNT);
+
   const mustWait = isTurnRunning(transaction.session) || hasDeliverableMessage(transaction.session);
   const seq = appendUserMessage(transaction, message);
   setTitleFromPrompt(transaction, text);
-  transaction.updateSession({
-    queue: [...transaction.session.queue, { messageId, seq, isPaused: false }],
-  });
+  transaction.updateSession({ queue: [...queue, { messageId, seq, isPaused: false }] });
   if (mustWait) appendMessageStatus(transaction, { messageId, status: 'queued' });
   return seq;
 }
@@ -80,5 +82,13 @@ export function settleDeliveryAttempt(
   const messageId = transaction.session.attemptedMessageId;
   if (messageId === undefined) return;
   transaction.updateSession({ attemptedMessageId: undefined });
-  appendMessageStatus(transaction, { messageId, status });
+
+  // After a wait in the queue, the message's own event can be older than a client's first page.
+  const message = transaction.findStoredMessage(messageId);
+  const isPreviousEvent = message?.seq === transaction.session.record.seq;
+  appendMessageStatus(transaction, {
+    messageId,
+    status,
+    message: isPreviousEvent ? undefined : message,
+  });
 }

@@ -109,3 +109,22 @@ test('a queue that is resumed while a restart closes the lost turn is delivered'
 
   await expect.poll(() => host.agents[0]?.prompts).toMatchObject([{ text: 'follow-up' }]);
 });
+
+test('a Stop that arrives while a restart closes its turn does not stop the next turn', async () => {
+  const { createWorkingChat, store } = startTestHost();
+  const { sessionId } = await createWorkingChat();
+  const host = startTestHost({
+    store,
+    adapter: { attachSession: async options => new FakeAgent(options) },
+  });
+  const chat = host.getChat(sessionId);
+
+  await Promise.all([
+    host.manager.reconcileSessions(),
+    host.handlers.interruptSession({ sessionId }),
+    chat.send('after'),
+  ]);
+
+  await expect.poll(() => chat.findMessageStatus('after')).toMatchObject({ status: 'delivered' });
+  expect(chat.getSession().state).toBe('working');
+});

@@ -21,6 +21,7 @@ import {
   setQueuePaused,
   settleDeliveryAttempt,
 } from './queueRules';
+import { reportContextUsage } from './reportContextUsage';
 import { RequestAnswering } from './requestAnswering';
 import { SessionLog, type SessionLogDependencies } from './sessionLog';
 import { SessionSettings } from './sessionSettings';
@@ -32,6 +33,8 @@ export interface SessionDependencies extends SessionLogDependencies, AgentConnec
   /** Removes a session that never had content. Discovery may add it again. */
   discardSession(sessionId: string): void;
 }
+
+type ImmediateCommandName = Exclude<BuiltInCommand['name'], 'compact'>;
 
 /** The operations on one session. */
 export class SessionController {
@@ -102,7 +105,7 @@ export class SessionController {
       appendMessageStatus(transaction, { messageId, status: 'delivered' });
       return messageSeq;
     });
-    this.runCommand(command, messageId).catch((error: unknown) => {
+    this.runCommand(command.name, command.argument, messageId).catch((error: unknown) => {
       if (error instanceof AgentStartAbortedError) return;
       this.log.commitOrDefer(transaction =>
         transaction.appendNotice('error', getErrorMessage(error)),
@@ -117,15 +120,17 @@ export class SessionController {
   }
 
   async interrupt(): Promise<void> {
+    // Like `sendMessage`, so that the two keep their order and Stop never reaches a later turn.
+    if (this.recovery) await this.recovery;
     assertAcceptsPrompts(this.log);
-    this.delivery.pause();
+    this.delivery.pauseForStop();
     if (!isTurnRunning(this.log.session)) return;
-    const agent = await this.connection.synchronize();
+    const agent = this.connection.agent ?? (await this.connection.synchronize());
     await agent?.interruptTurn();
   }
 
   async forceQuit(): Promise<void> {
-    this.delivery.pause();
+    this.delivery.pauseForStop();
     this.connection.abortPendingStart();
     await this.connection.synchronize().catch(this.dependencies.reportError);
     await this.connection.terminate('The agent was force quit');
@@ -202,27 +207,16 @@ export class SessionController {
       );
   }
 
-  private async runCommand({ name, argument }: BuiltInCommand, messageId: string): Promise<void> {
-    if (name === 'model' || name === 'effort')
-      return this.settings.runCommand(name, argument, messageId);
-    if (name === 'permissions')
-      return this.settings.runCommand('permissionMode', argument, messageId);
+  private runCommand(
+    name: ImmediateCommandName,
+    argument: string,
+    messageId: string,
+  ): Promise<void> {
+    if (name === 'context') return reportContextUsage(this.log, this.connection);
 
-    const agent = await this.connection.connect();
-    const contextUsage = await agent.getContextUsage();
-    const { usedTokenCount, maxTokenCount } = contextUsage;
-    const percent = maxTokenCount > 0 ? Math.round((usedTokenCount / maxTokenCount) * 100) : 0;
-    const text = `Context: ${usedTokenCount.toLocaleString('en-US')} of ${maxTokenCount.toLocaleString('en-US')} tokens (${percent}%)`;
-    this.log.commit(transaction => {
-      transaction.appendEvent({
-        role: 'system',
-        kind: 'text',
-        severity: 'info',
-        text,
-        contextUsage,
-      });
-      transaction.updateRecord({ contextUsagePercent: percent });
-    });
+    const setting = name === 'permissions' ? 'permissionMode' : name;
+    if (argument === '') return this.settings.openPicker(setting, messageId);
+    return this.delivery.runSettingChange(() => this.settings.applyByName(setting, argument));
   }
 
   private restartIdleTimer(): void {

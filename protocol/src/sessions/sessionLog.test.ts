@@ -144,6 +144,31 @@ test('replayed history adds nothing', async () => {
   expect(chat.readEvents()).toHaveLength(eventCount);
 });
 
+test('the preview is the first paragraph of the last text, without Markdown', async () => {
+  const chat = await startTestHost().createIdleChat();
+
+  chat.agent.emit(
+    { type: 'agentText', text: 'Earlier' },
+    { type: 'agentText', text: 'All **48** pass.\n\nDetails' },
+    { type: 'step', step: { ...STEP, status: 'done' } },
+  );
+
+  expect(chat.getSession().preview).toBe('All 48 pass.');
+});
+
+test('replayed history dates the session by its last text or step', async () => {
+  const chat = await startTestHost().createIdleChat();
+  const createdAt = '2026-01-02T00:00:00.000Z';
+
+  chat.agent.emit(
+    { type: 'agentText', text: 'Reply', createdAt: '2026-01-01T00:00:00.000Z' },
+    { type: 'step', step: { ...STEP, status: 'done' }, createdAt },
+    { type: 'notice', severity: 'info', text: 'Compacted' },
+  );
+
+  expect(chat.getSession().updatedAt).toBe(createdAt);
+});
+
 test('a finished session becomes idle once it is read', async () => {
   const { createWorkingChat, handlers } = startTestHost();
   const chat = await createWorkingChat();

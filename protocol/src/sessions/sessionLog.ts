@@ -1,8 +1,8 @@
 import { hasErrorCode, HostError } from '../errors';
-import { isRequestEvent, type RequestEvent, type SessionEvent, type TextEvent } from '../events';
+import { isRequestEvent, type RequestEvent, type TextEvent } from '../events';
 import { assertWithinLimit, FIRST_PAGE_EVENT_COUNT, MAX_PAGE_EVENT_COUNT } from '../limits';
 import type { HostNotification, MethodParams, MethodResult, StepDetail } from '../methods';
-import { type EventPage, readEventPage } from './eventPaging';
+import { type EventPage, findEvent, readEventPage } from './eventPaging';
 import { getEventPlainText } from './eventText';
 import { getAlertReason, type SessionAlert } from './sessionAlert';
 import type { SessionStore, StoredSession } from './sessionStore';
@@ -27,7 +27,7 @@ export class SessionLog {
   private deltaIndex = 0;
   private readonly deferredWrites: Write<void>[] = [];
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private isClosed = false;
+  isClosed = false;
   /** Called after each stored change. */
   onChange: ((previous: StoredSession) => void) | undefined;
 
@@ -97,14 +97,14 @@ export class SessionLog {
   }
 
   readRequest(seq: number): RequestEvent {
-    const event = this.readEvent(seq);
+    const event = findEvent(this.dependencies.store, this.id, seq);
     if (!event || !isRequestEvent(event))
       throw new Error(`event ${seq} of session ${this.id} is not a request`);
     return event;
   }
 
   readMessage(seq: number): TextEvent {
-    const event = this.readEvent(seq);
+    const event = findEvent(this.dependencies.store, this.id, seq);
     if (event?.kind !== 'text')
       throw new Error(`event ${seq} of session ${this.id} is not a message`);
     return event;
@@ -132,10 +132,6 @@ export class SessionLog {
       throw new HostError('detail_not_found', `requestSeq ${requestSeq} has no further detail`);
     const text = limitEventText(fullText.slice(offset));
     return { text, hasMoreText: offset + text.length < fullText.length };
-  }
-
-  private readEvent(seq: number): SessionEvent | undefined {
-    return this.readPage({ afterSeq: seq - 1, beforeSeq: seq + 1 }).events[0];
   }
 
   private applyWrite<Result>(write: Write<Result>): Result {

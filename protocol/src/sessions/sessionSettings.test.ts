@@ -94,6 +94,35 @@ test('an argument sets the value without a picker, whatever its case', async () 
   await expect.poll(() => chat.getSession().model).toBe('small');
 });
 
+test('a prompt that directly follows a setting command runs with that setting', async () => {
+  const chat = await startTestHost().createIdleChat();
+  const settingsAtPrompt: object[] = [];
+  chat.agent.sendPrompt = async ({ messageId }) => {
+    settingsAtPrompt.push({ ...chat.agent.settings });
+    return { sourceId: messageId };
+  };
+
+  await Promise.all([chat.send('/model small'), chat.send('hello')]);
+
+  await expect.poll(() => settingsAtPrompt).toEqual([{ model: 'small' }]);
+});
+
+test('a prompt is delivered after a setting command that failed', async () => {
+  const chat = await startTestHost().createIdleChat();
+
+  await Promise.all([chat.send('/model huge'), chat.send('hello')]);
+
+  await expect.poll(() => chat.agent.prompts).toMatchObject([{ text: 'hello' }]);
+});
+
+test('setting commands apply in the order they were sent', async () => {
+  const chat = await startTestHost().createIdleChat({ model: 'small' });
+
+  await Promise.all([chat.send('/model large'), chat.send('/effort low')]);
+
+  await expect.poll(() => chat.agent.settings).toEqual({ model: 'large', effort: 'low' });
+});
+
 test('an unknown argument lists the choices', async () => {
   const chat = await startTestHost().createIdleChat();
 

@@ -31,17 +31,37 @@ export class SessionSettings {
     private readonly connection: AgentConnection,
   ) {}
 
-  /** Applies the option that `argument` names, or without one opens the picker. */
-  async runCommand(setting: SettingName, argument: string, messageId: string): Promise<void> {
-    const options = await this.listOptions(setting);
-    if (options.length === 0) {
-      throw new HostError(
-        'invalid_request',
-        `There is no ${SETTING_LABELS[setting].toLowerCase()} to choose for this chat.`,
-      );
-    }
-    if (argument === '') return this.openPicker(setting, options, messageId);
+  async openPicker(setting: SettingName, messageId: string): Promise<void> {
+    const options = await this.requireOptions(setting);
+    const currentValue =
+      setting === 'model'
+        ? this.findCurrentModel(options)?.value
+        : this.log.session.record[setting];
+    const choices = options.map(({ value, label, description }, index): Choice => ({
+      n: index + 1,
+      label,
+      description,
+      value,
+      isCurrent: value === currentValue,
+    }));
+    this.log.commit(transaction => {
+      cancelRequests(transaction, request => request.kind === 'picker');
+      const text = PICKER_TITLES[setting];
+      const seq = transaction.appendEvent({
+        role: 'system',
+        kind: 'picker',
+        text,
+        setting,
+        choices,
+        messageId,
+      });
+      addPendingRequest(transaction, { seq, kind: 'picker' });
+    });
+  }
 
+  /** Applies the option whose value or label is `argument`, in any case. */
+  async applyByName(setting: SettingName, argument: string): Promise<void> {
+    const options = await this.requireOptions(setting);
     const name = argument.toLowerCase();
     const option = options.find(
       ({ value, label }) => value.toLowerCase() === name || label.toLowerCase() === name,
@@ -121,34 +141,12 @@ export class SessionSettings {
     return (model?.effortLevels ?? []).map(value => ({ value, label: formatEffortLevel(value) }));
   }
 
-  private openPicker(
-    setting: SettingName,
-    options: readonly SettingOption[],
-    messageId: string,
-  ): void {
-    const currentValue =
-      setting === 'model'
-        ? this.findCurrentModel(options)?.value
-        : this.log.session.record[setting];
-    const choices = options.map(({ value, label, description }, index): Choice => ({
-      n: index + 1,
-      label,
-      description,
-      value,
-      isCurrent: value === currentValue,
-    }));
-    this.log.commit(transaction => {
-      cancelRequests(transaction, request => request.kind === 'picker');
-      const text = PICKER_TITLES[setting];
-      const seq = transaction.appendEvent({
-        role: 'system',
-        kind: 'picker',
-        text,
-        setting,
-        choices,
-        messageId,
-      });
-      addPendingRequest(transaction, { seq, kind: 'picker' });
-    });
+  private async requireOptions(setting: SettingName): Promise<readonly SettingOption[]> {
+    const options = await this.listOptions(setting);
+    if (options.length > 0) return options;
+    throw new HostError(
+      'invalid_request',
+      `There is no ${SETTING_LABELS[setting].toLowerCase()} to choose for this chat.`,
+    );
   }
 }

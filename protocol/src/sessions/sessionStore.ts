@@ -27,6 +27,8 @@ export interface StoredSession {
   hasUnreadTurn: boolean;
   /** True when the running or last turn began with a message from a client. */
   isTurnFromClient?: boolean;
+  /** True from a client's Stop until the running turn has ended. */
+  isStopRequested?: boolean;
   /** The mode that the user chose through a client, as opposed to one that an agent reported. */
   chosenPermissionMode?: string;
   /** A deleted session keeps this row and nothing else, so that discovery does not add it again. */

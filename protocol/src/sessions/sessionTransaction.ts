@@ -1,8 +1,10 @@
-import type { SessionEvent } from '../events';
+import type { SessionEvent, TextEvent } from '../events';
 import type { StepDetail } from '../methods';
 import type { Session, SessionState } from '../session';
+import { findEvent } from './eventPaging';
 import { getEventPlainText } from './eventText';
 import type { SessionChange, SessionStore, StoredSession } from './sessionStore';
+import { getMessageKey } from './storageKeys';
 import { summarizeText } from './textLimits';
 
 const MAX_PREVIEW_LENGTH = 160;
@@ -75,11 +77,7 @@ export class SessionTransaction {
     const event = { seq, ...fields, createdAt };
     this.events.push(event);
     this.outputs.push({ type: 'event', event });
-
     this.updateRecord({ seq });
-    const plainText = getEventPlainText(event);
-    if (plainText) this.updateRecord({ preview: createPreview(plainText) });
-    if (plainText || event.kind === 'tool_run') this.updateRecord({ updatedAt: createdAt });
     return seq;
   }
 
@@ -90,6 +88,14 @@ export class SessionTransaction {
   appendDelta(text: string): void {
     this.partialText += text;
     this.outputs.push({ type: 'delta', text });
+  }
+
+  /** Finds the event of a message that an earlier transaction stored. */
+  findStoredMessage(messageId: string): TextEvent | undefined {
+    const sessionId = this.session.record.id;
+    const seq = this.store.findSeqByKey(sessionId, getMessageKey(messageId));
+    const event = seq === undefined ? undefined : findEvent(this.store, sessionId, seq);
+    return event?.kind === 'text' ? event : undefined;
   }
 
   hasKey(key: string): boolean {
@@ -106,6 +112,7 @@ export class SessionTransaction {
 
   /** Returns what must be stored, or `undefined` when only the partial text changed. */
   finish(): SessionChange | undefined {
+    this.updatePreview();
     this.updateRecord({
       state: deriveState(this.session),
       activity: this.session.runningSteps.at(-1)?.label,
@@ -114,5 +121,16 @@ export class SessionTransaction {
       this.session === this.initialSession && this.keys.size === 0 && this.details.size === 0;
     if (isUnchanged) return undefined;
     return { session: this.session, events: this.events, keys: this.keys, details: this.details };
+  }
+
+  private updatePreview(): void {
+    const lastTextEvent = this.events.findLast(getEventPlainText);
+    const plainText = lastTextEvent && getEventPlainText(lastTextEvent);
+    if (plainText) this.updateRecord({ preview: createPreview(plainText) });
+
+    const updatedAt = this.events.findLast(
+      event => event === lastTextEvent || event.kind === 'tool_run',
+    )?.createdAt;
+    if (updatedAt !== undefined) this.updateRecord({ updatedAt });
   }
 }

@@ -18,11 +18,6 @@ export function summarizeText(text: string, maxLength: number): string {
     .trimEnd()}…`;
 }
 
-/** Removes the Markdown markers that would show in a one-line preview or a notification. */
-export function removeMarkdownMarkers(markdown: string): string {
-  return markdown.replace(/^(```.*|#{1,6} |> |[-*] )/gm, '').replace(/\*\*|`/g, '');
-}
-
 export function limitEventText(text: string): string {
   return takeUtf8Prefix(text, MAX_EVENT_TEXT_BYTES);
 }

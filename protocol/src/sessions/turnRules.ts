@@ -37,10 +37,18 @@ export function failRunningSteps(transaction: SessionTransaction): void {
   }
 }
 
+/** Pauses the messages queued so far. A later one is delivered when the running turn has ended. */
+export function requestStop(transaction: SessionTransaction): void {
+  setQueuePaused(transaction, true);
+  if (isTurnRunning(transaction.session)) transaction.updateSession({ isStopRequested: true });
+}
+
 function recordOutcome(transaction: SessionTransaction, outcome: TurnOutcome): void {
-  // Follow-ups were written for a turn that succeeds, so the user decides whether they still apply.
-  if (outcome !== 'completed') setQueuePaused(transaction, true);
-  transaction.updateSession({ hasUnreadTurn: true });
+  // The user decides whether follow-ups still apply after an outcome that they did not expect.
+  const isExpected =
+    outcome === 'completed' || (outcome === 'interrupted' && transaction.session.isStopRequested);
+  if (!isExpected) setQueuePaused(transaction, true);
+  transaction.updateSession({ hasUnreadTurn: true, isStopRequested: undefined });
   transaction.updateRecord({ turnStartedAt: undefined, lastTurnOutcome: outcome });
 }
 
@@ -62,6 +70,8 @@ export function failTurn(transaction: SessionTransaction, message: string): void
 /** Closes everything that needed the agent, which is gone. */
 export function endAgentWork(transaction: SessionTransaction, outcome: TurnOutcome): void {
   settleDeliveryAttempt(transaction, 'unconfirmed');
+  // A message sent after Stop is paused too, because it must not relaunch the agent.
+  transaction.updateSession({ isStopRequested: undefined });
   endTurn(transaction, outcome);
   cancelRequests(transaction, request => request.kind !== 'picker');
   failRunningSteps(transaction);
