@@ -112,6 +112,27 @@ describe('a queued message', () => {
 
     expect(describeTimeline([], { queuedMessages: [message] })).toEqual(['Old (queued)']);
   });
+
+  test('shows where it was delivered although it is older than the loaded events', () => {
+    const message = { seq: 1, role: 'user', kind: 'text', text: 'Old', messageId: 'Old' } as const;
+    const events = [createReply('Hi'), { ...createStatus('Old', 'delivered'), message }];
+
+    expect(describeTimeline(events)).toEqual(['Hi', 'Old (delivered)']);
+  });
+
+  test('shows once when its status repeats a loaded event', () => {
+    const message = { seq: 10, role: 'user', kind: 'text', text: 'Go', messageId: 'Go' } as const;
+    const events = [message, createReply('Hi'), { ...createStatus('Go', 'delivered'), message }];
+
+    expect(describeTimeline(events)).toEqual(['Go (delivered)', 'Hi']);
+  });
+
+  test('shows once while it waits for the agent to start', () => {
+    const message = { seq: 10, role: 'user', kind: 'text', text: 'Go', messageId: 'Go' } as const;
+    const queuedMessages = [{ ...message, isPaused: false }];
+
+    expect(describeTimeline([message], { queuedMessages })).toEqual(['Go (queued)']);
+  });
 });
 
 test('marks a message that may not have arrived', () => {

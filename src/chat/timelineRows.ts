@@ -7,6 +7,7 @@ import type {
 } from '@porthole/protocol';
 import type { OutboxMessage } from '../storage/unsentMessages';
 import type { InputRequest } from './composerIntent';
+import { getFirstSeq } from './eventLog';
 import { splitMarkdown, type MarkdownBlock } from './markdownBlocks';
 import type { Transcript } from './transcript';
 
@@ -133,7 +134,10 @@ export function foldTimeline(
   function addText(event: TextEvent, eventIndex: number) {
     if (event.role === 'user') {
       const hasWaited =
-        getStatus(event)?.status === 'queued' || dequeueSeqs.has(event.messageId ?? '');
+        getStatus(event)?.status === 'queued' ||
+        dequeueSeqs.has(event.messageId ?? '') ||
+        // A message that waits only for the agent to start has no status yet.
+        transcript.queuedMessages.some(({ seq }) => seq === event.seq);
       if (hasWaited) waitingMessages.set(event.messageId, event);
       else addMessage(event);
     } else if (event.role !== 'agent') {
@@ -158,7 +162,10 @@ export function foldTimeline(
       historyRows.push({ kind: 'toolRun', key: `run:${stepId}`, steps: [step], hasOpenApproval });
   }
 
-  function addDequeuedMessage({ messageId, seq, status }: MessageStatusEvent) {
+  function addDequeuedMessage(statusEvent: MessageStatusEvent) {
+    const { messageId, seq, status, message: messageCopy } = statusEvent;
+    if (messageCopy && messageCopy.seq < getFirstSeq(events)) return addMessage(messageCopy);
+
     const message = waitingMessages.get(messageId);
     if (!message || status === 'queued' || dequeueSeqs.get(messageId) !== seq) return;
     waitingMessages.delete(messageId);
