@@ -42,6 +42,21 @@ test('reads changes that have no hunk header', () => {
   expect(parseDiffLines('-old\n+new').map(line => line.type)).toEqual(['removed', 'added']);
 });
 
+test.each([
+  ['to CRLF', '-a\n+a\r\n'],
+  ['from CRLF', '-a\r\n+a\n'],
+])('notes a change of line endings %s', (_name, changes) => {
+  const lines = parseDiffLines(`@@ -1 +1 @@\n${changes}`);
+
+  expect(lines[0]).toEqual({ type: 'note', text: 'Line endings changed' });
+});
+
+test('shows an edit of a CRLF file without its line endings', () => {
+  const lines = parseDiffLines('@@ -1 +1 @@\n-a\r\n+b\r\n');
+
+  expect(lines.map(line => line.text)).toEqual(['a', 'b']);
+});
+
 test('shows every added line, whatever it contains', () => {
   fc.assert(
     fc.property(fc.array(fc.string(), { minLength: 1 }), texts => {

@@ -32,6 +32,18 @@ function parseHeaderPath(header: string): string {
   return header.slice('+++ '.length).replace(/^[ab]\/|\t.*$/g, '');
 }
 
+/** True when `diff` replaces a line with one that differs only by a trailing carriage return. */
+function hasLineEndingChange(diff: string): boolean {
+  if (!diff.includes('\r')) return false;
+  const lines = diff.split('\n');
+  const listTexts = (sign: string) =>
+    lines.filter(line => line.startsWith(sign)).map(line => line.slice(1));
+  const removedTexts = new Set(listTexts('-'));
+  return listTexts('+').some(text =>
+    removedTexts.has(text.endsWith('\r') ? text.slice(0, -1) : `${text}\r`),
+  );
+}
+
 /**
  * Parses a unified diff into display lines. Unlike a patch parser it accepts a truncated diff and
  * hunks without line numbers. `file` lines appear only when the diff has several files.
@@ -69,6 +81,8 @@ export function parseDiffLines(diff: string): DiffLine[] {
       lines.push({ type: 'note', text: line.replace(/^\\ /, '') });
     }
   }
+
+  if (hasLineEndingChange(diff)) lines.unshift({ type: 'note', text: 'Line endings changed' });
 
   const hasSeveralFiles = lines.filter(line => line.type === 'file').length > 1;
   return hasSeveralFiles ? lines : lines.filter(line => line.type !== 'file');
