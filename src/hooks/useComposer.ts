@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { type ChatReference, getChatKey, isSameChat } from '../chat/chat';
 import { type Draft, EMPTY_DRAFT, type OutboxMessage } from '../storage/unsentMessages';
+import type { UnsentContent } from '../stores/deletedChats';
 import { useActions, useAppStores } from './useApp';
 import { type AsyncResult, useAsyncResult } from './useAsyncResult';
 import { useIsConnected } from './useHosts';
@@ -16,6 +17,13 @@ export function useOutboxMessages(chat: ChatReference): OutboxMessage[] {
   return useStore(
     useAppStores().outbox,
     useShallow(byId => Object.values(byId).filter(message => isSameChat(message, chat))),
+  );
+}
+
+/** The first deleted chat's unsent content whose notice the user has not closed. */
+export function useUnsentContent(): UnsentContent | undefined {
+  return useStore(useAppStores().unsentContents, byChat =>
+    Object.values(byChat).find(({ isDismissed }) => !isDismissed),
   );
 }
 

@@ -76,6 +76,10 @@ export interface ChatActions {
   setChatMuted(chat: ChatReference, isMuted: boolean): void;
   renameChat(chat: ChatReference, title: string): Promise<void>;
   deleteChat(chat: ChatReference): Promise<void>;
+  /** Closes the notice about a deleted chat's unsent content until the next launch. */
+  dismissUnsentContent(chatKey: string): void;
+  /** Removes everything that the device still holds of a deleted chat. */
+  discardUnsentContent(chatKey: string): void;
   forceQuitChat(chat: ChatReference): Promise<void>;
   interruptChat(chat: ChatReference): Promise<void>;
   takeOverChat(chat: ChatReference): Promise<void>;

@@ -13,6 +13,7 @@ import { createNotificationRouter } from '../notifications/notificationRouter';
 import { createPushRegistration } from '../notifications/pushRegistration';
 import type { PlatformServices } from '../platform/platformServices';
 import { createAppData } from '../storage/appData';
+import { createDeletedChats } from './deletedChats';
 
 /** Builds the modules below the screens, each from those before it. Nothing runs until `start`. */
 export function createAppModules(services: PlatformServices) {
@@ -29,6 +30,7 @@ export function createAppModules(services: PlatformServices) {
   const pool = createConnectionPool({ services, data, prompts });
   const shared = { data, pool, reportError };
   const sessionList = createSessionListSync(shared);
+  const deletedChats = createDeletedChats({ data, sessionList, reportError });
   const agentCatalog = createAgentCatalog(shared);
   const openChats = createOpenChatRegistry({ ...shared, sessionList });
   const readMarker = createReadMarker({ ...shared, lifecycle, sessionList, openChats });
@@ -45,6 +47,7 @@ export function createAppModules(services: PlatformServices) {
     backgroundError,
     prompts,
     sessionList,
+    deletedChats,
     agentCatalog,
     openChats,
     readMarker,

@@ -4,12 +4,12 @@ import { DEFAULT_CHAT_PREFERENCES } from '../chat/chatList';
 import { setEntry } from '../storage/recordStore';
 import type { ChatActions } from './appActions';
 import type { AppModules } from './appModules';
-import { removeChatData } from './removeChatData';
 
-type SessionCommand = 'forceQuitSession' | 'interruptSession' | 'takeOverSession' | 'resumeQueue';
+type SessionCommand =
+  'deleteSession' | 'forceQuitSession' | 'interruptSession' | 'takeOverSession' | 'resumeQueue';
 
 export function createChatActions(modules: AppModules): ChatActions {
-  const { data, pool, sessionList, agentCatalog, pushRegistration, reportError } = modules;
+  const { data, pool, sessionList, deletedChats, agentCatalog, pushRegistration } = modules;
   /** The keys of creations that have not succeeded, by host, agent and directory. */
   const idempotencyKeys = new Map<string, string>();
 
@@ -55,10 +55,6 @@ export function createChatActions(modules: AppModules): ChatActions {
     }
   };
 
-  sessionList.onSessionRemoved(chat => {
-    removeChatData(data, chatKey => chatKey === getChatKey(chat)).catch(reportError);
-  });
-
   return {
     async refreshChats() {
       await Promise.all(pool.getHostIds().map(sessionList.refreshSessions));
@@ -82,10 +78,9 @@ export function createChatActions(modules: AppModules): ChatActions {
       await getClient(hostId).renameSession({ sessionId: chatId, title });
     },
 
-    async deleteChat(chat) {
-      await getClient(chat.hostId).deleteSession({ sessionId: chat.chatId });
-      sessionList.removeSession(chat);
-    },
+    deleteChat: chat => deletedChats.deleteChat(chat, () => runCommand('deleteSession', chat)),
+    dismissUnsentContent: deletedChats.dismissUnsentContent,
+    discardUnsentContent: deletedChats.discardUnsentContent,
 
     async withdrawMessage({ hostId, chatId }, messageId) {
       await getClient(hostId).withdrawMessage({ sessionId: chatId, messageId });

@@ -36,6 +36,7 @@ export function createAppStores(services: PlatformServices) {
     chatPreferences: data.chatPreferences,
     drafts: data.drafts,
     outbox: data.outbox,
+    unsentContents: modules.deletedChats.unsentContents,
     messageIndex: data.messageIndex,
     connections: modules.pool.states,
     transcripts: openChats.transcripts,

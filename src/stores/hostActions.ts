@@ -8,10 +8,9 @@ import { getAccountKey, type Host } from '../storage/host';
 import { removeEntry, setEntry, updateEntry } from '../storage/recordStore';
 import type { HostActions } from './appActions';
 import type { AppModules } from './appModules';
-import { removeChatData } from './removeChatData';
 
 export function createHostActions(modules: AppModules): HostActions {
-  const { services, data, pool, prompts, pushRegistration } = modules;
+  const { services, data, pool, prompts, deletedChats, pushRegistration } = modules;
   const credentials = createCredentialResolver(services);
   /** Keys that Test connection has proved for values that are not saved yet, by account key. */
   const unsavedPins = new Map<string, HostKeyPin>();
@@ -88,7 +87,7 @@ export function createHostActions(modules: AppModules): HostActions {
       removeEntry(data.sessions, hostId);
       removeEntry(data.hostInfos, hostId);
       removeEntry(data.models, hostId);
-      await removeChatData(data, chatKey => isChatKeyOfHost(chatKey, hostId));
+      await deletedChats.removeChatData(chatKey => isChatKeyOfHost(chatKey, hostId));
       await data.saveAll();
     },
 
