@@ -196,8 +196,12 @@ export const METHODS = {
   },
   searchFiles: {
     params: sessionParamsSchema.extend({ query: z.string() }),
-    /** Relative to the session's `cwd`, best match first. */
-    result: z.object({ paths: z.array(z.string()) }),
+    result: z.object({
+      /** Relative to the session's `cwd`, best match first. */
+      paths: z.array(z.string()),
+      /** True when only tracked files were searched. The same request then returns the rest. */
+      isPartial: z.boolean().optional(),
+    }),
   },
   setNotificationConfig: { params: notificationConfigSchema, result: emptySchema },
   removeNotificationConfig: { params: z.object({ deviceId: idSchema }), result: emptySchema },
