@@ -13,17 +13,17 @@ export async function startNetworkProxy(
 ): Promise<NetworkProxy> {
   const forwardingSockets = new Set<Socket>();
 
-  function forward(source: Socket, destination: Socket): void {
-    const deliver = (action: () => void) => {
+  function forwardData(source: Socket, destination: Socket): void {
+    const runAfterLatency = (action: () => void) => {
       if (!forwardingSockets.has(source)) return;
       if (roundTripMs === 0) action();
       else setTimeout(action, roundTripMs / 2);
     };
     forwardingSockets.add(source);
-    source.on('data', chunk => deliver(() => destination.write(chunk)));
+    source.on('data', chunk => runAfterLatency(() => destination.write(chunk)));
     source.on('error', () => source.destroy());
     source.on('close', () => {
-      deliver(() => destination.end());
+      runAfterLatency(() => destination.end());
       forwardingSockets.delete(source);
     });
   }
@@ -32,8 +32,8 @@ export async function startNetworkProxy(
   const server = createServer({ noDelay: true }, clientSocket => {
     const targetSocket = connect({ host: LOOPBACK_ADDRESS, port: targetPort, noDelay: true });
     targetSockets.add(targetSocket);
-    forward(clientSocket, targetSocket);
-    forward(targetSocket, clientSocket);
+    forwardData(clientSocket, targetSocket);
+    forwardData(targetSocket, clientSocket);
   });
   server.on('close', () => targetSockets.forEach(socket => socket.destroy()));
   return { ...(await listenOnLoopback(server)), dropPackets: () => forwardingSockets.clear() };

@@ -24,12 +24,12 @@ export function watchLiveness(socket: Duplex): void {
 /** Resolves to whether `socket` receives a byte within `timeoutMs`. */
 export function waitForData(socket: Duplex, timeoutMs: number): Promise<boolean> {
   return new Promise(resolve => {
-    const handleData = () => finish(true);
-    const handleSilence = () => finish(false);
+    const handleData = () => finishWait(true);
+    const handleSilence = () => finishWait(false);
     const timer = setTimeout(handleSilence, timeoutMs);
     socket.on('data', handleData).on('close', handleSilence);
 
-    function finish(hasData: boolean): void {
+    function finishWait(hasData: boolean): void {
       clearTimeout(timer);
       socket.off('data', handleData).off('close', handleSilence);
       resolve(hasData);

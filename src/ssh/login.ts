@@ -76,37 +76,39 @@ export async function logIn(
   socket: Duplex,
   options: SshConnectOptions,
 ): Promise<void> {
-  let succeed = () => {};
-  let fail: (error: unknown) => void = () => {};
+  let resolveLogin = () => {};
+  let rejectLogin: (error: unknown) => void = () => {};
   const outcome = new Promise<void>((resolve, reject) => {
-    succeed = resolve;
-    fail = reject;
+    resolveLogin = resolve;
+    rejectLogin = reject;
   });
-  const abort = () => fail(new SshError('aborted', 'connect was aborted'));
+  const abortLogin = () => rejectLogin(new SshError('aborted', 'connect was aborted'));
 
   let stage: LoginStage = 'connecting';
-  const timer = new LoginTimer(fail);
+  const timer = new LoginTimer(rejectLogin);
   const authenticator = new Authenticator({
     username: options.username,
     loadCredential: () => timer.suspendDuring(() => options.loadCredential()),
     answerPrompts: request => timer.suspendDuring(() => options.answerPrompts(request)),
-    onError: fail,
+    onError: rejectLogin,
   });
 
   client
     .on('connect', () => (stage = 'handshake'))
     .on('handshake', () => (stage = 'authentication'))
-    .on('ready', succeed)
-    .on('error', error => fail(convertClientError(error, stage)))
-    .on('close', () => fail(new SshError('connection_lost', `the socket closed during ${stage}`)))
+    .on('ready', resolveLogin)
+    .on('error', error => rejectLogin(convertClientError(error, stage)))
+    .on('close', () =>
+      rejectLogin(new SshError('connection_lost', `the socket closed during ${stage}`)),
+    )
     .on('change password', () => {
-      fail(new SshError('authentication_failed', 'the password has expired'));
+      rejectLogin(new SshError('authentication_failed', 'the password has expired'));
     })
     .on('banner', text => {
       if (LINK_PATTERN.test(text)) timer.extendForBrowserLogin();
       options.onBanner(text);
     });
-  options.signal.addEventListener('abort', abort);
+  options.signal.addEventListener('abort', abortLogin);
 
   try {
     client.connect({
@@ -123,19 +125,19 @@ export async function logIn(
       hostVerifier: createHostVerifier(
         (fingerprint, keyType) =>
           timer.suspendDuring(() => options.verifyHostKey(fingerprint, keyType)),
-        fail,
+        rejectLogin,
       ),
       authHandler: (allowedMethods, isPartialSuccess, sendRequest) => {
         timer.resume();
         authenticator
           .getNextRequest(allowedMethods, isPartialSuccess)
           .then(sendRequest)
-          .catch(fail);
+          .catch(rejectLogin);
       },
     });
     await outcome;
   } finally {
     timer.stop();
-    options.signal.removeEventListener('abort', abort);
+    options.signal.removeEventListener('abort', abortLogin);
   }
 }
