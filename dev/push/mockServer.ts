@@ -1,8 +1,6 @@
-import { once } from 'node:events';
 import { createSecureServer, type IncomingHttpHeaders } from 'node:http2';
-import type { Socket } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
-import { z } from 'zod';
+import { listenOnLoopback, type LoopbackListener } from '../ssh/loopback';
 import type { ProviderCredentials } from './providerCredentials';
 
 export interface MockRequest {
@@ -17,11 +15,9 @@ export interface MockResponse {
   json?: unknown;
 }
 
-export interface MockServer {
+export interface MockServer extends LoopbackListener {
   url: string;
   getConnectionCount(): number;
-  dropConnections(): void;
-  stop(): Promise<void>;
 }
 
 /** Serves HTTP/2 over TLS on a free loopback port; with `allowHTTP1`, HTTP/1.1 too. */
@@ -29,7 +25,6 @@ export async function startMockServer(
   options: ProviderCredentials['tlsOptions'] & { allowHTTP1: boolean },
   handleRequest: (request: MockRequest) => Promise<MockResponse>,
 ): Promise<MockServer> {
-  const sockets = new Set<Socket>();
   let connectionCount = 0;
 
   const server = createSecureServer(options, (request, response) => {
@@ -42,21 +37,12 @@ export async function startMockServer(
       })
       .catch(error => response.destroy(error));
   });
-  server.on('connection', (socket: Socket) => {
-    connectionCount += 1;
-    sockets.add(socket.once('close', () => sockets.delete(socket)));
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = z.object({ port: z.number() }).parse(server.address());
-  const dropConnections = () => sockets.forEach(socket => socket.destroy());
+  server.on('connection', () => (connectionCount += 1));
+  const listener = await listenOnLoopback(server);
 
   return {
-    url: `https://127.0.0.1:${port}`,
+    ...listener,
+    url: `https://${listener.address}:${listener.port}`,
     getConnectionCount: () => connectionCount,
-    dropConnections,
-    stop() {
-      dropConnections();
-      return new Promise(resolve => server.close(() => resolve()));
-    },
   };
 }
