@@ -56,7 +56,9 @@ function handleError(
   if (statusCode === ERROR_STATUSES.body_too_large) {
     return sendError(reply, 'body_too_large', `body must be at most ${MAX_BODY_BYTES} bytes`);
   }
-  if (statusCode < 500) return sendError(reply, 'invalid_request', 'body must be application/json');
+  if (statusCode < 500) {
+    return sendError(reply, 'invalid_request', 'body must be valid JSON of type application/json');
+  }
   request.log.error({ errorName: name, errorCode: code }, 'request failed');
   return sendError(reply, 'internal_error', 'the relay failed to handle the request');
 }
