@@ -3,7 +3,6 @@ import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import type { CreateAdapter } from '../agents/adapterLoader';
 import { HOST_VERSION, type Installation } from '../installation';
 import { runConnect } from './connectCommand';
-import { runStart, runStatus, runStop } from './daemonCommands';
 import { runEvents } from './eventsCommand';
 import { EXIT_USAGE } from './exitCodes';
 import { runAnswer, runList, runNew, runResume, runSend } from './sessionCommands';
@@ -39,16 +38,16 @@ function addSetupCommands(program: Command, installation: Installation): void {
     .command('start')
     .description('start the session manager, or replace an outdated one')
     .option('--force', FORCE_HELP)
-    .action(options => runStart(installation, options));
+    .action(async options => (await import('./daemonCommands')).runStart(installation, options));
   program
     .command('stop')
     .description('stop the session manager')
     .option('--force', FORCE_HELP)
-    .action(options => runStop(installation, options));
+    .action(async options => (await import('./daemonCommands')).runStop(installation, options));
   program
     .command('status')
     .description('show whether the session manager is running')
-    .action(() => runStatus(installation));
+    .action(async () => (await import('./daemonCommands')).runStatus(installation));
   program
     .command('doctor')
     .description('check the SSH server, the agents and the rest of the set-up')

@@ -16,6 +16,8 @@ async function runCommand({ entryPath, createAdapter }: CliOptions): Promise<voi
   switch (process.argv.slice(2).join(' ')) {
     case 'connect':
       return runConnect(installation);
+    case 'daemon':
+      return (await import('../server/runDaemon')).runDaemon(installation, createAdapter);
     case 'claude-hook': {
       const { runClaudeHook } = await import('../agents/claude/terminal/hookClient');
       return runClaudeHook(installation.stateDirectory);

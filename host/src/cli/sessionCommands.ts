@@ -1,5 +1,4 @@
 import { spawnSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
 import { text as readText } from 'node:stream/consumers';
 import { type AgentKind, hasErrorCode } from '@porthole/protocol';
@@ -31,7 +30,7 @@ export async function runNew(
   const params = { agent, model, effort, cwd: resolve(directory), shouldTrustDirectory: trust };
   try {
     const session = await withDaemonClient(installation, client =>
-      client.createSession({ ...params, idempotencyKey: randomUUID() }),
+      client.createSession({ ...params, idempotencyKey: crypto.randomUUID() }),
     );
     printResult([session], formatSessionTable([session]));
   } catch (error) {
@@ -50,7 +49,7 @@ export async function runSend(
 ): Promise<void> {
   const text = textArgument ?? (await readText(process.stdin)).replace(/\r?\n$/, '');
   const result = await withDaemonClient(installation, client =>
-    client.sendMessage({ sessionId, messageId: randomUUID(), text }),
+    client.sendMessage({ sessionId, messageId: crypto.randomUUID(), text }),
   );
   printResult([result], `Sent as event ${result.seq}.`);
 }

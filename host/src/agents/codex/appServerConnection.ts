@@ -3,7 +3,7 @@ import { createConnection } from 'node:net';
 import { getErrorMessage, HostError } from '@porthole/protocol';
 import { createJSONRPCErrorResponse, JSONRPCClient, JSONRPCErrorCode } from 'json-rpc-2.0';
 import type { WebSocket } from 'ws';
-import packageJson from '../../../package.json';
+import { HOST_VERSION } from '../../installation';
 import type { ClientMethods, RpcId, ThreadMessage } from './messageTypes';
 
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -62,7 +62,7 @@ export class AppServerConnection {
 
     const connection = new AppServerConnection(webSocket, logMessage);
     await connection.sendRequest('initialize', {
-      clientInfo: { name: 'porthole', title: 'Porthole', version: packageJson.version },
+      clientInfo: { name: 'porthole', title: 'Porthole', version: HOST_VERSION },
       capabilities: {
         experimentalApi: true,
         optOutNotificationMethods: UNUSED_NOTIFICATION_METHODS,
