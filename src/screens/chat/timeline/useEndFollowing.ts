@@ -7,6 +7,19 @@ import type { TimelineRow } from '../../../chat/timelineRows';
 const END_DISTANCE = 24;
 const JUMP_BUTTON_DISTANCE = 160;
 
+interface ScrollPosition {
+  offset: number;
+  contentHeight: number;
+  viewportHeight: number;
+}
+
+/** The offset also falls, without the user, when the content shrinks or the viewport grows. */
+function isUserScrollUp(previous: ScrollPosition, current: ScrollPosition): boolean {
+  const contentShrinkage = Math.max(0, previous.contentHeight - current.contentHeight);
+  const viewportGrowth = Math.max(0, current.viewportHeight - previous.viewportHeight);
+  return previous.offset - current.offset > contentShrinkage + viewportGrowth;
+}
+
 /**
  * Keeps the end of the list in view until the user scrolls up. FlashList's own autoscroll reacts to
  * changes of `data`, and a streaming row grows without one.
@@ -19,7 +32,7 @@ export function useEndFollowing(isInitiallyFollowing: boolean) {
   const controls = useMemo(() => {
     let contentHeight = 0;
     let viewportHeight = 0;
-    let lastScroll = { offset: 0, endOffset: 0 };
+    let lastScroll = { offset: 0, contentHeight: 0, viewportHeight: 0 };
 
     function updatePosition() {
       const endOffset = Math.max(0, contentHeight - viewportHeight);
@@ -32,13 +45,14 @@ export function useEndFollowing(isInitiallyFollowing: boolean) {
 
     return {
       handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-        const offset = nativeEvent.contentOffset.y;
-        const endOffset = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
-        const endDistance = endOffset - offset;
-        // The offset also falls, without the user, when the content shrinks.
-        const shrinkage = Math.max(0, lastScroll.endOffset - endOffset);
-        const isScrollingUp = lastScroll.offset - offset > shrinkage && endDistance > 1;
-        lastScroll = { offset, endOffset };
+        const scroll = {
+          offset: nativeEvent.contentOffset.y,
+          contentHeight: nativeEvent.contentSize.height,
+          viewportHeight: nativeEvent.layoutMeasurement.height,
+        };
+        const endDistance = scroll.contentHeight - scroll.viewportHeight - scroll.offset;
+        const isScrollingUp = isUserScrollUp(lastScroll, scroll) && endDistance > 1;
+        lastScroll = scroll;
 
         if (isScrollingUp) isFollowingRef.current = false;
         else if (endDistance <= END_DISTANCE) isFollowingRef.current = true;
