@@ -1,5 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { hasErrorCode, type HostClient, MAX_PAGE_EVENT_COUNT } from '@porthole/protocol';
+import {
+  hasErrorCode,
+  type HostClient,
+  MAX_PAGE_EVENT_COUNT,
+  MAX_QUEUED_MESSAGE_COUNT,
+} from '@porthole/protocol';
 import { expect, vi } from 'vitest';
 import { createSession, findSession, listAllEvents } from '../../dev/host/testFixtures';
 import { type SandboxHost, startSandboxHost } from '../../dev/sandbox/sandboxHost';
@@ -9,6 +14,9 @@ import { SimulatedDevice, WAIT_OPTIONS } from './simulatedDevice';
 
 /** Long enough that a fault can strike in the middle of a streamed reply. */
 const AGENT_DELAY_FACTOR = 0.2;
+
+/** Well under the host's limit, because a device sees the queue with a delay. */
+const MAX_UNDELIVERED_MESSAGE_COUNT = MAX_QUEUED_MESSAGE_COUNT / 2;
 
 function getItem<Item>(items: Item[], index: number): Item {
   const item = items[index % items.length];
@@ -107,6 +115,9 @@ class FaultSimulation {
     const chat = getItem(this.chats, sessionIndex);
     const marker = `message ${chat.sentMessages.length} has several deltas 한🎯`;
     const sendText = async (text: string, marker?: string) => {
+      if (this.countUndeliveredMessages(device) >= MAX_UNDELIVERED_MESSAGE_COUNT) {
+        return this.incrementCount('send: skipped');
+      }
       chat.sentMessages.push({ deviceIndex, marker, messageId: await device.sendText(text) });
     };
 
@@ -129,6 +140,12 @@ class FaultSimulation {
       case 'waitUntilLive':
         return device.waitUntilLive();
     }
+  }
+
+  /** Counts the queue of the chat that `device` shows, and every outbox. */
+  private countUndeliveredMessages(device: SimulatedDevice): number {
+    const unsentIds = this.devices.flatMap(({ stores }) => Object.keys(stores.outbox.getState()));
+    return device.transcript.queuedMessages.length + unsentIds.length;
   }
 
   /** Taps the card on screen, if there is one, and does not wait for the result. */
