@@ -4,9 +4,21 @@ import { createGitRepository, writeFileTree } from '../../../dev/host/gitReposit
 import { createTestDirectory } from '../../../dev/host/testFixtures';
 import { FileSearch } from './fileSearch';
 import { rankPaths } from './rankPaths';
+import { runGit } from './runGit';
 
 async function searchFiles(directory: string, query: string): Promise<string[]> {
-  return new FileSearch(await createTestDirectory()).searchFiles(directory, query);
+  const fileSearch = new FileSearch(await createTestDirectory());
+  return (await fileSearch.searchFiles(directory, query)).paths;
+}
+
+/** Creates `new.ts` after the prefetch of a repository that tracks `tracked.ts`. */
+async function prefetchRepository() {
+  const directory = await createTestDirectory();
+  await createGitRepository(directory, { 'tracked.ts': '' });
+  const fileSearch = new FileSearch(await createTestDirectory());
+  await fileSearch.prefetchFiles(directory);
+  await writeFileTree(directory, { 'new.ts': '' });
+  return { directory, fileSearch };
 }
 
 test('suggests tracked and untracked files, but not ignored or deleted ones', async () => {
@@ -38,6 +50,53 @@ test('respects .gitignore in a directory that is not a repository', async () => 
   });
 
   expect(await searchFiles(directory, 'notes')).toEqual(['notes.md']);
+});
+
+test('suggests the files of a directory that its repository ignores', async () => {
+  const directory = await createTestDirectory();
+  await createGitRepository(directory, { '.gitignore': 'scratch/\n' });
+  await writeFileTree(directory, { 'scratch/notes.md': '' });
+
+  expect(await searchFiles(join(directory, 'scratch'), 'notes')).toEqual(['notes.md']);
+});
+
+test('suggests the files of a submodule', async () => {
+  const directory = await createTestDirectory();
+  await createGitRepository(directory, { 'main.ts': '' });
+  await createGitRepository(join(directory, 'library'), { 'parser.ts': '' });
+  await runGit(directory, ['submodule', 'add', './library', 'library']);
+
+  expect(await searchFiles(directory, 'parser')).toEqual(['library/parser.ts']);
+});
+
+test('answers the first request from the prefetched files, marked as partial', async () => {
+  const { directory, fileSearch } = await prefetchRepository();
+
+  expect(await fileSearch.searchFiles(directory, '.ts')).toEqual({
+    paths: ['tracked.ts'],
+    isPartial: true,
+  });
+});
+
+test('answers the request after a partial result from all files', async () => {
+  const { directory, fileSearch } = await prefetchRepository();
+  await fileSearch.searchFiles(directory, '.ts');
+
+  expect(await fileSearch.searchFiles(directory, '.ts')).toEqual({
+    paths: ['new.ts', 'tracked.ts'],
+  });
+});
+
+test('waits for all files when no prefetched file matches', async () => {
+  const { directory, fileSearch } = await prefetchRepository();
+
+  expect(await fileSearch.searchFiles(directory, 'new')).toEqual({ paths: ['new.ts'] });
+});
+
+test('finds a name whose accent is a separate code point', () => {
+  const path = 'café.md'.normalize('NFD');
+
+  expect(rankPaths([path], 'café', 10)).toEqual([path]);
 });
 
 test('ranks a name match above a directory match, and both above scattered letters', () => {

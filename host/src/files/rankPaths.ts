@@ -16,17 +16,25 @@ function getMatchRank(path: string, lowerCaseQuery: string): number {
 
 /** Returns the best `limit` paths that contain the characters of `query` in order. Shorter paths win ties. */
 export function rankPaths(paths: string[], query: string, limit: number): string[] {
-  const pattern = createSubsequencePattern(query);
-  const lowerCaseQuery = query.toLowerCase();
+  // An accented letter can be one code point or two, and macOS programs write the second form.
+  const normalizedQuery = query.normalize();
+  const needsNormalization = /\P{ASCII}/u.test(query);
+  const pattern = createSubsequencePattern(normalizedQuery);
+  const lowerCaseQuery = normalizedQuery.toLowerCase();
   const bestMatches: { path: string; score: number }[] = [];
+  let maxScore = Infinity;
 
   for (const path of paths) {
-    if (!pattern.test(path)) continue;
-    const score = getMatchRank(path, lowerCaseQuery) * 2 ** 16 + path.length;
-    if (score >= (bestMatches[limit - 1]?.score ?? Infinity)) continue;
+    // A score is at least the path's length, so most paths need no matching for a short query.
+    if (path.length >= maxScore) continue;
+    const text = needsNormalization ? path.normalize() : path;
+    if (!pattern.test(text)) continue;
+    const score = getMatchRank(text, lowerCaseQuery) * 2 ** 16 + path.length;
+    if (score >= maxScore) continue;
     const index = bestMatches.findLastIndex(match => match.score <= score) + 1;
     bestMatches.splice(index, 0, { path, score });
     bestMatches.length = Math.min(bestMatches.length, limit);
+    maxScore = bestMatches[limit - 1]?.score ?? Infinity;
   }
   return bestMatches.map(match => match.path);
 }

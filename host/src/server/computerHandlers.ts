@@ -51,9 +51,12 @@ export function createComputerHandlers({
       listChangedFiles(await getSessionDirectory(sessionId)),
     getFileDiff: async ({ sessionId, path }) =>
       getFileDiff(await getSessionDirectory(sessionId), path),
-    searchFiles: async ({ sessionId, query }) => ({
-      paths: await fileSearch.searchFiles(await getSessionDirectory(sessionId), query),
-    }),
+    async prefetchFiles({ sessionId }) {
+      await fileSearch.prefetchFiles(await getSessionDirectory(sessionId));
+      return {};
+    },
+    searchFiles: async ({ sessionId, query }) =>
+      fileSearch.searchFiles(await getSessionDirectory(sessionId), query),
     searchMessages: async ({ query }) => ({ results: await searchMessages(database, query) }),
     setNotificationConfig(config) {
       registrations.saveRegistration(config);

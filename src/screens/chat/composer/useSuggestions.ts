@@ -1,12 +1,11 @@
 import { AGENT_DESCRIPTORS, BUILT_IN_COMMANDS } from '@porthole/protocol';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Chat } from '../../../chat/chat';
 import { filterCommands, type CompletionTarget } from '../../../chat/completion';
 import { splitPath } from '../../../chat/splitPath';
 import { useHostRequest } from '../../../hooks/useHostRequest';
 
 const MAX_SUGGESTION_COUNT = 50;
-const FILE_SEARCH_DEBOUNCE_MS = 120;
 
 /** These only open a picker or show figures, so choosing one needs no second tap. */
 const IMMEDIATE_COMMAND_NAMES = ['model', 'effort', 'permissions', 'context'];
@@ -19,17 +18,25 @@ export interface Suggestion {
   isSentImmediately: boolean;
 }
 
+function useMatchingPaths({ hostId, chatId: sessionId }: Chat, query: string | undefined) {
+  useHostRequest(hostId, 'prefetchFiles', { sessionId });
+  const params = query === undefined ? undefined : { sessionId, query };
+  const { data, isLoading, retry } = useHostRequest(hostId, 'searchFiles', params);
+  useEffect(() => {
+    if (data?.isPartial) retry();
+  }, [data, retry]);
+
+  // The previous matches stay while the next search runs, so the list does not blink at each key.
+  const [paths, setPaths] = useState<string[]>();
+  if (!isLoading && data?.paths !== paths) setPaths(data?.paths);
+  return paths;
+}
+
 export function useSuggestions(chat: Chat, target: CompletionTarget | undefined): Suggestion[] {
   const { hostId, chatId: sessionId } = chat;
   const commandParams = target?.kind === 'command' ? { sessionId } : undefined;
-  const fileParams = target?.kind === 'file' ? { sessionId, query: target.query } : undefined;
   const commands = useHostRequest(hostId, 'listCommands', commandParams).data?.commands;
-  const fileSearch = useHostRequest(hostId, 'searchFiles', fileParams, {
-    debounceMs: FILE_SEARCH_DEBOUNCE_MS,
-  });
-  // The previous matches stay while the next search runs, so the list does not blink at each key.
-  const [paths, setPaths] = useState<string[]>();
-  if (!fileSearch.isLoading && fileSearch.data?.paths !== paths) setPaths(fileSearch.data?.paths);
+  const paths = useMatchingPaths(chat, target?.kind === 'file' ? target.query : undefined);
 
   if (!target) return [];
   if (target.kind === 'file') {
