@@ -5,7 +5,7 @@ import { codexFixture } from '../contract/codexFixture';
 import { getReceivedText } from '../contract/modelScript';
 import { ompFixture } from '../contract/ompFixture';
 import { test } from './browserTest';
-import { getButton, getComposer, openChat, pressButton, waitForTurnEnd } from './chatPage';
+import { getComposer, listButtonLabels, openChat, pressButton, waitForTurnEnd } from './chatPage';
 import { openProjectChat, startComputerWithRepository } from './computer';
 
 const NOTES_TEXT = 'Version 2 adds gift cards.';
@@ -18,9 +18,9 @@ test('“@” suggests the files that git does not ignore', async ({ launchApp }
 
   await getComposer(page).fill('Explain @conf');
 
-  await getButton(page, /^config\.ts/).waitFor();
-  const suggestions = await page.getByRole('button', { name: /^config\./ }).allInnerTexts();
-  expect(suggestions).toEqual(['config.yml', 'config.ts\nsrc']);
+  await expect
+    .poll(() => listButtonLabels(page, /^config\./))
+    .toEqual(['config.yml', 'config.ts, src']);
 });
 
 test.for([

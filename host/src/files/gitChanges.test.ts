@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile, symlink, utimes } from 'node:fs/promises';
+import { readFile, rm, symlink, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_FILE_DIFF_BYTES } from '@porthole/protocol';
 import { expect, test } from 'vitest';
@@ -119,6 +119,18 @@ test('lists the whole repository from a subdirectory', async () => {
   expect((await listChangedFiles(join(directory, 'app'))).files).toMatchObject([{ path: 'b.txt' }]);
 });
 
+test.each([
+  ['app/a.txt', 'a.txt'],
+  ['b.txt', '../b.txt'],
+])('names %s as %s for a chat in a subdirectory', async (path, cwdRelativePath) => {
+  const directory = await createChangedRepository(
+    { 'app/a.txt': 'a\n', 'b.txt': 'b\n' },
+    { [path]: 'c\n' },
+  );
+
+  expect(await getFileDiff(join(directory, 'app'), path)).toMatchObject({ cwdRelativePath });
+});
+
 test.each(['it’s $HOME [x] 日本.txt', '--output=x', ':(glob)*', 'tab\tand\nnewline', '-'])(
   'diffs a tracked file named %j',
   async name => {
@@ -137,11 +149,52 @@ test.each(['new.txt', '-'])('diffs an untracked file named %j as added lines', a
   expect((await getFileDiff(directory, name)).diff).toContain('@@ -0,0 +1,2 @@\n+one\n+two\n');
 });
 
-test('shows an untracked link’s target name, not the target’s content', async () => {
-  const directory = await createChangedRepository({ 'a.txt': 'content\n' });
-  await symlink('a.txt', join(directory, 'link'));
+test.each(['docs/a.txt', 'docs'])(
+  'shows the target name of an untracked link to %s',
+  async target => {
+    const directory = await createChangedRepository({ 'docs/a.txt': 'content\n' });
+    await symlink(target, join(directory, 'link'));
 
-  expect((await getFileDiff(directory, 'link')).diff).toContain('+a.txt');
+    expect((await getFileDiff(directory, 'link')).diff).toBe(`@@ -0,0 +1 @@\n+${target}\n`);
+  },
+);
+
+test('an untracked nested repository has no lines and is not binary', async () => {
+  const directory = await createChangedRepository({ 'a.txt': 'a\n' });
+  await createGitRepository(join(directory, 'inner'), { 'b.txt': 'b\n' });
+
+  expect(await getFileDiff(directory, 'inner/')).toMatchObject({ diff: '', isBinary: false });
+});
+
+test('the diff of a deleted file leaves out the directory that replaced it', async () => {
+  const directory = await createChangedRepository(
+    { config: 'old\n' },
+    { config: null, 'config/main': 'new\n' },
+  );
+  await runGitCommand(directory, 'add', '--all');
+
+  const { diff } = await getFileDiff(directory, 'config');
+
+  expect(diff).toMatch(/@@\n-old\n$/);
+});
+
+test('the diff of an added file leaves out the directory that it replaced', async () => {
+  const directory = await createChangedRepository({ 'config/main': 'old\n' });
+  await rm(join(directory, 'config'), { recursive: true });
+  await writeFileTree(directory, { config: 'new\n' });
+  await runGitCommand(directory, 'add', '--all');
+
+  const { diff } = await getFileDiff(directory, 'config');
+
+  expect(diff).toMatch(/@@\n\+new\n$/);
+});
+
+test('the diff of a renamed file has only its edited lines', async () => {
+  const directory = await createChangedRepository({ 'old.txt': 'one\ntwo\nthree\n' });
+  await runGitCommand(directory, 'mv', 'old.txt', 'new.txt');
+  await writeFileTree(directory, { 'new.txt': 'one\ntwo\nthree\nfour\n' });
+
+  expect((await getFileDiff(directory, 'new.txt')).diff).toMatch(/\n three\n\+four\n$/);
 });
 
 test('cuts a diff past the limit at the end of a line', async () => {

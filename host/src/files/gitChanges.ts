@@ -1,3 +1,5 @@
+import { lstat, readlink } from 'node:fs/promises';
+import { join, relative } from 'node:path';
 import {
   type ChangedFile,
   HostError,
@@ -31,6 +33,15 @@ const STATUS = [
   IGNORE_SUBMODULE_CONTENT,
   '-z',
 ];
+
+/** A pathspec also matches the files under a directory that replaced the file, or that it replaced. */
+const DIFF_FILTERS: Partial<Record<ChangedFile['status'], string>> = {
+  added: 'A',
+  deleted: 'D',
+  renamed: 'R',
+};
+
+type FileDiff = MethodResult<'getFileDiff'>;
 
 interface Repository {
   rootDirectory: string;
@@ -115,43 +126,48 @@ export async function listChangedFiles(
   };
 }
 
-function getDiffArguments(
-  { baseId }: Repository,
-  { path, previousPath, status }: ChangedFile,
-): string[] {
-  if (status === 'untracked')
-    return ['diff', '--no-index', ...NO_DIFF_PROGRAMS, '--', '/dev/null', `./${path}`];
-  return [
-    ...DIFF_INDEX,
-    '--patch',
-    baseId,
-    '--',
-    ...(previousPath ? [previousPath, path] : [path]),
-  ];
+async function runDiff({ rootDirectory, config }: Repository, args: string[]): Promise<FileDiff> {
+  const result = await runGit(rootDirectory, args, { config, maxOutputBytes: MAX_FILE_DIFF_BYTES });
+  // `--no-index` exits with 1 when the files differ.
+  assertGitSucceeded(result, 1);
+  const { stdout, isTruncated } = result;
+  const wholeLines = stdout.slice(0, stdout.lastIndexOf('\n') + 1);
+  return { diff: wholeLines, isBinary: false, isTruncated };
+}
+
+async function readUntrackedDiff(repository: Repository, path: string): Promise<FileDiff> {
+  const absolutePath = join(repository.rootDirectory, path);
+  const stats = await lstat(absolutePath);
+  if (stats.isFile()) {
+    const args = ['diff', '--no-index', ...NO_DIFF_PROGRAMS, '--', '/dev/null', `./${path}`];
+    return runDiff(repository, args);
+  }
+  // `--no-index` would look inside a nested repository, or the directory that a link names.
+  const diff = stats.isSymbolicLink() ? `@@ -0,0 +1 @@\n+${await readlink(absolutePath)}\n` : '';
+  return { diff, isBinary: false, isTruncated: false };
+}
+
+async function readDiff(repository: Repository, file: ChangedFile): Promise<FileDiff> {
+  const { path, previousPath, status, isBinary } = file;
+  if (isBinary) return { diff: '', isBinary: true, isTruncated: false };
+  if (status === 'untracked') return readUntrackedDiff(repository, path);
+
+  const args = [...DIFF_INDEX, '--patch'];
+  if (DIFF_FILTERS[status]) args.push(`--diff-filter=${DIFF_FILTERS[status]}`);
+  const paths = previousPath ? [previousPath, path] : [path];
+  return runDiff(repository, [...args, repository.baseId, '--', ...paths]);
 }
 
 /** `path` must be one that `listChangedFiles` returns, so no other file can be read this way. */
-export async function getFileDiff(
-  directory: string,
-  path: string,
-): Promise<MethodResult<'getFileDiff'>> {
+export async function getFileDiff(directory: string, path: string): Promise<FileDiff> {
   const repository = await findRepository(directory);
   const changedFile =
     repository && (await readChanges(repository)).files.find(file => file.path === path);
   if (!repository || !changedFile)
     throw new HostError('file_not_found', `path ${path} has no changes`);
 
-  const { rootDirectory, config } = repository;
+  const { rootDirectory } = repository;
   const [file = changedFile] = await addUntrackedLineCounts(rootDirectory, [changedFile]);
-  if (file.isBinary) return { diff: '', isBinary: true, isTruncated: false };
-
-  const result = await runGit(rootDirectory, getDiffArguments(repository, file), {
-    config,
-    maxOutputBytes: MAX_FILE_DIFF_BYTES,
-  });
-  // `--no-index` exits with 1 when the files differ.
-  assertGitSucceeded(result, 1);
-  const { stdout, isTruncated } = result;
-  const wholeLines = stdout.slice(0, stdout.lastIndexOf('\n') + 1);
-  return { diff: wholeLines, isBinary: false, isTruncated };
+  const cwdRelativePath = relative(directory, join(rootDirectory, path));
+  return { ...(await readDiff(repository, file)), cwdRelativePath };
 }

@@ -31,6 +31,8 @@ function measureFile(path: string): LineCount {
     const stats = lstatSync(path);
     // The diff of a link is its target's name, on one line.
     if (stats.isSymbolicLink()) return { addedLineCount: 1, isBinary: false };
+    // Git lists a nested repository as one directory.
+    if (stats.isDirectory()) return { addedLineCount: 0, isBinary: false };
     if (!stats.isFile() || stats.size > MAX_TEXT_FILE_BYTES) return NO_TEXT;
 
     const content = readFileSync(path);
