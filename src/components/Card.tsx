@@ -23,12 +23,12 @@ export function Card({ children, style }: CardProps) {
   );
 }
 
-const useStyles = createStyleHook(({ colors, isDark }) => ({
+const useStyles = createStyleHook(({ colors }) => ({
   card: {
     overflow: 'hidden',
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.card,
   },
-  separator: { height: 1, backgroundColor: isDark ? colors.mutedSurface : colors.separator },
+  separator: { height: 1, backgroundColor: colors.surfaceSeparator },
 }));

@@ -20,6 +20,7 @@ const GENERAL_BACKGROUNDS: ColorName[] = [
   'mutedSurface',
   'selectedSurface',
   'input',
+  'inlineCodeFill',
 ];
 const CODE_TEXTS: ColorName[] = [
   'text',
@@ -42,7 +43,13 @@ const CODE_BACKGROUNDS: ColorName[] = [
 ];
 
 /** Colours that never carry text or lie behind it. */
-const DECORATIVE_COLORS: ColorName[] = ['border', 'separator', 'disabled', 'backdrop'];
+const DECORATIVE_COLORS: ColorName[] = [
+  'border',
+  'separator',
+  'surfaceSeparator',
+  'disabled',
+  'backdrop',
+];
 
 function combineColors(texts: ColorName[], backgrounds: ColorName[]): [ColorName, ColorName][] {
   return texts.flatMap(text =>

@@ -8,6 +8,7 @@ export const LIGHT_COLORS = {
   input: '#ffffff',
   border: '#e5e7eb',
   separator: '#eceef1',
+  surfaceSeparator: '#eceef1',
   skeleton: '#e0e1e5',
   disabled: '#b4b8bf',
   backdrop: 'rgba(0, 0, 0, 0.4)',
@@ -35,6 +36,7 @@ export const LIGHT_COLORS = {
   danger: '#b91c1c',
   dangerFill: '#fef2f2',
 
+  inlineCodeFill: '#eceef1',
   diffAddedFill: '#e7f6ec',
   diffRemovedFill: '#fef2f2',
   syntaxKeyword: '#7433dd',
@@ -58,6 +60,7 @@ export const DARK_COLORS: Colors = {
   input: '#1c1c1e',
   border: '#37373c',
   separator: '#262628',
+  surfaceSeparator: '#2c2c2e',
   skeleton: '#2c2c2e',
   disabled: '#5b5d63',
   backdrop: 'rgba(0, 0, 0, 0.68)',
@@ -85,6 +88,7 @@ export const DARK_COLORS: Colors = {
   danger: '#fa8585',
   dangerFill: '#3d1414',
 
+  inlineCodeFill: '#2c2c2e',
   diffAddedFill: '#12301d',
   diffRemovedFill: '#3d1414',
   syntaxKeyword: '#c4b5fd',

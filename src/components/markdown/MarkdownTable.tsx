@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 import { createStyleHook, RADII } from '../../theme';
@@ -36,13 +36,21 @@ interface TablePartProps {
 export function Table({ node, children }: TablePartProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const columnWidths = estimateColumnWidths(node, fontScale);
+  const isOverflowing = columnWidths.reduce((sum, width) => sum + width, 0) > viewportWidth;
   return (
     <View style={styles.table}>
-      <ScrollView horizontal contentContainerStyle={styles.content}>
-        <ColumnWidthsContext value={estimateColumnWidths(node, fontScale)}>
-          {children}
-        </ColumnWidthsContext>
+      <ScrollView
+        horizontal
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > 0)}
+        contentContainerStyle={styles.content}
+      >
+        <ColumnWidthsContext value={columnWidths}>{children}</ColumnWidthsContext>
       </ScrollView>
+      {isOverflowing && !isScrolled && <View style={styles.overflowShadow} />}
     </View>
   );
 }
@@ -77,6 +85,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: RADII.field,
     backgroundColor: colors.surface,
+  },
+  // A table that is cut between two columns would otherwise look complete.
+  overflowShadow: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    boxShadow: `inset -10px 0 12px -12px ${colors.disabled}`,
   },
   content: { flexGrow: 1, flexDirection: 'column' },
   row: { flexDirection: 'row' },

@@ -24,12 +24,12 @@ export function InlineCode({ code }: { code: string }) {
   return <Text style={styles.inlineCode}>{code}</Text>;
 }
 
-const useStyles = createStyleHook(({ colors, isDark }) => ({
+const useStyles = createStyleHook(({ colors }) => ({
   link: { color: colors.link, textDecorationLine: 'underline' },
   inlineCode: {
     fontFamily: MONOSPACE_FONT,
     fontSize: 14,
     borderRadius: RADII.inline,
-    backgroundColor: isDark ? colors.mutedSurface : colors.separator,
+    backgroundColor: colors.inlineCodeFill,
   },
 }));

@@ -10,7 +10,7 @@ import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Touchable } from '../../components/Touchable';
 import { useHostRequest } from '../../hooks/useHostRequest';
-import { createStyleHook, MIN_TARGET_SIZE, RADII } from '../../theme';
+import { createStyleHook, MIN_TARGET_SIZE, RADII, SPACING } from '../../theme';
 import { TaskList } from './TaskList';
 
 interface ChipProps {
@@ -104,7 +104,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   // The chips' targets are taller than the chips and already leave a gap.
   container: { marginBottom: -6 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

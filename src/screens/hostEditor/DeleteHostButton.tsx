@@ -16,7 +16,7 @@ export function DeleteHostButton({ host, onDeleted }: { host: Host; onDeleted():
   const isConnected = useIsConnected(host.id);
   const [isDeleting, setIsDeleting] = useState(false);
 
-  async function confirmAndDelete() {
+  async function confirmDelete() {
     const mayKeepPushing = host.hasPushRegistration && !isConnected;
     const isConfirmed = await requestConfirmation({
       title: `Delete ${host.name}?`,
@@ -39,7 +39,7 @@ export function DeleteHostButton({ host, onDeleted }: { host: Host; onDeleted():
       label="Delete host"
       variant="danger"
       isLoading={isDeleting}
-      onPress={() => void confirmAndDelete()}
+      onPress={() => void confirmDelete()}
     />
   );
 }

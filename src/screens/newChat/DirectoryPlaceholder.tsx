@@ -34,8 +34,9 @@ export function DirectoryPlaceholder({ hostId, browser }: DirectoryPlaceholderPr
       />
     );
   }
-  if (!listing.data)
+  if (!listing.data) {
     return <HostRequestState hostId={hostId} subject="this folder" result={listing} />;
+  }
   return (
     <AppText variant="subhead" color="mutedText" isCentered style={styles.message}>
       {query === '' ? 'No folders inside this one.' : `No folder matches “${query}”.`}

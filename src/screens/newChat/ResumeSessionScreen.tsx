@@ -60,8 +60,9 @@ export function ResumeSessionScreen({ route }: RootScreenProps<'ResumeSession'>)
   }
 
   function renderPlaceholder() {
-    if (!request.data)
+    if (!request.data) {
       return <HostRequestState hostId={hostId} subject="sessions" result={request} />;
+    }
     if (sessions.length > 0) {
       return <EmptyState icon="search-outline" title="No results" description="Try fewer words." />;
     }

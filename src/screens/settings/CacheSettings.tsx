@@ -11,7 +11,7 @@ export function CacheSettings() {
   const { requestConfirmation, showToast, showError } = useFeedback();
   const cacheSize = formatByteCount(useCacheByteCount());
 
-  async function confirmAndClear() {
+  async function confirmClearCache() {
     const isConfirmed = await requestConfirmation({
       title: 'Clear conversation cache?',
       message: `This removes ${cacheSize} of chats from this device. They stay on your computers and load again from there. Hosts, drafts and settings are kept.`,
@@ -30,7 +30,7 @@ export function CacheSettings() {
           label="Clear conversation cache"
           value={cacheSize}
           hasChevron={false}
-          onPress={() => void confirmAndClear().catch(showError)}
+          onPress={() => void confirmClearCache().catch(showError)}
         />
       </Card>
     </Section>

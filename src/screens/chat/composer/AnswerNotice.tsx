@@ -39,7 +39,7 @@ export function AnswerNotice({ intent, onDismiss }: { intent: AnswerIntent; onDi
   );
 }
 
-const useStyles = createStyleHook(({ colors, isDark }) => ({
+const useStyles = createStyleHook(({ colors }) => ({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -48,7 +48,7 @@ const useStyles = createStyleHook(({ colors, isDark }) => ({
     paddingLeft: 18,
     paddingRight: SPACING.xs,
     borderBottomWidth: 1,
-    borderColor: isDark ? colors.mutedSurface : colors.separator,
+    borderColor: colors.surfaceSeparator,
   },
   texts: { flex: 1 },
 }));

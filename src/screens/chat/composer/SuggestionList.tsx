@@ -7,7 +7,7 @@ import { createStyleHook, MIN_TARGET_SIZE, RADII, SHADOWS, SPACING } from '../..
 import type { Suggestion } from './useSuggestions';
 
 /** Half a row shows at the edge, which tells that the list scrolls. */
-const MAX_LIST_HEIGHT = 290;
+const MAX_LIST_HEIGHT = 296;
 
 function CommandLabel({ title, description }: Suggestion) {
   return (
@@ -105,5 +105,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   file: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fileName: { flexShrink: 1 },
   // The minimum tells apart two files with the same long name.
-  directory: { flex: 1, minWidth: '20%', textAlign: 'right' },
+  directory: { flex: 1, minWidth: '20%' },
 }));

@@ -21,8 +21,10 @@ export function ContextMeter({ usage }: { usage: ContextUsage }) {
   return (
     <View style={styles.card}>
       <View style={styles.row}>
-        <AppText weight="semibold">Context {percent}% used</AppText>
-        <AppText variant="caption" color="mutedText">
+        <AppText weight="semibold" style={styles.label}>
+          Context {percent}% used
+        </AppText>
+        <AppText variant="caption" color="mutedText" style={styles.label}>
           {formatTokenCount(usedTokenCount)} of {formatTokenCount(maxTokenCount)} tokens
         </AppText>
       </View>
@@ -39,7 +41,7 @@ export function ContextMeter({ usage }: { usage: ContextUsage }) {
       </View>
       {categories.map(({ label, tokenCount }) => (
         <View key={label} accessible style={styles.row}>
-          <AppText variant="subhead" color="secondaryText">
+          <AppText variant="subhead" color="secondaryText" style={styles.label}>
             {label}
           </AppText>
           <AppText variant="subhead" color="mutedText">
@@ -72,6 +74,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  label: { flexShrink: 1 },
   track: {
     height: 8,
     marginVertical: SPACING.xs,

@@ -59,7 +59,7 @@ export function ToolRun({ runKey, steps, hasOpenApproval }: ToolRunProps) {
   );
 }
 
-const useStyles = createStyleHook(({ colors, isDark }) => ({
+const useStyles = createStyleHook(({ colors }) => ({
   // The summary's target reaches into the row's padding.
   collapsedRun: { marginVertical: -7 },
   expandedRun: { marginTop: -7 },
@@ -77,5 +77,5 @@ const useStyles = createStyleHook(({ colors, isDark }) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surface,
   },
-  separator: { borderTopWidth: 1, borderColor: isDark ? colors.mutedSurface : colors.separator },
+  separator: { borderTopWidth: 1, borderColor: colors.surfaceSeparator },
 }));
