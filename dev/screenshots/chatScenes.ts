@@ -7,7 +7,7 @@ import {
   selectMenuAction,
   sendMessage,
 } from '../../e2e/browser/chatPage';
-import { setFaults } from '../../e2e/browser/devicePage';
+import { relaunchApp, setFaults } from '../../e2e/browser/devicePage';
 import type { PreviewFaults } from '../preview/previewControls';
 import type { SampleHostName } from '../standIns/sampleHosts';
 import { openNewChat } from './newChatScenes';
@@ -178,6 +178,17 @@ export const CHAT_SCENES: Scene[] = [
       await page.getByRole('searchbox').fill('Answer 42.');
       await pressButton(page, /^In /);
       await page.getByTestId('highlighted-row').waitFor();
+    },
+  },
+  {
+    name: 'chat-deleted-elsewhere',
+    seed: { hosts: ['studio'] },
+    async prepare(page) {
+      await openNewChat(page, 'Use this folder');
+      await getComposer(page).fill('Check why the nightly build takes twice as long as last week.');
+      // A simulated host loses its new chats when the page loads again.
+      await relaunchApp(page);
+      await waitForText(page, 'Your message wasn’t sent');
     },
   },
   createScene('chat-empty', 'No messages', undefined, 'edgeCases'),

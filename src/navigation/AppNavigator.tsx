@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTheme } from '../theme';
 import { LoginSheets } from './LoginSheets';
 import { RootStack } from './RootStack';
+import { UnsentContentSheet } from './UnsentContentSheet';
 
 export function AppNavigator() {
   const { colors, isDark } = useTheme();
@@ -16,6 +17,7 @@ export function AppNavigator() {
     <NavigationContainer theme={navigationTheme}>
       <RootStack />
       <LoginSheets />
+      <UnsentContentSheet />
     </NavigationContainer>
   );
 }
