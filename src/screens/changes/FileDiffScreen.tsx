@@ -31,6 +31,18 @@ const NO_LINES_STATE = {
   description: 'The file is empty, or only its name or permissions changed.',
 } as const;
 
+const NESTED_REPOSITORY_STATE = {
+  icon: 'git-branch-outline',
+  title: 'Separate repository',
+  description: 'This folder has its own git repository. Start a chat in it to see its changes.',
+} as const;
+
+function getEmptyState(path: string, isBinary: boolean) {
+  // Git lists a directory, with a trailing slash, only when it is an untracked repository.
+  if (path.endsWith('/')) return NESTED_REPOSITORY_STATE;
+  return isBinary ? BINARY_STATE : NO_LINES_STATE;
+}
+
 function FileTitle({ path }: { path: string }) {
   const { name, directory } = splitPath(formatFilePath(path));
   const textProps = {
@@ -63,19 +75,20 @@ export function FileDiffScreen({ route, navigation }: RootScreenProps<'FileDiff'
   const changedFiles =
     useHostRequest(hostId, 'listChangedFiles', { sessionId: chatId }).data?.files ?? [];
   const change = changedFiles.find(candidate => candidate.path === path);
+  const quotedPath = file?.cwdRelativePath ?? path;
 
   const quoteLine = useCallback(
     ({ type, text, lineNumber = 1 }: DiffLine) => {
       const chat = { hostId, chatId };
       appendDraftQuote(chat, {
-        path,
+        path: quotedPath,
         lineNumber,
         text: type === 'removed' ? `(removed) ${text}` : text,
       });
       triggerHaptic('light');
       navigation.dispatch(createOpenChatAction(chat));
     },
-    [hostId, chatId, path, appendDraftQuote, triggerHaptic, navigation],
+    [hostId, chatId, quotedPath, appendDraftQuote, triggerHaptic, navigation],
   );
 
   return (
@@ -113,7 +126,7 @@ export function FileDiffScreen({ route, navigation }: RootScreenProps<'FileDiff'
       ) : (
         <StateScrollView>
           {file ? (
-            <EmptyState {...(file.isBinary ? BINARY_STATE : NO_LINES_STATE)}>
+            <EmptyState {...getEmptyState(path, file.isBinary)}>
               <Button
                 label="Back to changes"
                 variant="secondary"
