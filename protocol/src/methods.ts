@@ -188,18 +188,26 @@ export const METHODS = {
   },
   getFileDiff: {
     params: sessionParamsSchema.extend({ path: z.string().min(1) }),
-    result: z.object({ diff: z.string(), isBinary: z.boolean(), isTruncated: z.boolean() }),
+    result: z.object({
+      diff: z.string(),
+      isBinary: z.boolean(),
+      isTruncated: z.boolean(),
+      /** `path` relative to the session's `cwd`, as the agent needs it. Defaults to `path`. */
+      cwdRelativePath: z.string().optional(),
+    }),
   },
   searchMessages: {
     params: z.object({ query: z.string().min(1) }),
     result: z.object({ results: z.array(messageSearchResultSchema) }),
   },
+  /** Reads git's index, so that the first `searchFiles` answers at once. */
+  prefetchFiles: { params: sessionParamsSchema, result: emptySchema },
   searchFiles: {
     params: sessionParamsSchema.extend({ query: z.string() }),
     result: z.object({
       /** Relative to the session's `cwd`, best match first. */
       paths: z.array(z.string()),
-      /** True when only tracked files were searched. The same request then returns the rest. */
+      /** True when only the prefetched files were searched. The same request then returns the rest. */
       isPartial: z.boolean().optional(),
     }),
   },

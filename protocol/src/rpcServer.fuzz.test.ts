@@ -30,6 +30,7 @@ async function startServer() {
       listChangedFiles: returnNothing,
       getFileDiff: returnNothing,
       searchMessages: returnNothing,
+      prefetchFiles: returnNothing,
       searchFiles: returnNothing,
       setNotificationConfig: returnNothing,
       removeNotificationConfig: returnNothing,
@@ -68,24 +69,24 @@ test('any line that is not a request gets one error', async () => {
 
 test('any params get one result or one specific error', async () => {
   const { sessionId, sendLine } = await startServer();
-  const withNoise = (valid: fc.Arbitrary<unknown>) =>
+  const mixWithInvalidValues = (valid: fc.Arbitrary<unknown>) =>
     fc.oneof({ weight: 9, arbitrary: valid }, { weight: 1, arbitrary: fc.jsonValue() });
-  const number = withNoise(fc.oneof(fc.nat(8), fc.maxSafeInteger()));
-  const text = withNoise(
+  const numberValue = mixWithInvalidValues(fc.oneof(fc.nat(8), fc.maxSafeInteger()));
+  const textValue = mixWithInvalidValues(
     fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('/model', '/compact')),
   );
   const params = fc.record({
-    sessionId: withNoise(fc.constant(sessionId)),
-    afterSeq: number,
-    beforeSeq: number,
-    requestSeq: number,
-    limit: number,
-    offset: number,
-    selectedChoiceNumbers: withNoise(fc.array(fc.nat(3), { maxLength: 2 })),
-    messageId: text,
-    stepId: text,
-    text,
-    title: text,
+    sessionId: mixWithInvalidValues(fc.constant(sessionId)),
+    afterSeq: numberValue,
+    beforeSeq: numberValue,
+    requestSeq: numberValue,
+    limit: numberValue,
+    offset: numberValue,
+    selectedChoiceNumbers: mixWithInvalidValues(fc.array(fc.nat(3), { maxLength: 2 })),
+    messageId: textValue,
+    stepId: textValue,
+    text: textValue,
+    title: textValue,
   });
 
   const property = fc.asyncProperty(

@@ -56,7 +56,7 @@ export interface AgentSession {
   interruptTurn(): Promise<void>;
   /** True while a command that the agent started is still running. */
   hasRunningChildren(): Promise<boolean>;
-  /** Lets go of the session: ends the adapter's own process, and leaves a terminal or shared daemon running. */
+  /** Disconnects: ends the adapter's own process, and leaves a terminal or shared daemon running. */
   closeSession(): Promise<void>;
   /** Ends the agent's work at once, with every descendant process, also in a terminal. */
   terminateSession(): Promise<void>;

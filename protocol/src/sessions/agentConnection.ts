@@ -10,7 +10,7 @@ import type { SessionStore } from './sessionStore';
 import { describePermissionMode, getResumePermissionMode } from './settingRules';
 import { endAgentWork } from './turnRules';
 
-/** How long after `release` the session is kept free for the terminal that is about to open it. */
+/** How long after `releaseToTerminal` the session is kept free for the terminal that is about to open it. */
 const HANDOVER_TIMEOUT_MS = 15_000;
 
 export interface AgentConnectionDependencies {
@@ -36,7 +36,7 @@ interface Link {
   isTerminating?: boolean;
 }
 
-/** What an agent says about its own end is noise when the user asked for that end. */
+/** These updates are dropped while the daemon itself ends the agent. */
 function isExitReport(update: AgentUpdate): boolean {
   return update.type === 'turnEnded' || update.type === 'closed' || update.type === 'notice';
 }
@@ -64,9 +64,9 @@ export class AgentConnection {
     return this.dependencies.loadAdapter(this.log.session.record.agent);
   }
 
-  /** Joins the session if it is live outside the daemon, and otherwise catches up with its history. */
+  /** Joins the session if it is live outside the daemon, and otherwise reads its new history. */
   synchronize(): Promise<AgentSession | undefined> {
-    return this.runExclusive(async () => this.agent ?? (await this.attach()));
+    return this.runExclusive(async () => this.agent ?? (await this.attachAgent()));
   }
 
   /** Joins, resumes or starts the agent. */
@@ -74,21 +74,21 @@ export class AgentConnection {
     const { abortCount } = this;
     return this.runExclusive(async () => {
       if (this.abortCount !== abortCount) throw new AgentStartAbortedError();
-      return this.agent ?? (await this.attach()) ?? (await this.start());
+      return this.agent ?? (await this.attachAgent()) ?? (await this.startAgent());
     });
   }
 
-  /** Gives way to a terminal that has opened the session. */
+  /** Closes the daemon's own agent and joins the terminal that has opened the session. */
   followTerminal(): Promise<void> {
     return this.runExclusive(async () => {
       if (this.agent && this.log.session.record.terminal) return;
       const hadOwnAgent = this.agent !== undefined;
       await this.closeLink();
-      await this.attach(hadOwnAgent ? 'interrupted' : 'completed');
+      await this.attachAgent(hadOwnAgent ? 'interrupted' : 'completed');
     });
   }
 
-  /** Lets go of the agent, unless `shouldDisconnect` has turned false by the time earlier operations have ended. */
+  /** Disconnects the agent, unless `shouldDisconnect` has turned false by the time earlier operations have ended. */
   disconnect(shouldDisconnect = () => true): Promise<void> {
     return this.runExclusive(async () => {
       if (!shouldDisconnect()) return;
@@ -98,8 +98,8 @@ export class AgentConnection {
     });
   }
 
-  /** Lets go of the agent and starts none until a terminal has had time to open the session. */
-  release(): Promise<void> {
+  /** Disconnects the agent and starts none until a terminal has had time to open the session. */
+  releaseToTerminal(): Promise<void> {
     this.handoverDeadline = Date.now() + HANDOVER_TIMEOUT_MS;
     return this.disconnect();
   }
@@ -149,7 +149,7 @@ export class AgentConnection {
   }
 
   /** `endedTurnOutcome` is the outcome of a stored turn that the joined agent no longer runs. */
-  private async attach(
+  private async attachAgent(
     endedTurnOutcome: TurnOutcome = 'completed',
   ): Promise<AgentSession | undefined> {
     const { agentSessionId } = this.log.session;
@@ -159,7 +159,7 @@ export class AgentConnection {
       if (agentSessionId === undefined) return undefined;
       agent = await this.openLink(async (adapter, options) => {
         const emitUpdates = (updates: AgentUpdate[]) => {
-          reportedWork.record(updates);
+          reportedWork.recordUpdates(updates);
           options.emitUpdates(updates);
         };
         const existingOptions = { ...options, agentSessionId, emitUpdates };
@@ -176,7 +176,7 @@ export class AgentConnection {
     }
   }
 
-  private async start(): Promise<AgentSession> {
+  private async startAgent(): Promise<AgentSession> {
     if (Date.now() < this.handoverDeadline) {
       throw new HostError(
         'terminal_owns_session',

@@ -52,13 +52,13 @@ function applyStep(
   createdAt: string | undefined,
 ): void {
   const { output, diff, ...fields } = step;
-  const wasStored = (status: AgentStep['status']) =>
+  const hasStoredStatus = (status: AgentStep['status']) =>
     transaction.hasKey(getStepStatusKey(step.stepId, status));
-  if (wasStored('done') || wasStored('failed')) return;
+  if (hasStoredStatus('done') || hasStoredStatus('failed')) return;
 
   const detail = createStepDetail({ output, diff });
   if (detail) transaction.setDetail(getStepDetailKey(step.stepId), detail);
-  if (step.status === 'running' && wasStored('running')) return;
+  if (step.status === 'running' && hasStoredStatus('running')) return;
 
   const event = {
     role: 'tool' as const,

@@ -36,7 +36,7 @@ function beginDelivery(transaction: SessionTransaction): QueuedMessage | undefin
   return message;
 }
 
-/** Hands a session's queued messages to its agent, one turn at a time and each at most once. */
+/** Delivers a session's queued messages to its agent, one turn at a time and each at most once. */
 export class MessageDelivery {
   private isConnecting = false;
   private pendingSettingChangeCount = 0;
@@ -56,17 +56,17 @@ export class MessageDelivery {
   }
 
   /** Stores the message and returns its `seq`. An idle agent gets it after that same single disk write. */
-  enqueue(params: MethodParams<'sendMessage'>): number {
+  enqueueMessage(params: MethodParams<'sendMessage'>): number {
     const agent = this.isBlocked ? undefined : this.connection.agent;
     const { seq, message } = this.log.commit(transaction => ({
       seq: enqueueMessage(transaction, params),
       message: agent && beginDelivery(transaction),
     }));
-    if (agent && message) void this.handToAgent(agent, message);
+    if (agent && message) void this.sendToAgent(agent, message);
     return seq;
   }
 
-  withdraw(messageId: string): void {
+  withdrawMessage(messageId: string): void {
     if (!this.log.session.queue.some(message => message.messageId === messageId)) {
       throw new HostError('message_not_queued', `messageId ${messageId} is not in the queue`);
     }
@@ -76,12 +76,12 @@ export class MessageDelivery {
     });
   }
 
-  /** A full disk must not keep a runaway agent working, so this write may wait. */
+  /** This write may be deferred, so that Stop reaches the agent even when the disk is full. */
   pauseForStop(): void {
     this.log.commitOrDefer(requestStop);
   }
 
-  resume(): void {
+  resumeQueue(): void {
     this.log.commit(transaction => setQueuePaused(transaction, false));
   }
 
@@ -110,7 +110,7 @@ export class MessageDelivery {
       if (!this.canDeliver) return;
       assertAcceptsPrompts(this.log);
       const message = this.log.commit(beginDelivery);
-      if (message) void this.handToAgent(agent, message);
+      if (message) void this.sendToAgent(agent, message);
     } catch (error) {
       if (error instanceof AgentStartAbortedError) return;
       this.log.commitOrDefer(transaction => failTurn(transaction, getErrorMessage(error)));
@@ -119,7 +119,7 @@ export class MessageDelivery {
     }
   }
 
-  private async handToAgent(agent: AgentSession, { messageId, seq }: QueuedMessage): Promise<void> {
+  private async sendToAgent(agent: AgentSession, { messageId, seq }: QueuedMessage): Promise<void> {
     const isStillAttempted = (transaction: SessionTransaction) =>
       transaction.session.attemptedMessageId === messageId;
     try {

@@ -68,7 +68,7 @@ export function setQueuePaused(transaction: SessionTransaction, isPaused: boolea
   }
 }
 
-/** Returns the message that may be handed to the agent now, if there is one. */
+/** Returns the message that may be delivered to the agent now, if there is one. */
 export function findNextMessage(session: StoredSession): QueuedMessage | undefined {
   if (isTurnRunning(session) || session.attemptedMessageId !== undefined) return undefined;
   return session.queue.find(message => !message.isPaused);

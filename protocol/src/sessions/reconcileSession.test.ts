@@ -53,7 +53,7 @@ test('a restart pauses the queue and starts no agent', async () => {
   expect(host.agents).toEqual([]);
 });
 
-test('a message that was being handed over is unconfirmed after a restart', async () => {
+test('a message that was being delivered is unconfirmed after a restart', async () => {
   const { createIdleChat, store } = startTestHost();
   const { sessionId, agent, send } = await createIdleChat();
   agent.sendPrompt = () => new Promise(() => undefined);

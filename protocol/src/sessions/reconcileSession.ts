@@ -10,7 +10,7 @@ export class ReportedWork {
   hasTurn = false;
   hasTerminal = false;
 
-  record(updates: AgentUpdate[]): void {
+  recordUpdates(updates: AgentUpdate[]): void {
     for (const update of updates) {
       if (update.type === 'request') this.requestIds.add(update.requestId);
       if (update.type === 'turnStarted') this.hasTurn = true;

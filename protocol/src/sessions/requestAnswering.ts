@@ -25,7 +25,7 @@ export class RequestAnswering {
   ) {}
 
   /** Resolves to the `seq` of the answer event. */
-  async answer(params: AnswerParams): Promise<number> {
+  async answerRequest(params: AnswerParams): Promise<number> {
     const { requestSeq } = params;
     assertWithinLimit(
       'answer text bytes',
@@ -45,7 +45,7 @@ export class RequestAnswering {
     try {
       return await (request.kind === 'picker'
         ? this.answerPicker(request, params)
-        : this.answerAgent(params));
+        : this.answerAgentRequest(params));
     } finally {
       this.claimedSeqs.delete(requestSeq);
     }
@@ -65,7 +65,7 @@ export class RequestAnswering {
     });
   }
 
-  private async answerAgent({
+  private async answerAgentRequest({
     requestSeq,
     selectedChoiceNumbers,
     text,
@@ -93,7 +93,11 @@ export class RequestAnswering {
       return this.log.commit(transaction => closeRequest(transaction, picker.seq));
 
     assertAcceptsPrompts(this.log);
-    await this.settings.apply(picker.setting, { value: choice.value, label: choice.label }, scope);
+    await this.settings.applyOption(
+      picker.setting,
+      { value: choice.value, label: choice.label },
+      scope,
+    );
     return this.storeAnswer(picker.seq, { selectedChoiceNumbers });
   }
 }

@@ -98,7 +98,7 @@ export class SessionController {
 
     // `/compact` is a turn, so it waits in the queue; the other commands run beside a turn.
     const command = attachments.length === 0 ? parseBuiltInCommand(text) : undefined;
-    if (!command || command.name === 'compact') return this.delivery.enqueue(params);
+    if (!command || command.name === 'compact') return this.delivery.enqueueMessage(params);
 
     const seq = this.log.commit(transaction => {
       const messageSeq = appendUserMessage(transaction, params);
@@ -116,10 +116,10 @@ export class SessionController {
 
   async resumeQueue(): Promise<void> {
     if (this.recovery) await this.recovery;
-    this.delivery.resume();
+    this.delivery.resumeQueue();
   }
 
-  async interrupt(): Promise<void> {
+  async interruptTurn(): Promise<void> {
     // Like `sendMessage`, so that the two keep their order and Stop never reaches a later turn.
     if (this.recovery) await this.recovery;
     assertAcceptsPrompts(this.log);
@@ -129,14 +129,14 @@ export class SessionController {
     await agent?.interruptTurn();
   }
 
-  async forceQuit(): Promise<void> {
+  async forceQuitAgent(): Promise<void> {
     this.delivery.pauseForStop();
     this.connection.abortPendingStart();
     await this.connection.synchronize().catch(this.dependencies.reportError);
     await this.connection.terminate('The agent was force quit');
   }
 
-  async takeOver(): Promise<void> {
+  async takeOverSession(): Promise<void> {
     await this.connection.synchronize();
     if (!this.log.session.record.terminal) return;
     this.assertNotBusy();
@@ -144,7 +144,7 @@ export class SessionController {
     await this.connection.synchronize();
   }
 
-  async release(): Promise<MethodResult<'releaseSession'>> {
+  async releaseSession(): Promise<MethodResult<'releaseSession'>> {
     const adapter = await this.connection.loadAdapter();
     await this.connection.synchronize();
     const { agentSessionId, record } = this.log.session;
@@ -155,12 +155,12 @@ export class SessionController {
 
     if (!record.terminal) {
       this.assertNotBusy();
-      await this.connection.release();
+      await this.connection.releaseToTerminal();
     }
     return { ...(await adapter.getResumeCommand(agentSessionId)), cwd: record.cwd };
   }
 
-  rename(title: string): void {
+  renameSession(title: string): void {
     assertWithinLimit('title length', title.length, MAX_TITLE_LENGTH);
     this.log.commit(transaction => {
       transaction.updateRecord({ title });
@@ -180,7 +180,7 @@ export class SessionController {
     return [...BUILT_IN_COMMANDS, ...agentCommands.filter(command => !isBuiltIn(command))];
   }
 
-  /** Stops storing and lets go of the agent. With `shouldTerminate`, its work ends too. */
+  /** Closes the log and disconnects the agent. With `shouldTerminate`, its work ends too. */
   async close(shouldTerminate: boolean): Promise<void> {
     this.log.close();
     clearTimeout(this.idleTimer);
@@ -216,7 +216,7 @@ export class SessionController {
 
     const setting = name === 'permissions' ? 'permissionMode' : name;
     if (argument === '') return this.settings.openPicker(setting, messageId);
-    return this.delivery.runSettingChange(() => this.settings.applyByName(setting, argument));
+    return this.delivery.runSettingChange(() => this.settings.applyOptionByName(setting, argument));
   }
 
   private restartIdleTimer(): void {

@@ -9,6 +9,7 @@ export type ComputerHandlers = Pick<
   | 'listChangedFiles'
   | 'getFileDiff'
   | 'searchMessages'
+  | 'prefetchFiles'
   | 'searchFiles'
   | 'setNotificationConfig'
   | 'removeNotificationConfig'
@@ -19,7 +20,7 @@ export interface SessionHandlers {
   close(): void;
 }
 
-async function acknowledge(operation: unknown): Promise<Record<string, never>> {
+async function awaitEmptyResult(operation: unknown): Promise<Record<string, never>> {
   await operation;
   return {};
 }
@@ -54,9 +55,9 @@ export function createSessionHandlers(
       connection.synchronize().catch((error: unknown) => manager.reportError(error));
       return log.readSnapshot(params.afterSeq);
     },
-    unsubscribeSession: ({ sessionId }) => acknowledge(subscribedSessionIds.delete(sessionId)),
+    unsubscribeSession: ({ sessionId }) => awaitEmptyResult(subscribedSessionIds.delete(sessionId)),
     createSession: params => manager.createSession(params),
-    deleteSession: ({ sessionId }) => acknowledge(manager.deleteSession(sessionId)),
+    deleteSession: ({ sessionId }) => awaitEmptyResult(manager.deleteSession(sessionId)),
     listResumableSessions: async () => ({ sessions: await manager.listResumableSessions() }),
     importSession: params => manager.importSession(params),
     listModels: async ({ agent }) => ({
@@ -70,16 +71,18 @@ export function createSessionHandlers(
     listCommands: async params => ({ commands: await getController(params).listCommands() }),
 
     sendMessage: async params => ({ seq: await getController(params).sendMessage(params) }),
-    answerRequest: async params => ({ seq: await getController(params).answering.answer(params) }),
+    answerRequest: async params => ({
+      seq: await getController(params).answering.answerRequest(params),
+    }),
     withdrawMessage: params =>
-      acknowledge(getController(params).delivery.withdraw(params.messageId)),
-    resumeQueue: params => acknowledge(getController(params).resumeQueue()),
-    markSessionRead: params => acknowledge(getController(params).markRead()),
-    renameSession: params => acknowledge(getController(params).rename(params.title)),
-    interruptSession: params => acknowledge(getController(params).interrupt()),
-    forceQuitSession: params => acknowledge(getController(params).forceQuit()),
-    takeOverSession: params => acknowledge(getController(params).takeOver()),
-    releaseSession: params => getController(params).release(),
+      awaitEmptyResult(getController(params).delivery.withdrawMessage(params.messageId)),
+    resumeQueue: params => awaitEmptyResult(getController(params).resumeQueue()),
+    markSessionRead: params => awaitEmptyResult(getController(params).markRead()),
+    renameSession: params => awaitEmptyResult(getController(params).renameSession(params.title)),
+    interruptSession: params => awaitEmptyResult(getController(params).interruptTurn()),
+    forceQuitSession: params => awaitEmptyResult(getController(params).forceQuitAgent()),
+    takeOverSession: params => awaitEmptyResult(getController(params).takeOverSession()),
+    releaseSession: params => getController(params).releaseSession(),
   };
   return { handlers, close };
 }

@@ -105,9 +105,9 @@ export class SessionManager {
 
   async createSession(params: MethodParams<'createSession'>): Promise<Session> {
     const { idempotencyKey, agent, model = '', effort = '' } = params;
-    const findExisting = () =>
+    const findKeyedSession = () =>
       this.findSession(session => session.idempotencyKey === idempotencyKey);
-    const earlierSession = findExisting();
+    const earlierSession = findKeyedSession();
     if (earlierSession) return this.getSession(earlierSession.record.id);
 
     const adapter = await this.loadInstalledAdapter(agent);
@@ -126,7 +126,7 @@ export class SessionManager {
     );
 
     // A retry with the same key may have finished while this call waited.
-    const concurrentSession = findExisting();
+    const concurrentSession = findKeyedSession();
     if (concurrentSession) return this.getSession(concurrentSession.record.id);
 
     const modeFields = describePermissionMode(adapter.permissionModes, permissionMode);

@@ -60,7 +60,7 @@ export class SessionSettings {
   }
 
   /** Applies the option whose value or label is `argument`, in any case. */
-  async applyByName(setting: SettingName, argument: string): Promise<void> {
+  async applyOptionByName(setting: SettingName, argument: string): Promise<void> {
     const options = await this.requireOptions(setting);
     const name = argument.toLowerCase();
     const option = options.find(
@@ -70,11 +70,11 @@ export class SessionSettings {
       const labels = options.map(({ label }) => label).join(', ');
       throw new HostError('invalid_request', `“${argument}” isn’t one of the choices: ${labels}.`);
     }
-    await this.apply(setting, option, 'session');
+    await this.applyOption(setting, option, 'session');
   }
 
   /** An agent that is not running gets the value when it resumes. */
-  async apply(
+  async applyOption(
     setting: SettingName,
     { value, label }: SettingOption,
     scope: 'session' | 'default',

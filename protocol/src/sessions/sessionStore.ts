@@ -36,7 +36,7 @@ export interface StoredSession {
   pendingRequests: PendingRequest[];
   runningSteps: ToolRunEvent[];
   queue: QueuedMessage[];
-  /** The message that is being handed to the agent. After a crash it is `unconfirmed`. */
+  /** The message that is being delivered to the agent. After a crash it is `unconfirmed`. */
   attemptedMessageId?: string;
 }
 

@@ -124,11 +124,12 @@ export class SessionTransaction {
   }
 
   private updatePreview(): void {
-    const lastTextEvent = this.events.findLast(getEventPlainText);
+    const newestFirst = [...this.events].reverse();
+    const lastTextEvent = newestFirst.find(getEventPlainText);
     const plainText = lastTextEvent && getEventPlainText(lastTextEvent);
     if (plainText) this.updateRecord({ preview: createPreview(plainText) });
 
-    const updatedAt = this.events.findLast(
+    const updatedAt = newestFirst.find(
       event => event === lastTextEvent || event.kind === 'tool_run',
     )?.createdAt;
     if (updatedAt !== undefined) this.updateRecord({ updatedAt });

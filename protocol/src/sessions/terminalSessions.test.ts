@@ -3,9 +3,9 @@ import type { DiscoveredSession } from './agentAdapter';
 import { FakeAgent } from './testing/fakeAgent';
 import { startTestHost } from './testing/testHost';
 
-const DESK_SESSION: DiscoveredSession = {
-  agentSessionId: 'desk-1',
-  title: 'At the desk',
+const TERMINAL_SESSION: DiscoveredSession = {
+  agentSessionId: 'terminal-1',
+  title: 'From a terminal',
   cwd: '/project',
   updatedAt: '2027-01-01T00:00:00.000Z',
 };
@@ -21,7 +21,7 @@ async function startHostWithTerminal() {
   await host.manager.startDiscovery();
   const reportSession = (session: DiscoveredSession) => discoveryCallbacks[0]?.(session);
 
-  async function openTerminal(discovered = DESK_SESSION) {
+  async function openTerminal(discovered = TERMINAL_SESSION) {
     let terminalAgent: FakeAgent | undefined;
     host.adapter.attachSession = async options => {
       if (terminalAgent?.status === 'terminated') return undefined;
@@ -46,9 +46,9 @@ test('lists a terminal session once, however often it is discovered', async () =
   const { openTerminal, reportSession, manager } = await startHostWithTerminal();
   await openTerminal();
 
-  reportSession(DESK_SESSION);
+  reportSession(TERMINAL_SESSION);
 
-  expect(manager.listSessions()).toMatchObject([{ origin: 'terminal', title: 'At the desk' }]);
+  expect(manager.listSessions()).toMatchObject([{ origin: 'terminal', title: 'From a terminal' }]);
 });
 
 test('refuses a prompt while a terminal that accepts none holds the session', async () => {
@@ -65,7 +65,7 @@ test('taking over ends the terminal, and the next message resumes the session', 
   await chat.send('hello');
 
   expect(chat.agent.status).toBe('terminated');
-  await expect.poll(() => agents[0]?.options.agentSessionId).toBe('desk-1');
+  await expect.poll(() => agents[0]?.options.agentSessionId).toBe('terminal-1');
 });
 
 test('refuses to take over in mid-turn', async () => {
@@ -78,12 +78,12 @@ test('refuses to take over in mid-turn', async () => {
   });
 });
 
-test('deleting a terminal chat leaves the terminal running and hides the chat for good', async () => {
+test('deleting a terminal chat leaves the terminal running and never lists the chat again', async () => {
   const { openTerminal, reportSession, handlers, manager } = await startHostWithTerminal();
   const { sessionId, agent } = await openTerminal();
 
   await handlers.deleteSession({ sessionId });
-  reportSession(DESK_SESSION);
+  reportSession(TERMINAL_SESSION);
 
   expect(agent.status).toBe('closed');
   expect(manager.listSessions()).toEqual([]);
@@ -102,7 +102,7 @@ test('stops its own agent when a terminal opens the same session', async () => {
   const { createIdleChat, openTerminal } = await startHostWithTerminal();
   const { agent } = await createIdleChat();
 
-  await openTerminal({ ...DESK_SESSION, agentSessionId: 'agent-session-1' });
+  await openTerminal({ ...TERMINAL_SESSION, agentSessionId: 'agent-session-1' });
 
   expect(agent.status).toBe('closed');
 });
@@ -111,7 +111,7 @@ test('a turn that a terminal takes from the daemon’s own agent counts as inter
   const { createWorkingChat, openTerminal } = await startHostWithTerminal();
   const chat = await createWorkingChat();
 
-  await openTerminal({ ...DESK_SESSION, agentSessionId: 'agent-session-1' });
+  await openTerminal({ ...TERMINAL_SESSION, agentSessionId: 'agent-session-1' });
 
   expect(chat.getSession().lastTurnOutcome).toBe('interrupted');
 });
@@ -132,7 +132,7 @@ test('keeps following a session that is released to a second terminal', async ()
 
   const { args } = await handlers.releaseSession({ sessionId });
 
-  expect(args).toEqual(['--resume', 'desk-1']);
+  expect(args).toEqual(['--resume', 'terminal-1']);
   expect(agent.status).toBe('open');
 });
 
@@ -163,10 +163,10 @@ test('starts no second process while a released session is opening in a terminal
 
 test('an imported session is no longer offered as resumable', async () => {
   const { handlers } = startTestHost({
-    adapter: { listRecentSessions: async () => [DESK_SESSION] },
+    adapter: { listRecentSessions: async () => [TERMINAL_SESSION] },
   });
 
-  await handlers.importSession({ agent: 'codex', agentSessionId: 'desk-1' });
+  await handlers.importSession({ agent: 'codex', agentSessionId: 'terminal-1' });
 
   const { sessions } = await handlers.listResumableSessions({});
   expect(sessions.map(({ agent }) => agent)).toEqual(['claude', 'omp']);

@@ -33,7 +33,7 @@ export function splitEventText(text: string): string[] {
   return parts;
 }
 
-function keepStartAndEnd(text: string): string {
+function truncateMiddle(text: string): string {
   if (takeUtf8Prefix(text, MAX_STEP_DETAIL_BYTES).length === text.length) return text;
   const halfByteCount = (MAX_STEP_DETAIL_BYTES - MARKER_BYTES) / 2;
   return (
@@ -49,10 +49,10 @@ export function createStepDetail({
   diff?: string;
 }): StepDetail | undefined {
   if (diff) {
-    const limitedDiff = keepStartAndEnd(diff);
+    const limitedDiff = truncateMiddle(diff);
     return { diff: limitedDiff, isTruncated: limitedDiff !== diff };
   }
   if (output === undefined) return undefined;
-  const limitedOutput = keepStartAndEnd(output);
+  const limitedOutput = truncateMiddle(output);
   return { output: stripAnsi(limitedOutput), isTruncated: limitedOutput !== output };
 }
