@@ -29,6 +29,9 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first test of a cold run also pays for transforming React Native.
   testTimeout: 300_000,
+  // A worker's heap grows with each test file. Past about 1.5 GB, freeing it at exit takes longer
+  // than the 500 ms after which Jest reports that the worker "failed to exit gracefully".
+  workerIdleMemoryLimit: '512MB',
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}', '!**/*.android.test.ts']),
     createProject('android', [
