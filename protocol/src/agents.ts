@@ -18,7 +18,7 @@ export interface AgentDescriptor {
   formatFileMention(path: string): string;
 }
 
-function quoteIfSpaced(path: string): string {
+function quotePath(path: string): string {
   return /\s/.test(path) ? `"${path}"` : path;
 }
 
@@ -28,19 +28,19 @@ export const AGENT_DESCRIPTORS: Record<AgentKind, AgentDescriptor> = {
     name: 'Claude Code',
     installCommand: 'npm install -g @anthropic-ai/claude-code',
     signInCommand: 'claude auth login',
-    formatFileMention: path => `@${quoteIfSpaced(path)}`,
+    formatFileMention: path => `@${quotePath(path)}`,
   },
   codex: {
     name: 'Codex',
     installCommand: 'npm install -g @openai/codex',
     signInCommand: 'codex login',
-    formatFileMention: quoteIfSpaced,
+    formatFileMention: quotePath,
   },
   omp: {
     name: 'OMP',
     installCommand: 'bun install -g @oh-my-pi/pi-coding-agent',
     signInCommand: 'omp',
-    formatFileMention: path => `@${quoteIfSpaced(path)}`,
+    formatFileMention: path => `@${quotePath(path)}`,
   },
 };
 

@@ -15,13 +15,13 @@ test('sorts pinned chats first, then those that need input, then the most recent
   const chats = [
     createChat({ id: 'older', updatedAt: '2027-01-03T00:00:00.000Z' }),
     createChat({ id: 'newer', updatedAt: '2027-01-04T00:00:00.000Z', state: 'working' }),
-    createChat({ id: 'waiting', updatedAt: '2027-01-02T00:00:00.000Z', state: 'needs_input' }),
+    createChat({ id: 'needs-input', updatedAt: '2027-01-02T00:00:00.000Z', state: 'needs_input' }),
     createChat({ id: 'pinned', updatedAt: '2027-01-01T00:00:00.000Z' }, true),
   ];
 
   const chatIds = sortChats(chats).map(({ chatId }) => chatId);
 
-  expect(chatIds).toEqual(['pinned', 'waiting', 'newer', 'older']);
+  expect(chatIds).toEqual(['pinned', 'needs-input', 'newer', 'older']);
 });
 
 test('shows a chat of an offline host as disconnected', () => {

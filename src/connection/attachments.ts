@@ -85,11 +85,11 @@ export function createAttachments({ images, data, pool }: AttachmentsOptions) {
     return uri;
   }
 
-  function forgetImages(): void {
+  function clearImageCache(): void {
     loadedUris.setState({}, true);
     data.localImages.setState({}, true);
   }
 
-  return { uploadProgress, createAttachment, uploadAttachment, loadAttachmentUri, forgetImages };
+  return { uploadProgress, createAttachment, uploadAttachment, loadAttachmentUri, clearImageCache };
 }
 export type Attachments = ReturnType<typeof createAttachments>;

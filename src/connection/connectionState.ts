@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@porthole/protocol';
 import { SshError } from '../ssh/sshError';
 
-/** A failure that may pass by itself, so the connection is retried with backoff. */
+/** A failure that may resolve without the user, so the connection is retried with backoff. */
 interface TransientFailure {
   status: 'disconnected' | 'unreachable' | 'session_manager_failed';
   /** With `session_manager_failed`: the last line that it wrote to stderr. */
@@ -31,7 +31,7 @@ export function isTransientFailure(state: ConnectionState): state is TransientFa
   return ['disconnected', 'unreachable', 'session_manager_failed'].includes(state.status);
 }
 
-/** True when another attempt could get the phone banned or reach an impostor. Only the user retries. */
+/** True when another attempt could get the phone banned or reach a host with an untrusted key. Only the user retries. */
 export function isSignInBlocked(state: ConnectionState): boolean {
   return ['authentication_failed', 'needs_key_review', 'key_changed'].includes(state.status);
 }

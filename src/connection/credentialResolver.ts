@@ -47,7 +47,7 @@ export function createCredentialResolver({
       generatedKeyPair = await sshClient.generateKeyPair();
       return generatedKeyPair.publicKey;
     },
-    forgetKeys(): void {
+    clearKeyPairs(): void {
       generatedKeyPair = undefined;
       lastImport = undefined;
     },

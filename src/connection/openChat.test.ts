@@ -48,17 +48,24 @@ describe('opening', () => {
     expect(app.getTranscript(chat).errorMessage).toContain('no longer exists');
   });
 
-  test('unsubscribes when its last screen closes', async () => {
+  test('stays subscribed while another screen has the chat open', async () => {
     const { app, computer, chat } = await startConnectedApp();
     const closeFirstScreen = await app.openChat(chat);
-    const closeSecondScreen = await app.openChat(chat);
+    await app.openChat(chat);
 
     closeFirstScreen();
     await advanceTime();
-    expect(computer.listRequests('unsubscribeSession')).toHaveLength(0);
 
-    closeSecondScreen();
+    expect(computer.listRequests('unsubscribeSession')).toHaveLength(0);
+  });
+
+  test('unsubscribes when its last screen closes', async () => {
+    const { app, computer, chat } = await startConnectedApp();
+    const closeScreen = await app.openChat(chat);
+
+    closeScreen();
     await advanceTime();
+
     expect(computer.listRequests('unsubscribeSession')).toHaveLength(1);
   });
 });

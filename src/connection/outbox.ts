@@ -31,7 +31,7 @@ export function createOutbox({ data, pool, attachments }: OutboxOptions) {
   }
 
   /** Marks a message, and the upload that it was in, as no longer in progress. */
-  function stopMessage(messageId: string, errorMessage?: string): void {
+  function resetMessageStatus(messageId: string, errorMessage?: string): void {
     const hasFailed = errorMessage !== undefined;
     const message = data.outbox.getState()[messageId];
     for (const { id, remotePath, status } of message?.attachments ?? []) {
@@ -42,7 +42,11 @@ export function createOutbox({ data, pool, attachments }: OutboxOptions) {
     updateEntry(data.outbox, messageId, { status: hasFailed ? 'failed' : 'waiting', errorMessage });
   }
 
-  async function uploadOnce(link: HostLink, messageId: string, attachment: PendingAttachment) {
+  async function ensureAttachmentUploaded(
+    link: HostLink,
+    messageId: string,
+    attachment: PendingAttachment,
+  ) {
     if (attachment.remotePath) return attachment.remotePath;
     updateAttachment(messageId, attachment.id, { status: 'uploading' });
     const remotePath = await attachments.uploadAttachment(link, attachment);
@@ -58,7 +62,8 @@ export function createOutbox({ data, pool, attachments }: OutboxOptions) {
 
     const remotePaths: string[] = [];
     for (const attachment of message.attachments) {
-      if (!isDiscarded()) remotePaths.push(await uploadOnce(link, messageId, attachment));
+      if (!isDiscarded())
+        remotePaths.push(await ensureAttachmentUploaded(link, messageId, attachment));
     }
     if (isDiscarded()) return;
     await link.client.sendMessage({
@@ -83,7 +88,7 @@ export function createOutbox({ data, pool, attachments }: OutboxOptions) {
         await deliverMessage(link, message);
       } catch (error) {
         lostLink = isConnectionLoss(error) ? link : undefined;
-        stopMessage(message.messageId, lostLink ? undefined : describeError(error));
+        resetMessageStatus(message.messageId, lostLink ? undefined : describeError(error));
       }
     }
     sendingChatKeys.delete(chatKey);
@@ -118,7 +123,7 @@ export function createOutbox({ data, pool, attachments }: OutboxOptions) {
     retryMessage(messageId: string): void {
       const message = data.outbox.getState()[messageId];
       if (message?.status !== 'failed') return;
-      stopMessage(messageId);
+      resetMessageStatus(messageId);
       void sendMessages(message);
     },
     discardMessage(messageId: string): void {
@@ -135,7 +140,7 @@ export function createOutbox({ data, pool, attachments }: OutboxOptions) {
     /** Resets the messages that were in progress when the app last ended. */
     recoverMessages(): void {
       const interruptedMessages = listMessages().filter(({ status }) => status === 'sending');
-      interruptedMessages.forEach(({ messageId }) => stopMessage(messageId));
+      interruptedMessages.forEach(({ messageId }) => resetMessageStatus(messageId));
     },
   };
 }

@@ -50,7 +50,7 @@ export function createHostKeyReview(
 function createQuestionQueue<Question, Answer>() {
   interface Entry {
     question: Question;
-    settle(answer: Answer | undefined): void;
+    resolveAnswer(answer: Answer | undefined): void;
   }
   const store = createStore<Entry[]>(() => []);
 
@@ -59,18 +59,18 @@ function createQuestionQueue<Question, Answer>() {
     return new Promise(resolve => {
       const entry: Entry = {
         question,
-        settle(answer) {
+        resolveAnswer(answer) {
           store.setState(entries => entries.filter(other => other !== entry), true);
           resolve(answer);
         },
       };
-      signal?.addEventListener('abort', () => entry.settle(undefined));
+      signal?.addEventListener('abort', () => entry.resolveAnswer(undefined));
       store.setState(entries => [...entries, entry], true);
     });
   }
 
   function answerQuestion(answer: Answer | undefined): void {
-    store.getState()[0]?.settle(answer);
+    store.getState()[0]?.resolveAnswer(answer);
   }
 
   return { store, askQuestion, answerQuestion };

@@ -38,7 +38,7 @@ export function useAsyncResult<Value>(
   useEffect(() => {
     if (requestKey === undefined) return;
     let isCurrent = true;
-    const run = async () => {
+    const loadOutcome = async () => {
       try {
         const data = await loadLatestValue();
         if (isCurrent) setOutcome({ requestKey, runKey, data });
@@ -50,8 +50,8 @@ export function useAsyncResult<Value>(
         });
       }
     };
-    const timer = debounceMs ? setTimeout(() => void run(), debounceMs) : undefined;
-    if (timer === undefined) void run();
+    const timer = debounceMs ? setTimeout(() => void loadOutcome(), debounceMs) : undefined;
+    if (timer === undefined) void loadOutcome();
     return () => {
       isCurrent = false;
       clearTimeout(timer);

@@ -34,7 +34,7 @@ test('evicts the least recently opened chat', async () => {
   const { cache, storage } = createCache(2500);
   const events = createEvents(1, 1000);
   await cache.writeEvents('reopened', events);
-  await cache.writeEvents('forgotten', events);
+  await cache.writeEvents('oldest', events);
   jest.advanceTimersByTime(1);
   await cache.readEvents('reopened');
 

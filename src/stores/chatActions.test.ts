@@ -60,7 +60,7 @@ test.each([
   ]);
 });
 
-test('starts in a directory that runs programs only with the user’s trust', async () => {
+test('refuses a directory that runs programs, and names its configuration', async () => {
   const { app, computer, hostId } = await startConnectedApp();
   computer.adapter.listUntrustedConfigFiles = async () => ['.mcp.json'];
 
@@ -68,6 +68,12 @@ test('starts in a directory that runs programs only with the user’s trust', as
     code: 'directory_not_trusted',
     details: { paths: ['.mcp.json'] },
   });
+});
+
+test('starts in a directory that runs programs once the user trusts it', async () => {
+  const { app, computer, hostId } = await startConnectedApp();
+  computer.adapter.listUntrustedConfigFiles = async () => ['.mcp.json'];
+
   await expect(
     app.actions.createChat({ ...NEW_CHAT, hostId, shouldTrustDirectory: true }),
   ).resolves.toMatchObject({ hostId });

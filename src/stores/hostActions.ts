@@ -69,7 +69,7 @@ export function createHostActions(modules: AppModules): HostActions {
 
       removeEntry(data.staleRegistrations, getAccountKey(host));
       unsavedPins.clear();
-      credentials.forgetKeys();
+      credentials.clearKeyPairs();
       void connectAndReview(host.id);
       return host.id;
     },

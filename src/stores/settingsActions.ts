@@ -45,7 +45,7 @@ export function createSettingsActions(modules: AppModules): SettingsActions {
       // An empty list, unlike a missing one, does not count as loading.
       const emptyLists = Object.keys(data.sessions.getState()).map(hostId => [hostId, []]);
       data.sessions.setState(Object.fromEntries(emptyLists), true);
-      attachments.forgetImages();
+      attachments.clearImageCache();
       await data.messageCache.removeAllChats();
       await data.sessions.saveValue();
     },

@@ -1,3 +1,4 @@
+import { MAX_QUEUED_MESSAGE_COUNT } from '@porthole/protocol';
 import { advanceTime, startConnectedApp } from '../../dev/jest/testApp';
 import { SESSION_ID } from '../../dev/jest/testComputer';
 
@@ -53,7 +54,7 @@ describe('approvals', () => {
   test.each([
     ['reached the host', { isDroppingResponses: true }, 0],
     ['was lost', { isDroppingPackets: true }, 1],
-  ])('matches the host after a drop, when the answer %s', async (_fate, faults, pendingCount) => {
+  ])('matches the host after a drop, when the answer %s', async (_name, faults, pendingCount) => {
     const { app, computer, chat, answer } = await openChatWithApproval();
     app.ssh.setFaults(faults);
     const outcome = app.actions.answerRequest(chat, answer).catch((error: unknown) => error);
@@ -131,7 +132,20 @@ describe('the queue', () => {
     expect(getQueue()).toMatchObject([{ text: 'and then this', isPaused: false }]);
   });
 
-  test('shows it as paused after Stop', async () => {
+  test('says in the user’s words that the queue is full', async () => {
+    const { app, chat } = await openChatWithApproval();
+
+    for (let index = 0; index <= MAX_QUEUED_MESSAGE_COUNT; index++) {
+      await app.actions.sendText(chat, `follow-up ${index}`);
+    }
+    await advanceTime();
+
+    expect(app.listOutboxMessages()).toMatchObject([
+      { status: 'failed', errorMessage: expect.stringContaining('20 messages are already queued') },
+    ]);
+  });
+
+  test('shows a follow-up as paused after Stop', async () => {
     const { app, chat, getQueue } = await openChatWithQueuedMessage();
 
     await app.actions.interruptChat(chat);

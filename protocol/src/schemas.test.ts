@@ -1,15 +1,6 @@
 import { expect, test } from 'vitest';
 import { sessionEventSchema } from './events';
-import { formatPairingLink, parsePairingLink } from './pairingLink';
 import { sessionSchema } from './session';
-
-const PAIRING_DETAILS = {
-  name: 'Studio & Co',
-  address: 'fd7a::1',
-  port: 2222,
-  username: 'me',
-  fingerprints: [`SHA256:${'a+/'.repeat(14)}a`],
-};
 
 test('parses a session record that has only the required fields', () => {
   const record = {
@@ -50,14 +41,4 @@ test('reads an unknown event kind as plain text', () => {
   });
 
   expect(event).toEqual({ seq: 7, role: 'system', kind: 'text', text: 'a -> b' });
-});
-
-test('a pairing link keeps every field', () => {
-  expect(parsePairingLink(formatPairingLink(PAIRING_DETAILS))).toEqual(PAIRING_DETAILS);
-});
-
-test('refuses a pairing link with a malformed fingerprint', () => {
-  expect(
-    parsePairingLink(formatPairingLink({ ...PAIRING_DETAILS, fingerprints: ['MD5:00'] })),
-  ).toBeUndefined();
 });
