@@ -1,8 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
-import { createTwoFilesPatch, FILE_HEADERS_ONLY } from 'diff';
 
 const MAX_PREVIEW_FILE_BYTES = 1024 * 1024;
-const DIFF_TIMEOUT_MS = 500;
 
 /**
  * Returns the text of a small regular file, '' for a missing one, and otherwise `undefined`. It is
@@ -18,14 +16,4 @@ export function readPreviewFile(path: string): string | undefined {
   } catch {
     return undefined;
   }
-}
-
-/** Returns `undefined` when the comparison exceeds `DIFF_TIMEOUT_MS`. */
-export function createUnifiedDiff(
-  path: string,
-  oldText: string,
-  newText: string,
-): string | undefined {
-  const options = { context: 3, headerOptions: FILE_HEADERS_ONLY, timeout: DIFF_TIMEOUT_MS };
-  return createTwoFilesPatch(path, path, oldText, newText, undefined, undefined, options);
 }

@@ -14,6 +14,10 @@ export async function findExecutable(
   return (await which(name, { path: environment.PATH, nothrow: true })) ?? undefined;
 }
 
+export async function isAgentInstalled(context: SearchContext, kind: AgentKind): Promise<boolean> {
+  return (await findExecutable(context, kind)) !== undefined;
+}
+
 /** Returns the path of the agent's program, or rejects with `agent_not_installed` and the remedy. */
 export async function getAgentExecutable(context: SearchContext, kind: AgentKind): Promise<string> {
   const executablePath = await findExecutable(context, kind);

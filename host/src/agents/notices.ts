@@ -17,3 +17,9 @@ export function createLostHistoryNotice(agent: AgentKind): AgentUpdate {
   const text = `${AGENT_DESCRIPTORS[agent].name} no longer has this conversation, so it continues without the earlier messages.`;
   return { type: 'notice', severity: 'info', text };
 }
+
+/** `startOffset` is where the omitted part of the transcript begins, so that each gap is reported once. */
+export function createOmittedHistoryNotice(startOffset: number): AgentUpdate {
+  const text = 'Earlier messages of this long session are only on the computer';
+  return { type: 'notice', severity: 'info', text, sourceId: `omitted-history:${startOffset}` };
+}

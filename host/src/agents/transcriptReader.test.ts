@@ -11,7 +11,7 @@ async function writeTranscript(content: string): Promise<string> {
   return path;
 }
 
-async function readAll(path: string, range?: TranscriptRange) {
+async function readRecords(path: string, range?: TranscriptRange) {
   const records: unknown[] = [];
   let endOffset = range?.startOffset;
   for await (const batch of readTranscript(path, range)) {
@@ -24,26 +24,26 @@ async function readAll(path: string, range?: TranscriptRange) {
 test('leaves a half-written last line for the next read', async () => {
   const path = await writeTranscript('{"a":1}\n{"b":');
 
-  expect(await readAll(path)).toEqual({ records: [{ a: 1 }], endOffset: 8 });
+  expect(await readRecords(path)).toEqual({ records: [{ a: 1 }], endOffset: 8 });
 });
 
 test('skips lines that are blank or not JSON', async () => {
   const path = await writeTranscript('1\n\nnot json\n2\r\n');
 
-  expect((await readAll(path)).records).toEqual([1, 2]);
+  expect((await readRecords(path)).records).toEqual([1, 2]);
 });
 
 test('joins a line whose characters span several chunks', async () => {
   const text = '한🎯'.repeat(100_000);
   const path = await writeTranscript(`"${text}"\n2\n`);
 
-  expect((await readAll(path)).records).toEqual([text, 2]);
+  expect((await readRecords(path)).records).toEqual([text, 2]);
 });
 
 test('skips a line longer than 16 MiB', async () => {
   const path = await writeTranscript(`1\n"${'x'.repeat(17 * 1024 * 1024)}"\n2\n`);
 
-  expect((await readAll(path)).records).toEqual([1, 2]);
+  expect((await readRecords(path)).records).toEqual([1, 2]);
 });
 
 test.each([
@@ -53,13 +53,13 @@ test.each([
 ])('reads only the whole lines in a tail of %i bytes', async (maxTailBytes, records) => {
   const path = await writeTranscript('111\n222\n333\n');
 
-  expect((await readAll(path, { maxTailBytes })).records).toEqual(records);
+  expect((await readRecords(path, { maxTailBytes })).records).toEqual(records);
 });
 
 test('starts again when the file is shorter than startOffset', async () => {
   const path = await writeTranscript('1\n');
 
-  expect((await readAll(path, { startOffset: 100 })).records).toEqual([1]);
+  expect((await readRecords(path, { startOffset: 100 })).records).toEqual([1]);
 });
 
 test('yields the first batch without reading the whole file', async () => {
@@ -73,7 +73,7 @@ test('yields the first batch without reading the whole file', async () => {
 });
 
 test('yields nothing for a missing file', async () => {
-  expect((await readAll(join(await createTestDirectory(), 'missing'))).records).toEqual([]);
+  expect((await readRecords(join(await createTestDirectory(), 'missing'))).records).toEqual([]);
 });
 
 test('reads each record once wherever the writer paused', async () => {
@@ -84,9 +84,9 @@ test('reads each record once wherever the writer paused', async () => {
     async (texts, cutSeed) => {
       const content = Buffer.from(texts.map(text => `${JSON.stringify(text)}\n`).join(''));
       await writeFile(path, content.subarray(0, cutSeed % (content.length + 1)));
-      const firstRead = await readAll(path);
+      const firstRead = await readRecords(path);
       await writeFile(path, content);
-      const secondRead = await readAll(path, { startOffset: firstRead.endOffset });
+      const secondRead = await readRecords(path, { startOffset: firstRead.endOffset });
 
       expect([...firstRead.records, ...secondRead.records]).toEqual(texts);
     },

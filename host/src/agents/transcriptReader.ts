@@ -21,22 +21,22 @@ export interface TranscriptBatch {
   endOffset: number;
 }
 
-/** Collects the pieces of one line, and drops them once the line is known to be skipped. */
+/** Collects the segments of one line, and drops them once the line is known to be skipped. */
 class LineBuffer {
-  private pieces: Buffer[] = [];
+  private segments: Buffer[] = [];
   private byteCount = 0;
 
   constructor(private isSkipped: boolean) {}
 
-  appendPiece(piece: Buffer): void {
-    this.byteCount += piece.length;
+  appendSegment(segment: Buffer): void {
+    this.byteCount += segment.length;
     this.isSkipped ||= this.byteCount > MAX_LINE_BYTES;
-    if (this.isSkipped) this.pieces = [];
-    else this.pieces.push(piece);
+    if (this.isSkipped) this.segments = [];
+    else this.segments.push(segment);
   }
 
   parseRecord(): unknown {
-    return this.isSkipped ? undefined : parseJsonLine(Buffer.concat(this.pieces).toString());
+    return this.isSkipped ? undefined : parseJsonLine(Buffer.concat(this.segments).toString());
   }
 }
 
@@ -58,18 +58,18 @@ async function* readBatches(
 
     const chunk = buffer.subarray(0, bytesRead);
     const records: unknown[] = [];
-    let lineIndex = 0;
-    let newlineIndex = chunk.indexOf(NEWLINE);
-    while (newlineIndex !== -1) {
-      line.appendPiece(chunk.subarray(lineIndex, newlineIndex));
+    let lineStartIndex = 0;
+    let newlineStartIndex = chunk.indexOf(NEWLINE);
+    while (newlineStartIndex !== -1) {
+      line.appendSegment(chunk.subarray(lineStartIndex, newlineStartIndex));
       const record = line.parseRecord();
       if (record !== undefined) records.push(record);
       line = new LineBuffer(false);
-      lineIndex = newlineIndex + 1;
-      newlineIndex = chunk.indexOf(NEWLINE, lineIndex);
+      lineStartIndex = newlineStartIndex + 1;
+      newlineStartIndex = chunk.indexOf(NEWLINE, lineStartIndex);
     }
-    line.appendPiece(chunk.subarray(lineIndex));
-    if (lineIndex > 0) yield { records, endOffset: offset + lineIndex };
+    line.appendSegment(chunk.subarray(lineStartIndex));
+    if (lineStartIndex > 0) yield { records, endOffset: offset + lineStartIndex };
     offset += bytesRead;
   }
 }

@@ -5,12 +5,12 @@ import { withDaemonClient } from './daemonClient';
 import { EXIT_NOT_RUNNING } from './exitCodes';
 import { printResult } from './output';
 import {
-  confirmEndingTurns,
   findRunningDaemon,
   listRunningTurns,
   type RunningDaemon,
   terminateDaemon,
 } from './runningDaemon';
+import { confirmEndingTurns } from './stopConfirmation';
 import { formatTable } from './terminalText';
 
 interface StopOptions {

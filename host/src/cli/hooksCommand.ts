@@ -1,7 +1,7 @@
 import { AGENT_DESCRIPTORS, type AgentKind, getErrorMessage } from '@porthole/protocol';
 import { createAgentContext } from '../agents/adapterLoader';
 import type { AgentContext, TerminalHooks } from '../agents/agentContext';
-import { findExecutable } from '../agents/findExecutable';
+import { isAgentInstalled } from '../agents/findExecutable';
 import { getOwnEnvironment } from '../agents/loginEnvironment';
 import { listTerminalHooks } from '../agents/terminalHooks';
 import type { Installation } from '../installation';
@@ -37,12 +37,12 @@ async function applyAction(
     await hooks.disable();
     return 'disabled';
   }
-  if (!(await findExecutable(context, agent))) return 'not_installed';
+  if (!(await isAgentInstalled(context, agent))) return 'not_installed';
   await hooks.enable();
   return 'enabled';
 }
 
-/** A failure for one agent is reported and does not hold back the other. */
+/** A failure for one agent is reported and does not stop the other. */
 export async function runHooks(installation: Installation, action: HooksAction): Promise<void> {
   // The hooks run the launcher.
   if (action === 'enable') writeLauncher(installation);

@@ -1,4 +1,3 @@
-import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { hasErrorCode, type Session } from '@porthole/protocol';
 import type { Installation } from '../installation';
@@ -7,14 +6,13 @@ import { sendSignal } from '../processes/processTree';
 import { type DaemonRecord, findDaemonRecord, getBuildId } from '../server/daemonRecord';
 import { withSocketClient } from './daemonClient';
 import { connectIfRunning } from './daemonSocket';
-import { formatSessionTable } from './sessionText';
 
 const LIST_TIMEOUT_MS = 20_000;
 const STOP_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 25;
 
 export interface RunningDaemon extends DaemonRecord {
-  /** True when this command would start a different or better daemon. */
+  /** True when this command would start another build, or one that can read the keychain. */
   isOutdated: boolean;
   /** Absent when the daemon speaks another protocol version or does not answer. */
   sessions?: Session[];
@@ -46,31 +44,6 @@ export function listRunningTurns(sessions: Session[]): Session[] {
   return sessions.filter(
     ({ state, terminal }) => !terminal && (state === 'working' || state === 'needs_input'),
   );
-}
-
-/** Resolves to an empty string when the input ends first, as after Ctrl-D. */
-async function readLine(): Promise<string> {
-  const lines = createInterface({ input: process.stdin });
-  try {
-    return (await lines[Symbol.asyncIterator]().next()).value ?? '';
-  } finally {
-    lines.close();
-  }
-}
-
-/** Returns when the daemon is idle or the user agrees to end its turns, and throws otherwise. */
-export async function confirmEndingTurns({ sessions }: RunningDaemon): Promise<void> {
-  const turns = sessions && listRunningTurns(sessions);
-  if (turns?.length === 0) return;
-
-  const warning = turns
-    ? `These chats are in the middle of a turn:\n\n${formatSessionTable(turns)}\n\n`
-    : 'The session manager didn’t list its chats, so agents may be working.\n';
-  if (!process.stdin.isTTY) throw new Error(`${warning}Add --force to stop it anyway.`);
-
-  process.stderr.write(`${warning}Stop the session manager anyway? [y/N] `);
-  const answer = await readLine();
-  if (!/^y(es)?$/i.test(answer.trim())) throw new Error('The session manager is still running.');
 }
 
 /** Sends each of `signals` in turn until the daemon has exited. */

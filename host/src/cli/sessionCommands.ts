@@ -17,15 +17,17 @@ export async function runList(installation: Installation): Promise<void> {
   printResult(newestFirst, sessions.length > 0 ? formatSessionTable(newestFirst) : emptyText);
 }
 
+interface NewOptions {
+  agent: AgentKind;
+  model?: string;
+  effort?: string;
+  trust?: boolean;
+}
+
 export async function runNew(
   installation: Installation,
   directory: string,
-  {
-    agent,
-    model,
-    effort,
-    trust,
-  }: { agent: AgentKind; model?: string; effort?: string; trust?: boolean },
+  { agent, model, effort, trust }: NewOptions,
 ): Promise<void> {
   const params = { agent, model, effort, cwd: resolve(directory), shouldTrustDirectory: trust };
   try {

@@ -28,9 +28,9 @@ export async function scanSshServerKeys(port: number): Promise<SshServerKey[]> {
 }
 
 export function getSshServerRemedy(): string {
-  const turnOn =
+  const instruction =
     process.platform === 'darwin'
       ? 'Turn on Remote Login in System Settings > General > Sharing.'
       : 'Install the OpenSSH server and start it: sudo systemctl enable --now ssh (or sshd).';
-  return `${turnOn} If it uses another port, add --port.`;
+  return `${instruction} If it uses another port, add --port.`;
 }

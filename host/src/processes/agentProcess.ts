@@ -3,13 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { getErrorMessage } from '@porthole/protocol';
 import type { AgentContext } from '../agents/agentContext';
 import { removeProcessRecord, writeProcessRecord } from './processRecords';
-import { type ProcessInfo, processTable } from './processTable';
-import {
-  listDescendants,
-  PROCESS_TREE_VARIABLE,
-  type ProcessTree,
-  terminateProcessTree,
-} from './processTree';
+import { processTable } from './processTable';
+import { PROCESS_TREE_VARIABLE, type ProcessTree, terminateProcessTree } from './processTree';
 
 export interface AgentProcessOptions extends Pick<ProcessTree, 'sharedProcessArgument'> {
   executablePath: string;
@@ -22,7 +17,6 @@ export interface AgentProcessOptions extends Pick<ProcessTree, 'sharedProcessArg
 export interface AgentProcess {
   /** The caller handles its `error` event, which reports a failure to start. */
   child: ChildProcessWithoutNullStreams;
-  listDescendants(): Promise<ProcessInfo[]>;
   /** Ends the process and every descendant. It never rejects and can be repeated. */
   terminate(): Promise<void>;
 }
@@ -85,12 +79,5 @@ export function spawnAgentProcess(
   child.stdin.on('error', logFailure);
   child.once('exit', terminate);
 
-  return {
-    child,
-    terminate,
-    async listDescendants() {
-      const tree = await treePromise;
-      return tree ? listDescendants(tree) : [];
-    },
-  };
+  return { child, terminate };
 }

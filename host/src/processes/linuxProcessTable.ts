@@ -20,7 +20,6 @@ function parseStat(pid: number, stat: string): ProcessInfo | undefined {
     parentPid: Number(parentPid),
     processGroupId: Number(processGroupId),
     startTime: Number(fields[START_TIME_INDEX]),
-    name: stat.slice(stat.indexOf('(') + 1, nameEndIndex),
   };
 }
 

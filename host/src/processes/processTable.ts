@@ -11,8 +11,6 @@ export interface ProcessIdentity {
 export interface ProcessInfo extends ProcessIdentity {
   parentPid: number;
   processGroupId: number;
-  /** The executable's base name, which Linux cuts to 15 characters. */
-  name: string;
 }
 
 /** The running processes. A zombie counts as ended. */

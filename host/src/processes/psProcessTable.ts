@@ -1,14 +1,13 @@
 import { execFile } from 'node:child_process';
-import { basename } from 'node:path';
 import type { ProcessInfo, ProcessTable } from './processTable';
 
-const COLUMN_ARGS = ['pid', 'ppid', 'pgid', 'stat', 'lstart', 'comm'].flatMap(column => [
+const COLUMN_ARGS = ['pid', 'ppid', 'pgid', 'stat', 'lstart'].flatMap(column => [
   '-o',
   `${column}=`,
 ]);
 
-/** For example `  412     1   412 Ss   Sun Jan  3 09:15:02 2027 /bin/zsh`. */
-const ROW_PATTERN = /^\s*(\d+)\s+(\d+)\s+(\d+)\s+(\S+)\s+(\w+ \w+\s+\d+ [\d:]+ \d+)\s+(.*)$/;
+/** For example `  412     1   412 Ss   Sun Jan  3 09:15:02 2027`. */
+const ROW_PATTERN = /^\s*(\d+)\s+(\d+)\s+(\d+)\s+(\S+)\s+(\w+ \w+\s+\d+ [\d:]+ \d+)\s*$/;
 
 /** The exit code of `ps` when no process matches. */
 const NO_MATCH_EXIT_CODE = 1;
@@ -25,14 +24,13 @@ function runPs(args: string[]): Promise<string[]> {
 }
 
 function parseRow(row: string): ProcessInfo | undefined {
-  const [, pid, parentPid, processGroupId, state, startDate, command] = ROW_PATTERN.exec(row) ?? [];
-  if (command === undefined || state?.startsWith('Z')) return undefined;
+  const [, pid, parentPid, processGroupId, state, startDate] = ROW_PATTERN.exec(row) ?? [];
+  if (startDate === undefined || state?.startsWith('Z')) return undefined;
   return {
     pid: Number(pid),
     parentPid: Number(parentPid),
     processGroupId: Number(processGroupId),
     startTime: Date.parse(`${startDate} UTC`),
-    name: basename(command),
   };
 }
 

@@ -1,7 +1,7 @@
 import { HostError } from '@porthole/protocol';
 import type { AgentAdapter } from '@porthole/protocol/sessions';
 import type { AgentContext } from '../agentContext';
-import { findExecutable, getAgentExecutable } from '../findExecutable';
+import { getAgentExecutable, isAgentInstalled } from '../findExecutable';
 import { listUntrustedConfigFiles } from './directoryTrust';
 import { ModelCatalog } from './modelCatalog';
 import { PERMISSION_MODES } from './permissions/permissionModes';
@@ -9,8 +9,9 @@ import { runConfigQuery } from './sdk/claudeProcess';
 import { startSdkSession } from './sdk/startSdkSession';
 import { createStatusReader } from './signInStatus';
 import { HookServer } from './terminal/hookServer';
+import { listRecentSessions } from './terminal/recentSessions';
 import { discoverTerminalSessions } from './terminal/sessionDiscovery';
-import { listRecentSessions, readHistory } from './terminal/sessionHistory';
+import { readHistory } from './terminal/sessionHistory';
 import { isOpenInOtherInterface } from './terminal/sessionRegistry';
 import { attachTerminalSession } from './terminal/terminalSession';
 import { readUserSettings, writeUserSettings } from './userSettings';
@@ -22,7 +23,7 @@ export function createClaudeAdapter(context: AgentContext): AgentAdapter {
 
   return {
     permissionModes: PERMISSION_MODES,
-    isInstalled: async () => (await findExecutable(context, 'claude')) !== undefined,
+    isInstalled: () => isAgentInstalled(context, 'claude'),
     getStatus: createStatusReader(context),
     listModels: () => catalog.listModels(),
     listUntrustedConfigFiles: cwd => listUntrustedConfigFiles(context, cwd),

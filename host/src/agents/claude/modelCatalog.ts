@@ -7,18 +7,18 @@ import { getConfigPath } from './claudeFiles';
 import { convertModelRows } from './modelNames';
 import { runConfigQuery } from './sdk/claudeProcess';
 
-const CACHE_MS = 10 * 60_000;
+const CACHE_TTL_MS = 10 * 60_000;
 
 const defaultModelSchema = z.object({ model: z.string() });
 
 /** The models that Claude Code offers. Each new session refreshes them, so listing rarely needs a process. */
 export class ModelCatalog {
-  private cache: { rows: Promise<ModelInfo[]>; deadline: number } | undefined;
+  private cache: { rows: Promise<ModelInfo[]>; expiresAt: number } | undefined;
 
   constructor(private readonly context: AgentContext) {}
 
   storeRows(rows: ModelInfo[]): void {
-    this.cache = { rows: Promise.resolve(rows), deadline: Date.now() + CACHE_MS };
+    this.cache = { rows: Promise.resolve(rows), expiresAt: Date.now() + CACHE_TTL_MS };
   }
 
   async listModels(): Promise<Model[]> {
@@ -30,9 +30,9 @@ export class ModelCatalog {
   }
 
   private async getRows(): Promise<ModelInfo[]> {
-    if (!this.cache || Date.now() > this.cache.deadline) {
+    if (!this.cache || Date.now() > this.cache.expiresAt) {
       const rows = runConfigQuery(this.context, query => query.supportedModels());
-      this.cache = { rows, deadline: Date.now() + CACHE_MS };
+      this.cache = { rows, expiresAt: Date.now() + CACHE_TTL_MS };
     }
     try {
       return await this.cache.rows;

@@ -5,7 +5,7 @@ import type { AgentContext } from '../agentContext';
 import { findExecutable } from '../findExecutable';
 
 const STATUS_TIMEOUT_MS = 10_000;
-const SIGNED_IN_CACHE_MS = 5 * 60_000;
+const SIGNED_IN_CACHE_TTL_MS = 5 * 60_000;
 
 const signedOutSchema = z.object({ loggedIn: z.literal(false) });
 
@@ -25,14 +25,14 @@ function isSignedOut(context: AgentContext, executablePath: string): Promise<boo
 
 /** Returns a `getStatus` that caches only `ready`, so that signing in shows at once. */
 export function createStatusReader(context: AgentContext): () => Promise<AgentStatus> {
-  let readyDeadline = 0;
+  let cacheExpiresAt = 0;
 
   return async () => {
     const executablePath = await findExecutable(context, 'claude');
     if (!executablePath) return 'not_installed';
-    if (Date.now() < readyDeadline) return 'ready';
+    if (Date.now() < cacheExpiresAt) return 'ready';
     if (await isSignedOut(context, executablePath)) return 'signed_out';
-    readyDeadline = Date.now() + SIGNED_IN_CACHE_MS;
+    cacheExpiresAt = Date.now() + SIGNED_IN_CACHE_TTL_MS;
     return 'ready';
   };
 }

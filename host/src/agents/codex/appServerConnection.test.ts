@@ -1,19 +1,14 @@
-import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { startFakeAppServer } from '../../../../dev/host/fakeAppServer';
-import { createTemporaryDirectory } from '../../../../dev/host/testHost';
+import { createTestDirectory } from '../../../../dev/host/testFixtures';
 import { AppServerConnection } from './appServerConnection';
 import type { ThreadMessage } from './messageTypes';
 
 async function openConnection() {
-  const directory = await createTemporaryDirectory();
-  const socketPath = join(directory, 'server.sock');
+  const socketPath = join(await createTestDirectory(), 'server.sock');
   const server = await startFakeAppServer(socketPath, {});
-  onTestFinished(async () => {
-    await server.stop();
-    await rm(directory, { recursive: true });
-  });
+  onTestFinished(server.stop);
 
   const logLines: string[] = [];
   const threadMessages: ThreadMessage[] = [];

@@ -1,6 +1,6 @@
 import type { AgentAdapter } from '@porthole/protocol/sessions';
 import type { AgentContext } from '../agentContext';
-import { findExecutable, getAgentExecutable } from '../findExecutable';
+import { getAgentExecutable, isAgentInstalled } from '../findExecutable';
 import { isMissingThreadError } from './appServerConnection';
 import { translateEndedTurn } from './itemTranslation';
 import { listModels } from './modelCatalog';
@@ -22,10 +22,7 @@ export function createCodexAdapter(context: AgentContext): AgentAdapter {
     subscriptions: new Map(),
     logMessage: context.logMessage,
   };
-
-  async function isInstalled(): Promise<boolean> {
-    return (await findExecutable(context, 'codex')) !== undefined;
-  }
+  const isInstalled = () => isAgentInstalled(context, 'codex');
 
   return {
     permissionModes: PERMISSION_MODES,

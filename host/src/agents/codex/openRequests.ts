@@ -25,14 +25,12 @@ export class OpenRequests {
   openGroup(group: CardGroup): AgentUpdate[] {
     const { key, scope = '', outlivesTurn } = group;
     if (this.entriesByKey.has(key)) return [];
-    const updates = group.cards.map((request, index) => {
-      return {
-        type: 'request' as const,
-        requestId: `${scope}:${key}:${index}`,
-        request,
-        outlivesTurn,
-      };
-    });
+    const updates = group.cards.map((request, index) => ({
+      type: 'request' as const,
+      requestId: `${scope}:${key}:${index}`,
+      request,
+      outlivesTurn,
+    }));
     this.entriesByKey.set(key, { group, cards: updates.map(({ requestId }) => ({ requestId })) });
     return updates;
   }

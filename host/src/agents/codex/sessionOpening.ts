@@ -129,7 +129,7 @@ export async function startSession(
       const effortLevels = listEffortLevels(
         catalog.find(candidate => candidate.model === settings.model),
       );
-      const validEffort = effortLevels.find(level => level === effort) ?? settings.effort;
+      const validEffort = effort && effortLevels.includes(effort) ? effort : settings.effort;
       return createSettingsUpdate(
         'permissionMode',
         permissionMode,

@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
-import { rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { startFakeAppServer } from '../../../../dev/host/fakeAppServer';
-import { createTemporaryDirectory } from '../../../../dev/host/testHost';
+import { createTestDirectory } from '../../../../dev/host/testFixtures';
+import { createTestContext } from '../testing/adapterFixtures';
 import { createCodexAdapter } from './codexAdapter';
 
 const IDLE_THREAD = {
@@ -19,19 +20,15 @@ const OWN_RUNNING_TURN = {
 
 /** Starts discovery in a home that has a `codex` program and no daemon yet. */
 async function startDiscovery() {
-  const homeDirectory = await createTemporaryDirectory();
-  onTestFinished(() => rm(homeDirectory, { recursive: true }));
+  const homeDirectory = await createTestDirectory();
   const markerPath = join(homeDirectory, 'codex-ran');
   await writeFile(join(homeDirectory, 'codex'), `#!/bin/sh\n: > '${markerPath}'\n`, {
     mode: 0o755,
   });
 
   const adapter = createCodexAdapter({
+    ...createTestContext(homeDirectory),
     environment: { PATH: homeDirectory },
-    homeDirectory,
-    stateDirectory: homeDirectory,
-    launcherPath: '',
-    logMessage() {},
   });
   const discoveredIds: string[] = [];
   onTestFinished(adapter.discoverSessions(session => discoveredIds.push(session.agentSessionId)));

@@ -10,7 +10,7 @@ import type { SharedDaemon } from './sharedDaemon';
 import type { Thread } from './threadTypes';
 import { isOwnMessage } from './userMessages';
 
-/** For the two things that happen shortly after they are announced, with no further announcement. */
+/** Codex stores a first prompt, and starts to listen, shortly after the last notification or file event. */
 const RETRY_DELAYS_MS = [0, 25, 50, 100, 200, 400, 800, 1600, 3200];
 
 function describeThread({ id, name, preview, cwd, updatedAt }: Thread): DiscoveredSession {

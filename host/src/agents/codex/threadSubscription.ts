@@ -4,10 +4,10 @@ import { type AppServerConnection, CONNECTION_LOST_MESSAGE } from './appServerCo
 import type { ThreadMessage, ThreadOverrides, ThreadStartResponse } from './messageTypes';
 import {
   joinRunningSubagents,
-  listTurnsAfter,
   subscribeToThread,
   waitForRepeatedRequests,
-} from './threadHistory';
+} from './subscriptionRequests';
+import { listTurnsAfter } from './threadHistory';
 import { getResponseSettings, translateSettings } from './threadSettings';
 import type { ThreadTranslator } from './threadTranslator';
 import type { CodexModel, ThreadSettings, ThreadStatus } from './threadTypes';

@@ -46,32 +46,36 @@ function createRunningThread() {
   const translator = new ThreadTranslator('thread', '/project', actions);
 
   /** Goes through JSON, as on the wire, so that a message need not be a known one. */
-  function receive(method: string, params: object, id?: number): AgentUpdate[] {
+  function receiveMessage(method: string, params: object, id?: number): AgentUpdate[] {
     const message = { method, id, params: { threadId: 'thread', turnId: 'turn', ...params } };
     return translator.translateMessage(JSON.parse(JSON.stringify(message)));
   }
 
-  function answer(requestId: string | undefined, selectedChoiceNumbers: number[], text?: string) {
+  function answerCard(
+    requestId: string | undefined,
+    selectedChoiceNumbers: number[],
+    text?: string,
+  ) {
     return translator.requests.answerCard(requestId ?? '', { selectedChoiceNumbers, text });
   }
 
   function requestCommandApproval(params: object = {}): AgentUpdate[] {
-    return receive('item/commandExecution/requestApproval', { command: 'ls', ...params }, 7);
+    return receiveMessage('item/commandExecution/requestApproval', { command: 'ls', ...params }, 7);
   }
 
-  receive('turn/started', { turn: TURN });
-  return { translator, actions, receive, answer, requestCommandApproval };
+  receiveMessage('turn/started', { turn: TURN });
+  return { translator, actions, receiveMessage, answerCard, requestCommandApproval };
 }
 
 describe('messages from a newer Codex', () => {
   test('an unknown notification is skipped', () => {
-    expect(createRunningThread().receive('thread/future', {})).toEqual([]);
+    expect(createRunningThread().receiveMessage('thread/future', {})).toEqual([]);
   });
 
   test('an unknown item type is skipped', () => {
     const item = { type: 'future', id: 'item' };
 
-    expect(createRunningThread().receive('item/completed', { item })).toEqual([]);
+    expect(createRunningThread().receiveMessage('item/completed', { item })).toEqual([]);
   });
 
   test.each([
@@ -79,9 +83,9 @@ describe('messages from a newer Codex', () => {
     ['a known request with other params', 'item/tool/requestUserInput'],
     ['an edit approval without a diff to show', 'item/fileChange/requestApproval'],
   ])('%s is refused and shown', (_description, method) => {
-    const { receive, actions } = createRunningThread();
+    const { receiveMessage, actions } = createRunningThread();
 
-    const updates = receive(method, {}, 7);
+    const updates = receiveMessage(method, {}, 7);
 
     expect(actions.refuseRequest).toHaveBeenCalledWith(expect.objectContaining({ id: 7 }));
     expect(updates).toEqual([
@@ -90,10 +94,10 @@ describe('messages from a newer Codex', () => {
   });
 
   test('an unknown request is left to a terminal that has the thread open', () => {
-    const { receive, actions, translator } = createRunningThread();
+    const { receiveMessage, actions, translator } = createRunningThread();
     translator.markTerminal();
 
-    const updates = receive('item/future/request', {}, 7);
+    const updates = receiveMessage('item/future/request', {}, 7);
 
     expect(actions.refuseRequest).not.toHaveBeenCalled();
     expect(updates).toMatchObject([{ type: 'request', request: { isTerminalOnly: true } }]);
@@ -110,23 +114,23 @@ describe('messages from a newer Codex', () => {
 
 describe('approvals', () => {
   test('a choice answers with the decision that Codex offered', async () => {
-    const { requestCommandApproval, answer, actions } = createRunningThread();
+    const { requestCommandApproval, answerCard, actions } = createRunningThread();
     const decision = { acceptWithExecpolicyAmendment: { execpolicy_amendment: ['ls'] } };
     const [requestId] = listRequestIds(
       requestCommandApproval({ availableDecisions: ['accept', decision, 'cancel'] }),
     );
 
-    await answer(requestId, [2]);
+    await answerCard(requestId, [2]);
 
     expect(actions.sendResponse).toHaveBeenCalledWith(7, { decision });
   });
 
   test('a refusal reaches Codex even when its note does not', async () => {
-    const { requestCommandApproval, answer, actions } = createRunningThread();
+    const { requestCommandApproval, answerCard, actions } = createRunningThread();
     actions.sendNote.mockRejectedValue(new Error('cannot steer'));
     const [requestId] = listRequestIds(requestCommandApproval());
 
-    await expect(answer(requestId, [2], 'Use fd')).rejects.toThrow('cannot steer');
+    await expect(answerCard(requestId, [2], 'Use fd')).rejects.toThrow('cannot steer');
 
     expect(actions.sendResponse).toHaveBeenCalledWith(7, { decision: 'decline' });
   });
@@ -145,8 +149,8 @@ describe('approvals', () => {
   });
 
   test('a request that is repeated just after its answer stays closed', async () => {
-    const { requestCommandApproval, answer } = createRunningThread();
-    await answer(listRequestIds(requestCommandApproval())[0], [1]);
+    const { requestCommandApproval, answerCard } = createRunningThread();
+    await answerCard(listRequestIds(requestCommandApproval())[0], [1]);
 
     expect(requestCommandApproval()).toEqual([]);
   });
@@ -155,7 +159,7 @@ describe('approvals', () => {
     const entries = [{ path: { type: 'path', path: '/srv' }, access: 'write' }];
     const permissions = { network: { enabled: true }, fileSystem: { entries } };
 
-    const updates = createRunningThread().receive(
+    const updates = createRunningThread().receiveMessage(
       'item/permissions/requestApproval',
       { permissions },
       7,
@@ -167,25 +171,25 @@ describe('approvals', () => {
   });
 
   test('an answer from another client closes the card as answered', () => {
-    const { requestCommandApproval, receive } = createRunningThread();
+    const { requestCommandApproval, receiveMessage } = createRunningThread();
     const [requestId] = listRequestIds(requestCommandApproval());
 
-    expect(receive('serverRequest/resolved', { requestId: 7 })).toEqual([
+    expect(receiveMessage('serverRequest/resolved', { requestId: 7 })).toEqual([
       { type: 'requestClosed', requestId, answer: { selectedChoiceNumbers: [] } },
     ]);
   });
 
   test('an MCP tool approval is accepted with empty content', async () => {
-    const { receive, answer, actions } = createRunningThread();
+    const { receiveMessage, answerCard, actions } = createRunningThread();
     const params = {
       serverName: 'tracker',
       mode: 'form',
       message: 'Run create_issue?',
       requestedSchema: {},
     };
-    const [requestId] = listRequestIds(receive('mcpServer/elicitation/request', params, 7));
+    const [requestId] = listRequestIds(receiveMessage('mcpServer/elicitation/request', params, 7));
 
-    await answer(requestId, [1]);
+    await answerCard(requestId, [1]);
 
     expect(actions.sendResponse).toHaveBeenCalledWith(7, { action: 'accept', content: {} });
   });
@@ -199,27 +203,27 @@ describe('approvals', () => {
 
 describe('questions', () => {
   test('several questions are answered in one response, whatever the order', async () => {
-    const { receive, answer, actions } = createRunningThread();
+    const { receiveMessage, answerCard, actions } = createRunningThread();
     const questions = [
       { id: 'color', question: 'Color?', options: [{ label: 'Red' }, { label: 'Blue' }] },
       { id: 'name', question: 'Name?', options: null },
     ];
     const [colorId, nameId] = listRequestIds(
-      receive('item/tool/requestUserInput', { questions }, 7),
+      receiveMessage('item/tool/requestUserInput', { questions }, 7),
     );
 
-    await answer(nameId, [], 'Porthole');
-    await answer(colorId, [2]);
+    await answerCard(nameId, [], 'Porthole');
+    await answerCard(colorId, [2]);
 
     const answers = { color: { answers: ['Blue'] }, name: { answers: ['Porthole'] } };
     expect(actions.sendResponse.mock.calls).toEqual([[7, { answers }]]);
   });
 
   test('a terminal’s reply closes an asynchronous question', () => {
-    const { receive } = createRunningThread();
-    const [requestId] = listRequestIds(receive('item/completed', { item: QUESTION_ITEM }));
+    const { receiveMessage } = createRunningThread();
+    const [requestId] = listRequestIds(receiveMessage('item/completed', { item: QUESTION_ITEM }));
 
-    const updates = receive('item/completed', { item: TERMINAL_REPLY_ITEM });
+    const updates = receiveMessage('item/completed', { item: TERMINAL_REPLY_ITEM });
 
     expect(updates).toContainEqual(expect.objectContaining({ type: 'requestClosed', requestId }));
   });
@@ -235,11 +239,11 @@ describe('turns', () => {
   test('a prompt from Porthole is not reported again', () => {
     const item = createUserMessage('Hello', 'porthole:prompt:1');
 
-    expect(createRunningThread().receive('item/completed', { item })).toEqual([]);
+    expect(createRunningThread().receiveMessage('item/completed', { item })).toEqual([]);
   });
 
   test('a prompt from another client shows that a terminal has the thread open', () => {
-    const updates = createRunningThread().receive('item/completed', {
+    const updates = createRunningThread().receiveMessage('item/completed', {
       item: createUserMessage('Hello'),
     });
 
@@ -247,11 +251,11 @@ describe('turns', () => {
   });
 
   test('a new turn cancels the card of an unanswered plan', () => {
-    const { receive } = createRunningThread();
-    receive('item/completed', { item: { type: 'plan', id: 'plan', text: '1. Test' } });
-    const [requestId] = listRequestIds(receive('turn/completed', { turn: TURN }));
+    const { receiveMessage } = createRunningThread();
+    receiveMessage('item/completed', { item: { type: 'plan', id: 'plan', text: '1. Test' } });
+    const [requestId] = listRequestIds(receiveMessage('turn/completed', { turn: TURN }));
 
-    const updates = receive('turn/started', { turn: { ...TURN, id: 'next' } });
+    const updates = receiveMessage('turn/started', { turn: { ...TURN, id: 'next' } });
 
     expect(updates).toEqual([{ type: 'requestClosed', requestId }, { type: 'turnStarted' }]);
   });
@@ -259,7 +263,7 @@ describe('turns', () => {
   test('a failed turn shows the error with its remedy', () => {
     const error = { message: 'Out of context.', codexErrorInfo: 'contextWindowExceeded' };
 
-    const updates = createRunningThread().receive('turn/completed', {
+    const updates = createRunningThread().receiveMessage('turn/completed', {
       turn: { ...TURN, status: 'failed', error },
     });
 
@@ -276,14 +280,14 @@ describe('turns', () => {
   test('a retry says why the turn is waiting', () => {
     const error = { message: 'Reconnecting... 1/5', additionalDetails: 'Connection refused' };
 
-    expect(createRunningThread().receive('error', { error, willRetry: true })).toMatchObject([
-      { type: 'notice', text: 'Codex is trying again: Connection refused' },
-    ]);
+    expect(createRunningThread().receiveMessage('error', { error, willRetry: true })).toMatchObject(
+      [{ type: 'notice', text: 'Codex is trying again: Connection refused' }],
+    );
   });
 
   test('the end of a subagent’s turn does not end the session’s turn', () => {
     expect(
-      createRunningThread().receive('turn/completed', { threadId: 'subagent', turn: TURN }),
+      createRunningThread().receiveMessage('turn/completed', { threadId: 'subagent', turn: TURN }),
     ).toEqual([]);
   });
 });

@@ -194,10 +194,12 @@ export class ThreadTranslator {
       );
     }
     if (item.type === 'userMessage') {
-      const closings = listQuestionReplies(item).flatMap(reply =>
+      const closedUpdates = listQuestionReplies(item).flatMap(reply =>
         this.requests.closeGroup(reply.questionItemId, true),
       );
-      return isOwnMessage(item) ? closings : [...this.markTerminal(), ...closings, ...updates];
+      return isOwnMessage(item)
+        ? closedUpdates
+        : [...this.markTerminal(), ...closedUpdates, ...updates];
     }
     return updates;
   }

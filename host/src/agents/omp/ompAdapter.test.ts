@@ -1,6 +1,5 @@
 import { type ChildProcess, spawn } from 'node:child_process';
-import { appendFile, mkdir, mkdtemp, rm, truncate, utimes, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { appendFile, mkdir, truncate, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { formatJsonLine } from '@porthole/protocol';
 import type {
@@ -9,7 +8,9 @@ import type {
   DiscoveredSession,
   ExistingSessionOptions,
 } from '@porthole/protocol/sessions';
-import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { createTestDirectory } from '../../../../dev/host/testFixtures';
+import { createSessionOptions, createTestContext } from '../testing/adapterFixtures';
 import { readTranscript } from '../transcriptReader';
 import { createOmpAdapter } from './ompAdapter';
 
@@ -22,18 +23,10 @@ let adapter: AgentAdapter;
 let updates: AgentUpdate[];
 
 beforeEach(async () => {
-  homeDirectory = await mkdtemp(join(tmpdir(), 'omp-'));
+  homeDirectory = await createTestDirectory();
   updates = [];
-  adapter = createOmpAdapter({
-    environment: {},
-    homeDirectory,
-    stateDirectory: homeDirectory,
-    launcherPath: '',
-    logMessage: () => undefined,
-  });
+  adapter = createOmpAdapter(createTestContext(homeDirectory));
 });
-
-afterEach(() => rm(homeDirectory, { recursive: true }));
 
 async function writeOmpFile(relativePath: string, text: string): Promise<string> {
   const path = join(homeDirectory, '.omp', relativePath);
@@ -76,16 +69,7 @@ async function openTerminal(
 }
 
 function createOptions(agentSessionId: string, historyCursor?: string): ExistingSessionOptions {
-  return {
-    agentSessionId,
-    historyCursor,
-    cwd: '/project',
-    origin: 'terminal',
-    permissionMode: 'always-ask',
-    isDirectoryTrusted: false,
-    signal: new AbortController().signal,
-    emitUpdates: newUpdates => updates.push(...newUpdates),
-  };
+  return createSessionOptions(updates, { agentSessionId, historyCursor });
 }
 
 function listPrompts(): string[] {

@@ -1,7 +1,7 @@
 import { getErrorMessage, hasErrorCode, HostError } from '@porthole/protocol';
 import type { AgentAdapter } from '@porthole/protocol/sessions';
 import type { AgentContext } from '../agentContext';
-import { findExecutable, getAgentExecutable } from '../findExecutable';
+import { getAgentExecutable, isAgentInstalled } from '../findExecutable';
 import { saveDefaultSetting } from './defaultSettings';
 import { ModelCatalog, probeModels } from './modelCatalog';
 import { getOmpDirectories } from './ompDirectories';
@@ -20,10 +20,7 @@ export function createOmpAdapter(context: AgentContext): AgentAdapter {
   const catalog = new ModelCatalog(() => probeModels(context), context.logMessage);
   const registry = new TerminalRegistry(context);
   const sessionsDirectory = getOmpDirectories(context).sessions;
-
-  async function isInstalled(): Promise<boolean> {
-    return (await findExecutable(context, 'omp')) !== undefined;
-  }
+  const isInstalled = () => isAgentInstalled(context, 'omp');
 
   return {
     permissionModes: PERMISSION_MODES,

@@ -2,6 +2,7 @@ import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { createTestDirectory } from '../../../../dev/host/testFixtures';
+import { createTestContext } from '../testing/adapterFixtures';
 import { createOmpHooks } from './ompHooks';
 
 async function createHooksBesideOwnExtension() {
@@ -9,13 +10,7 @@ async function createHooksBesideOwnExtension() {
   const directory = join(homeDirectory, '.omp/agent/extensions');
   await mkdir(directory, { recursive: true });
   await writeFile(join(directory, 'own.ts'), '');
-  const hooks = createOmpHooks({
-    environment: {},
-    homeDirectory,
-    stateDirectory: homeDirectory,
-    launcherPath: '',
-    logMessage: () => undefined,
-  });
+  const hooks = createOmpHooks(createTestContext(homeDirectory));
   return { hooks, directory };
 }
 

@@ -119,7 +119,7 @@ async function readContextBreakdown(context: ExtensionContext): Promise<object> 
 }
 
 /** Keeps a connection to the daemon for the session that the terminal shows. */
-class DaemonLink {
+class DaemonConnection {
   private socket: Socket | undefined;
   private isConnected = false;
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
@@ -149,7 +149,7 @@ class DaemonLink {
   private connect(): void {
     const socket = createConnection(this.socketPath).unref();
     this.socket = socket;
-    socket.on('connect', () => this.introduceSession(socket));
+    socket.on('connect', () => this.handleConnect(socket));
     // The daemon is not running. `close` follows and schedules the next attempt.
     socket.on('error', () => socket.destroy());
     socket.on('close', () => {
@@ -159,7 +159,7 @@ class DaemonLink {
     });
   }
 
-  private introduceSession(socket: Socket): void {
+  private handleConnect(socket: Socket): void {
     const { cwd, sessionManager } = this.context;
     this.isConnected = true;
     createInterface({ input: socket })
@@ -231,7 +231,7 @@ class DaemonLink {
 }
 
 export function registerPortholeExtension(api: ExtensionApi, socketPath: string): void {
-  let link: DaemonLink | undefined;
+  let connection: DaemonConnection | undefined;
 
   /** Subagents, and the RPC processes that the daemon itself drives, are left alone. */
   function onTerminalEvent<Name extends keyof ExtensionEvents>(
@@ -240,24 +240,24 @@ export function registerPortholeExtension(api: ExtensionApi, socketPath: string)
   ): void {
     api.on(name, (event, context) => {
       if (context.mode !== 'tui' || context.agent.kind !== 'main') return;
-      if (link) link.context = context;
+      if (connection) connection.context = context;
       handler(event, context);
     });
   }
 
   function reportRunning(isRunning: boolean): void {
-    if (!link) return;
-    link.isRunning = isRunning;
-    link.send({ type: isRunning ? 'turn_started' : 'turn_ended' });
+    if (!connection) return;
+    connection.isRunning = isRunning;
+    connection.send({ type: isRunning ? 'turn_started' : 'turn_ended' });
   }
 
   for (const name of ['session_start', 'session_switch', 'session_branch'] as const) {
     onTerminalEvent(name, (_event, context) => {
-      link?.close();
-      link = new DaemonLink(api, socketPath, context);
+      connection?.close();
+      connection = new DaemonConnection(api, socketPath, context);
     });
   }
-  onTerminalEvent('session_shutdown', () => link?.close());
+  onTerminalEvent('session_shutdown', () => connection?.close());
 
   onTerminalEvent('agent_start', () => reportRunning(true));
   onTerminalEvent('agent_end', ({ willContinue, awaitingAsyncWork }) => {
@@ -265,8 +265,9 @@ export function registerPortholeExtension(api: ExtensionApi, socketPath: string)
   });
 
   onTerminalEvent('message_update', ({ message, assistantMessageEvent: { type, delta } }) => {
-    if (type === 'text_start') link?.send({ type });
-    if (type === 'text_delta') link?.send({ type, timestamp: message.timestamp, text: delta });
+    if (type === 'text_start') connection?.send({ type });
+    if (type === 'text_delta')
+      connection?.send({ type, timestamp: message.timestamp, text: delta });
   });
   // The daemon reads messages from the transcript, which OMP creates only with the first reply.
   onTerminalEvent('message_end', ({ message }) => {
@@ -274,19 +275,19 @@ export function registerPortholeExtension(api: ExtensionApi, socketPath: string)
     const content = Array.isArray(message.content)
       ? message.content.filter(block => block.type === 'text')
       : message.content;
-    link?.send({ type: 'user_message', message: { ...message, content } });
+    connection?.send({ type: 'user_message', message: { ...message, content } });
   });
 
   onTerminalEvent('tool_approval_requested', approval =>
-    link?.send({ type: 'approval_requested', approval }),
+    connection?.send({ type: 'approval_requested', approval }),
   );
   onTerminalEvent('tool_approval_resolved', ({ approvalId, approved }) =>
-    link?.send({ type: 'approval_resolved', approvalId, approved }),
+    connection?.send({ type: 'approval_resolved', approvalId, approved }),
   );
   onTerminalEvent('plan_review_requested', planReview =>
-    link?.send({ type: 'plan_review_requested', planReview }),
+    connection?.send({ type: 'plan_review_requested', planReview }),
   );
   onTerminalEvent('plan_review_resolved', ({ reviewId, choice }) =>
-    link?.send({ type: 'plan_review_resolved', reviewId, choice }),
+    connection?.send({ type: 'plan_review_resolved', reviewId, choice }),
   );
 }

@@ -1,6 +1,6 @@
 import type { AgentStep } from '@porthole/protocol/sessions';
-import { createTwoFilesPatch, FILE_HEADERS_ONLY, formatPatch } from 'diff';
 import * as z from 'zod';
+import { createUnifiedDiff, formatHunks } from '../../unifiedDiff';
 import { getBlockText, type ToolResultBlock } from './messageSchemas';
 import type { StepDescription } from './toolCalls';
 
@@ -26,19 +26,9 @@ const readResultSchema = z.object({ file: z.object({ content: z.string() }) });
 
 function formatResultDiff(fileName: string, result: unknown): string | undefined {
   const content = createdFileSchema.safeParse(result).data?.content;
-  if (content !== undefined) {
-    return createTwoFilesPatch('/dev/null', fileName, '', content, undefined, undefined, {
-      headerOptions: FILE_HEADERS_ONLY,
-    });
-  }
-
+  if (content !== undefined) return createUnifiedDiff(fileName, '', content);
   const hunks = changedFileSchema.safeParse(result).data?.structuredPatch;
-  if (!hunks?.length) return undefined;
-  const names = { oldFileName: fileName, newFileName: fileName };
-  return formatPatch(
-    { ...names, oldHeader: undefined, newHeader: undefined, hunks },
-    FILE_HEADERS_ONLY,
-  );
+  return hunks?.length ? formatHunks(fileName, hunks) : undefined;
 }
 
 /** Prefers the structured `result`, because the block's text has additions meant for the model. */

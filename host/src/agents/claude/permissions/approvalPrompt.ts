@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { createChoices, findSelectedOption } from '../../choices';
 import { getDisplayPath } from '../../displayPath';
 import { formatToolName, getInputText } from '../conversation/toolCalls';
-import type { PermissionAsk, PermissionPrompt } from './permissionPrompt';
+import type { PendingToolCall, PermissionPrompt } from './permissionPrompt';
 import { createProposedDiff } from './proposedDiff';
 
 type ApprovalSubject = Pick<
@@ -30,51 +30,51 @@ const PLAN_OPTIONS: AllowOption[] = [
 ];
 
 /** Names the access that the call asks for besides its command. */
-function formatCommandQuestion({ input }: PermissionAsk): string {
+function formatCommandQuestion({ input }: PendingToolCall): string {
   if (input.dangerouslyDisableSandbox) return 'Run this command outside the sandbox?';
   const domains = z.array(z.string()).catch([]).parse(input.allowed_domains);
   if (domains.length === 0) return 'Run this command?';
   return `Run this command with access to ${domains.join(', ')}?`;
 }
 
-function describeSubject(ask: PermissionAsk): ApprovalSubject {
-  const path = getInputText(ask, 'file_path');
-  const fileName = getDisplayPath(path, ask.cwd);
+function describeSubject(call: PendingToolCall): ApprovalSubject {
+  const path = getInputText(call, 'file_path');
+  const fileName = getDisplayPath(path, call.cwd);
   const inputDetail = {
-    approvalDetail: JSON.stringify(ask.input, null, 2),
+    approvalDetail: JSON.stringify(call.input, null, 2),
     approvalDetailType: 'text',
   } as const;
 
-  switch (ask.name) {
+  switch (call.name) {
     case 'Bash':
       return {
-        text: formatCommandQuestion(ask),
-        approvalDetail: getInputText(ask, 'command'),
+        text: formatCommandQuestion(call),
+        approvalDetail: getInputText(call, 'command'),
         approvalDetailType: 'command',
       };
     case 'Edit':
     case 'Write': {
-      const diff = createProposedDiff(ask, fileName);
+      const diff = createProposedDiff(call, fileName);
       const detail = diff
         ? ({ approvalDetail: diff, approvalDetailType: 'diff' } as const)
         : inputDetail;
-      return { text: `${ask.name} ${fileName}?`, path: fileName, ...detail };
+      return { text: `${call.name} ${fileName}?`, path: fileName, ...detail };
     }
     case 'Read':
       return { text: 'Read this file?', path, approvalDetail: path, approvalDetailType: 'text' };
     case 'WebFetch':
       return {
         text: 'Fetch this page?',
-        approvalDetail: getInputText(ask, 'url'),
+        approvalDetail: getInputText(call, 'url'),
         approvalDetailType: 'text',
       };
     case 'ExitPlanMode': {
-      const plan = getInputText(ask, 'plan');
+      const plan = getInputText(call, 'plan');
       if (plan === '') return { text: 'Leave plan mode?' };
       return { text: 'Go ahead with this plan?', approvalDetail: plan, approvalDetailType: 'plan' };
     }
     default:
-      return { text: `Use ${formatToolName(ask.name)}?`, ...inputDetail };
+      return { text: `Use ${formatToolName(call.name)}?`, ...inputDetail };
   }
 }
 
@@ -101,11 +101,11 @@ function describeUpdates(updates: PermissionUpdate[]): string {
     .join('\n');
 }
 
-function listAllowOptions({ name, suggestions }: PermissionAsk): AllowOption[] {
+function listAllowOptions({ name, suggestions }: PendingToolCall): AllowOption[] {
   if (name === 'ExitPlanMode') return PLAN_OPTIONS;
 
   // A choice grants only what its description names.
-  const updatedPermissions = suggestions.filter(describeUpdate);
+  const updatedPermissions = suggestions.filter(update => describeUpdate(update) !== undefined);
   if (updatedPermissions.length === 0) return [{ label: 'Yes' }];
   const description = describeUpdates(updatedPermissions);
   return [{ label: 'Yes' }, { label: 'Yes, and don’t ask again', description, updatedPermissions }];
@@ -118,22 +118,22 @@ function formatRefusal(note: string | undefined): string {
     : `${refusal} Stop and wait for the user’s instructions.`;
 }
 
-export function createApprovalPrompt(ask: PermissionAsk): PermissionPrompt {
-  const options = listAllowOptions(ask);
-  const refusalLabel = ask.name === 'ExitPlanMode' ? 'No, keep planning' : 'No';
+export function createApprovalPrompt(call: PendingToolCall): PermissionPrompt {
+  const options = listAllowOptions(call);
+  const refusalLabel = call.name === 'ExitPlanMode' ? 'No, keep planning' : 'No';
   const choices = createChoices([
     ...options.map(({ label, description }) => ({ label, description })),
     { label: refusalLabel, isRefusal: true },
   ]);
 
   return {
-    requests: [{ kind: 'approval', ...describeSubject(ask), choices }],
+    requests: [{ kind: 'approval', ...describeSubject(call), choices }],
     createResult([answer]) {
       const option = findSelectedOption(options, answer);
       if (!option) return { behavior: 'deny', message: formatRefusal(answer?.text) };
       return {
         behavior: 'allow',
-        updatedInput: ask.input,
+        updatedInput: call.input,
         updatedPermissions: option.updatedPermissions,
       };
     },

@@ -3,25 +3,25 @@ import type { PermissionResult } from '@anthropic-ai/claude-agent-sdk/core';
 import { HostError } from '@porthole/protocol';
 import type { EmitUpdates, RequestAnswer } from '@porthole/protocol/sessions';
 import { createApprovalPrompt } from './approvalPrompt';
-import type { PermissionAsk } from './permissionPrompt';
+import type { PendingToolCall } from './permissionPrompt';
 import { createQuestionPrompt } from './questionPrompt';
 
-/** The abort reason for an ask that the terminal answered. Any other reason cancels its requests. */
+/** The abort reason for a call that the terminal answered. Any other reason cancels its requests. */
 export const ANSWERED_IN_TERMINAL = Symbol('answered in terminal');
 
-/** Shows the asks of one session as requests, and collects their answers. */
+/** Shows the pending tool calls of one session as requests, and collects their answers. */
 export class PendingPrompts {
   private readonly resolvers = new Map<string, (answer: RequestAnswer | undefined) => void>();
 
   constructor(private readonly emitUpdates: EmitUpdates) {}
 
-  /** Resolves once every request of `ask` is answered; to `undefined` when it is aborted or cannot be shown. */
+  /** Resolves once every request of `call` is answered; to `undefined` when it is aborted or cannot be shown. */
   async requestDecision(
-    ask: PermissionAsk,
+    call: PendingToolCall,
     signal: AbortSignal,
   ): Promise<PermissionResult | undefined> {
     const prompt =
-      ask.name === 'AskUserQuestion' ? createQuestionPrompt(ask) : createApprovalPrompt(ask);
+      call.name === 'AskUserQuestion' ? createQuestionPrompt(call) : createApprovalPrompt(call);
     if (!prompt || signal.aborted) return undefined;
 
     const entries = prompt.requests.map(request => ({ requestId: randomUUID(), request }));

@@ -3,13 +3,13 @@ import type { AgentRequest, RequestAnswer } from '@porthole/protocol/sessions';
 import type { ToolCall } from '../conversation/toolCalls';
 
 /** A tool call that waits for the user, as the SDK's callback or the terminal's hook reports it. */
-export interface PermissionAsk extends ToolCall {
+export interface PendingToolCall extends ToolCall {
   cwd: string;
   /** The changes that would stop Claude Code from asking again. */
   suggestions: PermissionUpdate[];
 }
 
-/** What the user is shown for one `PermissionAsk`, and how the answers decide it. */
+/** What the user is shown for one `PendingToolCall`, and how the answers decide it. */
 export interface PermissionPrompt {
   requests: AgentRequest[];
   /** `answers` has one element for each of `requests`, in the same order. */

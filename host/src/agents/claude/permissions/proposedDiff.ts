@@ -1,5 +1,6 @@
 import { isAbsolute } from 'node:path';
-import { createUnifiedDiff, readPreviewFile } from '../../filePreview';
+import { readPreviewFile } from '../../filePreview';
+import { createUnifiedDiff } from '../../unifiedDiff';
 import { getInputText, type ToolCall } from '../conversation/toolCalls';
 
 function createEditDiff(call: ToolCall, fileName: string, currentText = ''): string | undefined {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { createChoices, listAnswerTexts } from '../../choices';
-import type { PermissionAsk, PermissionPrompt } from './permissionPrompt';
+import type { PendingToolCall, PermissionPrompt } from './permissionPrompt';
 
 const questionSchema = z.object({
   question: z.string(),
@@ -10,7 +10,7 @@ const questionSchema = z.object({
 const questionInputSchema = z.object({ questions: z.array(questionSchema).min(1) });
 
 /** Returns `undefined` when the input of AskUserQuestion has an unknown form. */
-export function createQuestionPrompt({ input }: PermissionAsk): PermissionPrompt | undefined {
+export function createQuestionPrompt({ input }: PendingToolCall): PermissionPrompt | undefined {
   const questions = questionInputSchema.safeParse(input).data?.questions;
   if (!questions) return undefined;
 

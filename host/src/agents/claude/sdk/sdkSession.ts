@@ -22,7 +22,7 @@ import { parseEffortLevel } from './effortLevels';
 import { createPromptContent } from './promptContent';
 import { translateSdkMessage } from './streamTranslator';
 
-export interface SdkSessionParts {
+export interface SdkSessionDependencies {
   context: AgentContext;
   claudeProcess: ClaudeProcess;
   modelRows: ModelInfo[];
@@ -39,12 +39,12 @@ export class SdkSession implements AgentSession {
   private terminalCommandNames: string[] = [];
   private reportedModelId: string | undefined;
 
-  constructor(private readonly parts: SdkSessionParts) {
+  constructor(private readonly dependencies: SdkSessionDependencies) {
     void this.readMessages();
   }
 
   private get query() {
-    return this.parts.claudeProcess.query;
+    return this.dependencies.claudeProcess.query;
   }
 
   async sendPrompt(prompt: AgentPrompt): Promise<{ sourceId: string }> {
@@ -56,7 +56,7 @@ export class SdkSession implements AgentSession {
   }
 
   async answerRequest(requestId: string, answer: RequestAnswer): Promise<void> {
-    this.parts.prompts.answerRequest(requestId, answer);
+    this.dependencies.prompts.answerRequest(requestId, answer);
   }
 
   async applySetting(setting: SettingName, value: string): Promise<void> {
@@ -103,29 +103,34 @@ export class SdkSession implements AgentSession {
 
   terminateSession(): Promise<void> {
     this.isClosing = true;
-    return this.parts.claudeProcess.terminate();
+    return this.dependencies.claudeProcess.terminate();
   }
 
   /** Emits the model in use. `name` is an alias or a full model id. */
   reportModel(name: string): void {
-    const row = findModelRow(this.parts.modelRows, name);
+    const row = findModelRow(this.dependencies.modelRows, name);
     const modelId = row?.resolvedModel ?? name;
     if (modelId === this.reportedModelId) return;
     this.reportedModelId = modelId;
     const modelLabel = row ? getModelLabel(row) : formatModelId(name);
-    this.parts.emitUpdates([{ type: 'settings', model: row?.value ?? name, modelLabel }]);
+    this.dependencies.emitUpdates([{ type: 'settings', model: row?.value ?? name, modelLabel }]);
   }
 
   /** Returns the `uuid` under which the transcript stores the message. */
   private sendContent(content: SDKUserMessage['message']['content']): string {
     const uuid = randomUUID();
     const message = { role: 'user', content } as const;
-    this.parts.claudeProcess.sendMessage({ type: 'user', uuid, message, parent_tool_use_id: null });
+    this.dependencies.claudeProcess.sendMessage({
+      type: 'user',
+      uuid,
+      message,
+      parent_tool_use_id: null,
+    });
     return uuid;
   }
 
   private async readMessages(): Promise<void> {
-    const { claudeProcess, emitUpdates } = this.parts;
+    const { claudeProcess, emitUpdates } = this.dependencies;
     let exitError: unknown;
     try {
       for await (const message of this.query) this.handleMessage(message);
@@ -140,8 +145,8 @@ export class SdkSession implements AgentSession {
   }
 
   private handleMessage(message: SDKMessage): void {
-    const updates = translateSdkMessage(message, this.parts.conversation);
-    if (updates.length > 0) this.parts.emitUpdates(updates);
+    const updates = translateSdkMessage(message, this.dependencies.conversation);
+    if (updates.length > 0) this.dependencies.emitUpdates(updates);
 
     if (message.type === 'result') void this.reportContextUsage();
     if (message.type !== 'system') return;
@@ -156,10 +161,10 @@ export class SdkSession implements AgentSession {
   private async reportContextUsage(): Promise<void> {
     try {
       const { percentage } = await this.query.getContextUsage({ detail: 'summary' });
-      this.parts.emitUpdates([{ type: 'contextUsage', percent: percentage }]);
+      this.dependencies.emitUpdates([{ type: 'contextUsage', percent: percentage }]);
     } catch (error) {
       if (!this.isClosing)
-        this.parts.context.logMessage(`claude getContextUsage: ${getErrorMessage(error)}`);
+        this.dependencies.context.logMessage(`claude getContextUsage: ${getErrorMessage(error)}`);
     }
   }
 }

@@ -1,5 +1,4 @@
-import { rmSync } from 'node:fs';
-import { createServer, type Socket } from 'node:net';
+import type { Socket } from 'node:net';
 import type { PermissionResult } from '@anthropic-ai/claude-agent-sdk/core';
 import {
   createLineReader,
@@ -8,8 +7,9 @@ import {
   parseJsonLine,
 } from '@porthole/protocol';
 import * as z from 'zod';
+import { listenOnUnixSocket } from '../../../unixSocketServer';
 import type { AgentContext } from '../../agentContext';
-import type { PermissionAsk } from '../permissions/permissionPrompt';
+import type { PendingToolCall } from '../permissions/permissionPrompt';
 import { getHookSocketPath, HOOK_ACKNOWLEDGEMENT } from './hookClient';
 
 const MAX_HOOK_LINE_BYTES = 16 * 1024 * 1024;
@@ -53,7 +53,7 @@ const hookLineSchema = z.object({
 /** One running hook process, which stands for one dialog in a terminal. */
 export interface HookConnection {
   agentSessionId: string;
-  ask: PermissionAsk;
+  call: PendingToolCall;
   startedAtMs: number;
   /** Aborts when the hook process has ended. */
   signal: AbortSignal;
@@ -73,23 +73,11 @@ export class HookServer {
   /** Returns the function that stops the server and ends every hook without a decision. */
   listen(): () => void {
     const socketPath = getHookSocketPath(this.context.stateDirectory);
-    const sockets = new Set<Socket>();
-    const server = createServer(socket => {
-      sockets.add(socket);
-      socket.on('close', () => sockets.delete(socket));
-      this.readConnection(socket);
-    });
+    const { server, close } = listenOnUnixSocket(socketPath, socket => this.readConnection(socket));
     server.on('error', error =>
       this.context.logMessage(`claude hook server: ${getErrorMessage(error)}`),
     );
-
-    // Only one daemon runs, so an existing socket is left from a killed one.
-    rmSync(socketPath, { force: true });
-    server.listen(socketPath);
-    return () => {
-      server.close();
-      sockets.forEach(socket => socket.destroy());
-    };
+    return close;
   }
 
   /** Returns the function that removes `listener`. */
@@ -123,7 +111,7 @@ export class HookServer {
 
     this.dispatchConnection({
       agentSessionId: input.session_id,
-      ask: {
+      call: {
         name: input.tool_name,
         input: input.tool_input,
         cwd: input.cwd,

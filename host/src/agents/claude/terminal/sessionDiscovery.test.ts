@@ -3,6 +3,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { writeFileTree } from '../../../../../dev/host/gitRepository';
 import { createTestDirectory } from '../../../../../dev/host/testFixtures';
 import { processTable } from '../../../processes/processTable';
+import { createTestContext } from '../../testing/adapterFixtures';
 import { readTranscript } from '../../transcriptReader';
 import { discoverTerminalSessions } from './sessionDiscovery';
 
@@ -24,12 +25,9 @@ test('reads none of 2,000 old transcripts to discover the open one', async () =>
     ...Object.fromEntries(sessionIds.map(id => [`.claude/projects/-api/${id}.jsonl`, transcript])),
     [`.claude/sessions/${process.pid}.json`]: JSON.stringify(registryEntry),
   });
-  const paths = { homeDirectory, stateDirectory: homeDirectory, launcherPath: '' };
   const onDiscovered = vi.fn();
 
-  onTestFinished(
-    discoverTerminalSessions({ ...paths, environment: {}, logMessage: vi.fn() }, onDiscovered),
-  );
+  onTestFinished(discoverTerminalSessions(createTestContext(homeDirectory), onDiscovered));
 
   await expect.poll(() => onDiscovered.mock.calls).toMatchObject([[{ agentSessionId: 'live' }]]);
   expect(readTranscript).toHaveBeenCalledExactlyOnceWith(expect.stringMatching(/live\.jsonl$/));

@@ -1,7 +1,7 @@
 import type { DiscoveredSession } from '@porthole/protocol/sessions';
 import type { AgentContext } from '../../agentContext';
 import { findTranscript } from '../claudeFiles';
-import { readFirstPrompt } from './sessionHistory';
+import { readFirstPrompt } from './recentSessions';
 import { isTerminalEntry, type RegistryEntry, watchRegistry } from './sessionRegistry';
 
 function getEntryKey({ pid, sessionId }: RegistryEntry): string {
@@ -32,9 +32,8 @@ export function discoverTerminalSessions(
   const watcher = watchRegistry(context, async entries => {
     reportedKeys = new Set(entries.map(getEntryKey).filter(key => reportedKeys.has(key)));
     for (const entry of entries.filter(isTerminalEntry)) {
-      const session = reportedKeys.has(getEntryKey(entry))
-        ? undefined
-        : await describeEntry(context, entry);
+      if (reportedKeys.has(getEntryKey(entry))) continue;
+      const session = await describeEntry(context, entry);
       if (!session) continue;
       reportedKeys.add(getEntryKey(entry));
       onDiscovered(session);

@@ -1,73 +1,34 @@
-import { basename } from 'node:path';
-import { MAX_TITLE_LENGTH } from '@porthole/protocol';
-import {
-  type DiscoveredSession,
-  type EmitUpdates,
-  summarizeText,
-} from '@porthole/protocol/sessions';
-import { listTranscriptsNewestFirst } from '../../transcriptListing';
+import type { ExistingSessionOptions } from '@porthole/protocol/sessions';
+import { createOmittedHistoryNotice } from '../../notices';
+import { statIfExists } from '../../optionalFiles';
 import { readTranscript } from '../../transcriptReader';
-import { findTranscript, getConfigPath, type HomeContext } from '../claudeFiles';
+import { findTranscript, type HomeContext } from '../claudeFiles';
 import { loadTaskList } from '../conversation/taskList';
-import { listLiveEntries } from './sessionRegistry';
-import { isFromTerminal, parseUserInput, transcriptRecordSchema } from './transcriptRecords';
-import { type TranscriptOptions, TranscriptTranslator } from './transcriptTranslator';
+import { MAX_HISTORY_BYTES, TranscriptTranslator } from './transcriptTranslator';
 
-const MAX_HEAD_BYTES = 1024 * 1024;
-/** Bounds the reading when most transcripts come from scripts, which are not listed. */
-const MAX_EXAMINED_TRANSCRIPT_COUNT = 500;
+/**
+ * Tells the user when a chat starts without the beginning of its transcript. Only a terminal session's
+ * first read counts, because the SDK's turns reach the chat without advancing `historyCursor`.
+ */
+export async function reportOmittedHistory(
+  path: string,
+  { origin, historyCursor, emitUpdates }: ExistingSessionOptions,
+): Promise<void> {
+  if (origin !== 'terminal' || historyCursor !== undefined) return;
+  const byteCount = (await statIfExists(path))?.size ?? 0;
+  if (byteCount > MAX_HISTORY_BYTES) emitUpdates([createOmittedHistoryNotice(0)]);
+}
 
 export async function readHistory(
   context: HomeContext,
-  options: TranscriptOptions & { emitUpdates: EmitUpdates },
+  options: ExistingSessionOptions,
 ): Promise<void> {
   const path = await findTranscript(context, options.cwd, options.agentSessionId);
   if (!path) return;
-  const translator = new TranscriptTranslator(
-    options,
-    await loadTaskList(context, options.agentSessionId),
-  );
+  await reportOmittedHistory(path, options);
+  const taskList = await loadTaskList(context, options.agentSessionId);
+  const translator = new TranscriptTranslator(options, taskList);
   for await (const batch of readTranscript(path, translator.getUnreadRange())) {
     options.emitUpdates(translator.translateBatch(batch));
   }
-}
-
-interface FirstPrompt {
-  text: string;
-  cwd: string;
-  isFromTerminal: boolean;
-}
-
-/** Reads only the start of the transcript. */
-export async function readFirstPrompt(path: string): Promise<FirstPrompt | undefined> {
-  for await (const { records, endOffset } of readTranscript(path)) {
-    for (const value of records) {
-      const record = transcriptRecordSchema.safeParse(value).data;
-      if (record?.type !== 'user' || record.cwd === undefined) continue;
-      const input = parseUserInput(record);
-      if (input?.type !== 'prompt') continue;
-      return { text: input.text, cwd: record.cwd, isFromTerminal: isFromTerminal(record) };
-    }
-    if (endOffset > MAX_HEAD_BYTES) break;
-  }
-  return undefined;
-}
-
-export async function listRecentSessions(
-  context: HomeContext,
-  limit: number,
-): Promise<DiscoveredSession[]> {
-  const liveSessionIds = new Set((await listLiveEntries(context)).map(entry => entry.sessionId));
-  const transcripts = await listTranscriptsNewestFirst(getConfigPath(context, 'projects'));
-  const sessions: DiscoveredSession[] = [];
-
-  for (const { path, modifiedAt } of transcripts.slice(0, MAX_EXAMINED_TRANSCRIPT_COUNT)) {
-    if (sessions.length === limit) break;
-    const agentSessionId = basename(path, '.jsonl');
-    const prompt = liveSessionIds.has(agentSessionId) ? undefined : await readFirstPrompt(path);
-    if (!prompt?.isFromTerminal) continue;
-    const title = summarizeText(prompt.text, MAX_TITLE_LENGTH);
-    sessions.push({ agentSessionId, title, cwd: prompt.cwd, updatedAt: modifiedAt.toISOString() });
-  }
-  return sessions;
 }

@@ -47,11 +47,11 @@ async function readLiveEntry(path: string): Promise<RegistryEntry | undefined> {
   const identity = entry && (await processTable.findProcess(entry.pid));
   if (!entry || !identity) return undefined;
 
-  const isAuthor =
+  const isWrittenByProcess =
     process.platform === 'linux'
       ? entry.procStart === String(identity.startTime)
       : identity.startTime <= entry.startedAt;
-  return isAuthor ? { ...entry, identity } : undefined;
+  return isWrittenByProcess ? { ...entry, identity } : undefined;
 }
 
 export async function listLiveEntries(context: HomeContext): Promise<RegistryEntry[]> {

@@ -28,10 +28,10 @@ function createDialogs(entry = createEntry('waiting', HOOK_START_MS)) {
   async function connectHook() {
     const finish = vi.fn();
     const { signal } = new AbortController();
-    const ask = { ...CALL, cwd: '/code', suggestions: [] };
+    const call = { ...CALL, cwd: '/code', suggestions: [] };
     const finished = dialogs.handleHook({
       agentSessionId: 'session',
-      ask,
+      call,
       startedAtMs: HOOK_START_MS,
       signal,
       finish,
@@ -44,7 +44,7 @@ function createDialogs(entry = createEntry('waiting', HOOK_START_MS)) {
     dialogs,
     connectHook,
     listRequests: () => updates.filter(update => update.type === 'request'),
-    listClosings: () => updates.filter(update => update.type === 'requestClosed'),
+    listClosedRequests: () => updates.filter(update => update.type === 'requestClosed'),
   };
 }
 
@@ -64,23 +64,23 @@ test('gives each hook only the answer to its own request', async () => {
 });
 
 test('closes the request and gives no decision once the terminal has left its dialog', async () => {
-  const { dialogs, connectHook, listClosings } = createDialogs();
+  const { dialogs, connectHook, listClosedRequests } = createDialogs();
   const { finish, finished } = await connectHook();
 
   dialogs.handleEntry(createEntry('busy', HOOK_START_MS + 1), true);
   await finished;
 
-  expect(listClosings()).toMatchObject([{ answer: { selectedChoiceNumbers: [] } }]);
+  expect(listClosedRequests()).toMatchObject([{ answer: { selectedChoiceNumbers: [] } }]);
   expect(finish).toHaveBeenCalledWith(undefined);
 });
 
 test('keeps the request of a hook that connects before its dialog opens', async () => {
-  const { dialogs, connectHook, listClosings } = createDialogs(createEntry('busy', 0));
+  const { dialogs, connectHook, listClosedRequests } = createDialogs(createEntry('busy', 0));
   await connectHook();
 
   dialogs.handleEntry(createEntry('busy', HOOK_START_MS - 1), true);
 
-  expect(listClosings()).toEqual([]);
+  expect(listClosedRequests()).toEqual([]);
 });
 
 test('releases a hook whose dialog never opens', async () => {
@@ -93,22 +93,22 @@ test('releases a hook whose dialog never opens', async () => {
 });
 
 test('cancels every request that matches a result ambiguously', async () => {
-  const { dialogs, connectHook, listClosings } = createDialogs();
+  const { dialogs, connectHook, listClosedRequests } = createDialogs();
   await connectHook();
   await connectHook();
 
   dialogs.handleCallClosed(CALL, HOOK_START_MS + 1, [CALL]);
 
-  expect(listClosings().map(({ answer }) => answer)).toEqual([undefined, undefined]);
+  expect(listClosedRequests().map(({ answer }) => answer)).toEqual([undefined, undefined]);
 });
 
 test('keeps a request when an earlier, equal call gets its result', async () => {
-  const { dialogs, connectHook, listClosings } = createDialogs();
+  const { dialogs, connectHook, listClosedRequests } = createDialogs();
   await connectHook();
 
   dialogs.handleCallClosed(CALL, HOOK_START_MS - 1, [CALL]);
 
-  expect(listClosings()).toEqual([]);
+  expect(listClosedRequests()).toEqual([]);
 });
 
 test('shows a dialog whose hook never connects as answerable only on the computer', async () => {

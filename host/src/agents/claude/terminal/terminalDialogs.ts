@@ -59,13 +59,13 @@ export class TerminalDialogs {
     this.openHooks.add(hook);
     this.closeTerminalOnlyRequest(undefined);
 
-    // When no dialog appears, Claude Code is waiting for the hook itself, which must not block the desk.
+    // When no dialog appears, Claude Code is waiting for the hook itself, which must not block the terminal.
     const timer = setTimeout(() => {
       if (this.entry.status !== 'waiting') hook.abortController.abort();
     }, HOOK_DIALOG_GAP_MS);
     try {
       connection.finish(
-        await this.prompts.requestDecision(connection.ask, hook.abortController.signal),
+        await this.prompts.requestDecision(connection.call, hook.abortController.signal),
       );
     } finally {
       clearTimeout(timer);
@@ -89,7 +89,7 @@ export class TerminalDialogs {
   /** With several equal calls it is unknown which one was answered, so their requests are cancelled. */
   handleCallClosed(call: ToolCall, closedAtMs: number, openCalls: ToolCall[]): void {
     const matchingHooks = [...this.openHooks].filter(
-      ({ connection }) => connection.startedAtMs < closedAtMs && isSameCall(connection.ask, call),
+      ({ connection }) => connection.startedAtMs < closedAtMs && isSameCall(connection.call, call),
     );
     const isAmbiguous =
       matchingHooks.length > 1 || openCalls.some(openCall => isSameCall(openCall, call));

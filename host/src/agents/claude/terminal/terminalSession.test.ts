@@ -1,11 +1,12 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { formatJsonLine } from '@porthole/protocol';
-import type { AgentUpdate, ExistingSessionOptions } from '@porthole/protocol/sessions';
+import type { AgentUpdate } from '@porthole/protocol/sessions';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDirectory } from '../../../../../dev/host/testFixtures';
 import { processTable } from '../../../processes/processTable';
 import type { AgentContext } from '../../agentContext';
+import { createSessionOptions, createTestContext } from '../../testing/adapterFixtures';
 import { createClaudeAdapter } from '../claudeAdapter';
 import { getConfigPath, getTranscriptPath } from '../claudeFiles';
 import { HookServer } from './hookServer';
@@ -18,17 +19,6 @@ async function writeJsonLine(path: string, value: object): Promise<void> {
   await writeFile(path, formatJsonLine(value));
 }
 
-async function createContext() {
-  const homeDirectory = await createTestDirectory();
-  return {
-    homeDirectory,
-    stateDirectory: homeDirectory,
-    launcherPath: '',
-    environment: {},
-    logMessage: console.error,
-  };
-}
-
 /** Registers a session that the test process appears to run. */
 async function writeRegistryEntry(context: AgentContext, entryFields: object): Promise<void> {
   await writeJsonLine(getConfigPath(context, 'sessions', `${process.pid}.json`), {
@@ -36,22 +26,10 @@ async function writeRegistryEntry(context: AgentContext, entryFields: object): P
     procStart: String((await processTable.findProcess(process.pid))?.startTime),
     startedAt: Date.now(),
     sessionId: 'session',
-    cwd: '/code',
+    cwd: '/project',
     entrypoint: 'cli',
     ...entryFields,
   });
-}
-
-function createOptions(updates: AgentUpdate[] = []): ExistingSessionOptions {
-  return {
-    cwd: '/code',
-    agentSessionId: 'session',
-    permissionMode: 'default',
-    origin: 'terminal',
-    isDirectoryTrusted: false,
-    signal: new AbortController().signal,
-    emitUpdates: newUpdates => updates.push(...newUpdates),
-  };
 }
 
 async function attachRegisteredSession(context: AgentContext) {
@@ -59,7 +37,7 @@ async function attachRegisteredSession(context: AgentContext) {
   const session = await attachTerminalSession(
     context,
     new HookServer(context),
-    createOptions(updates),
+    createSessionOptions(updates),
   );
   onTestFinished(() => session?.closeSession());
   return { session, updates };
@@ -67,8 +45,8 @@ async function attachRegisteredSession(context: AgentContext) {
 
 /** Attaches to a session whose last turn ended at `TURN_END_MS`. */
 async function attachSession(entryFields: object) {
-  const context = await createContext();
-  await writeJsonLine(getTranscriptPath(context, '/code', 'session'), {
+  const context = createTestContext(await createTestDirectory());
+  await writeJsonLine(getTranscriptPath(context, '/project', 'session'), {
     type: 'system',
     subtype: 'turn_duration',
     timestamp: new Date(TURN_END_MS).toISOString(),
@@ -106,7 +84,7 @@ test('does not attach to a session that the SDK drives', async () => {
 });
 
 test('follows a transcript that appears later under a shortened project name', async () => {
-  const context = await createContext();
+  const context = createTestContext(await createTestDirectory());
   await writeRegistryEntry(context, { status: 'busy' });
   const { updates } = await attachRegisteredSession(context);
 
@@ -122,10 +100,12 @@ test('follows a transcript that appears later under a shortened project name', a
 });
 
 test('refuses to resume a session that an editor extension has open', async () => {
-  const context = await createContext();
+  const context = createTestContext(await createTestDirectory());
   await writeRegistryEntry(context, { entrypoint: 'claude-vscode' });
 
-  await expect(createClaudeAdapter(context).startSession(createOptions())).rejects.toMatchObject({
+  await expect(
+    createClaudeAdapter(context).startSession(createSessionOptions([])),
+  ).rejects.toMatchObject({
     code: 'terminal_owns_session',
   });
 });

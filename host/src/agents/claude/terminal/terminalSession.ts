@@ -15,6 +15,7 @@ import { findTranscript, getConfigPath, getTranscriptPath } from '../claudeFiles
 import { loadTaskList } from '../conversation/taskList';
 import { createClaudeHooks } from './claudeHooks';
 import type { HookServer } from './hookServer';
+import { reportOmittedHistory } from './sessionHistory';
 import {
   isTerminalEntry,
   isTurnActive,
@@ -216,6 +217,7 @@ export async function attachTerminalSession(
   const transcriptPath =
     (await findTranscript(context, entry.cwd, agentSessionId)) ??
     getTranscriptPath(context, entry.cwd, agentSessionId);
+  await reportOmittedHistory(transcriptPath, options);
   const translator = new TranscriptTranslator(options, await loadTaskList(context, agentSessionId));
   const session = new TerminalSession(context, options, translator, entry, transcriptPath);
   await session.start(hookServer);

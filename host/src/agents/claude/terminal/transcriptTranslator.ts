@@ -16,12 +16,9 @@ import {
 } from './transcriptRecords';
 
 /** How much of a transcript's unread end becomes chat history. */
-const MAX_HISTORY_BYTES = 8 * 1024 * 1024;
+export const MAX_HISTORY_BYTES = 8 * 1024 * 1024;
 
-export type TranscriptOptions = Pick<
-  ExistingSessionOptions,
-  'cwd' | 'agentSessionId' | 'historyCursor'
->;
+type TranscriptOptions = Pick<ExistingSessionOptions, 'cwd' | 'agentSessionId' | 'historyCursor'>;
 
 function getRecordTimeMs({ timestamp }: TranscriptRecord): number {
   return timestamp === undefined ? 0 : Date.parse(timestamp);
@@ -117,8 +114,8 @@ export class TranscriptTranslator {
 
   private translateReply(record: MessageRecord): AgentUpdate[] {
     const { model } = record.message;
-    const isFiller = model === SYNTHETIC_MODEL && !record.error;
-    if (isFiller) return [];
+    const isPlaceholder = model === SYNTHETIC_MODEL && !record.error;
+    if (isPlaceholder) return [];
 
     const updates = this.conversation.translateMessage(record, record.timestamp);
     if (record.error) return [...updates, ...this.endTurn('failed', record)];

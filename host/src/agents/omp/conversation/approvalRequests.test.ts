@@ -1,17 +1,15 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
+import { createTestDirectory } from '../../../../../dev/host/testFixtures';
 import { createToolApproval } from './approvalRequests';
 
 let cwd: string;
 
-beforeAll(async () => {
-  cwd = await mkdtemp(join(tmpdir(), 'omp-'));
+beforeEach(async () => {
+  cwd = await createTestDirectory();
   await writeFile(join(cwd, 'list.txt'), 'one\ntwo\ntwo and more\nthree\n');
 });
-
-afterAll(() => rm(cwd, { recursive: true }));
 
 function createApproval(name: string, toolArguments: Record<string, unknown>) {
   return createToolApproval({ id: 'call', name, arguments: toolArguments }, cwd, [

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
-import { createUnifiedDiff, readPreviewFile } from '../../filePreview';
+import { readPreviewFile } from '../../filePreview';
+import { createUnifiedDiff } from '../../unifiedDiff';
 import { getStringArgument, type ToolCall } from './ompMessages';
 
 /** One file and one or more `@@:find` and `@@:rep` pairs, in OMP's default edit format. */

@@ -78,11 +78,11 @@ class FormReader {
   readFields(): FormField[] {
     this.readNodes(this.nodes);
     const lastField = this.fields.at(-1);
-    if (lastField) lastField.question = joinLines(lastField.question, this.takeText());
+    if (lastField) lastField.question = joinLines(lastField.question, this.flushText());
     return this.fields;
   }
 
-  private takeText(): string {
+  private flushText(): string {
     const lines = this.pendingText.split('\n').map(collapseSpaces);
     this.pendingText = '';
     return joinLines(...lines);
@@ -118,7 +118,7 @@ class FormReader {
       { label: card.attribs.yes ?? deck.yes ?? 'Yes', value: true },
       { label: card.attribs.no ?? deck.no ?? 'No', value: false },
     ];
-    const question = joinLines(this.takeText(), collapseSpaces(getLabelText(card)) || name);
+    const question = joinLines(this.flushText(), collapseSpaces(getLabelText(card)) || name);
     this.fields.push({ kind: 'card', name, question, options });
   }
 
@@ -133,7 +133,7 @@ class FormReader {
       return this.addOption(type, name, { label: label || value || name, value: value ?? 'on' });
     }
 
-    const question = joinLines(this.takeText(), label) || placeholder || name;
+    const question = joinLines(this.flushText(), label) || placeholder || name;
     if (control.name === 'select') return this.addSelect(control, name, question);
     this.fields.push({
       kind: 'text',
@@ -146,7 +146,7 @@ class FormReader {
   }
 
   private addOption(kind: 'radio' | 'checkbox', name: string, option: FormOption): void {
-    const text = this.takeText();
+    const text = this.flushText();
     const group = this.fields.find(field => field.kind === kind && field.name === name);
     if (group?.kind !== kind) {
       this.fields.push({ kind, name, question: text, options: [option] });

@@ -1,4 +1,5 @@
-import { FILE_HEADERS_ONLY, formatPatch, type StructuredPatchHunk } from 'diff';
+import type { StructuredPatchHunk } from 'diff';
+import { formatHunks } from '../../unifiedDiff';
 
 /** For example `-12|old text`. An added row has its new line number, any other row its old one. */
 const ROW_PATTERN = /^([ +-])\s*(\d+)\|(.*)$/s;
@@ -26,11 +27,5 @@ export function convertNumberedDiff(path: string, numberedDiff: string): string 
     if (sign === '-') lineOffset -= 1;
   }
 
-  const headers = {
-    oldFileName: path,
-    newFileName: path,
-    oldHeader: undefined,
-    newHeader: undefined,
-  };
-  return formatPatch({ ...headers, hunks }, FILE_HEADERS_ONLY);
+  return formatHunks(path, hunks);
 }

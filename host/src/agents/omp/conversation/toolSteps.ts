@@ -1,7 +1,7 @@
 import type { AgentStep } from '@porthole/protocol/sessions';
 import * as z from 'zod';
 import { getDisplayPath } from '../../displayPath';
-import { createUnifiedDiff } from '../../filePreview';
+import { createUnifiedDiff } from '../../unifiedDiff';
 import { findEditedPath } from './editPreview';
 import { convertNumberedDiff } from './numberedDiff';
 import {

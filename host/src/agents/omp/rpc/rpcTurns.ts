@@ -115,11 +115,11 @@ export class RpcTurns {
       case 'notice':
         if (event.level === 'error') return this.showNotice('error', event.message);
         // Compaction warns about each method that it tries before one succeeds.
-        return event.source === 'compaction' ? undefined : this.showNotice('info', event.message);
+        if (event.source === 'compaction') return;
+        return this.showNotice('info', event.message);
       case 'auto_retry_start':
-        return event.attempt === 1
-          ? this.showNotice('info', `Retrying after an error: ${event.errorMessage}`)
-          : undefined;
+        if (event.attempt !== 1) return;
+        return this.showNotice('info', `Retrying after an error: ${event.errorMessage}`);
       case 'todo_updated':
         return emitUpdates(translateTodoList(event));
     }

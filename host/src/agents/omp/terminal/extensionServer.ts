@@ -1,7 +1,7 @@
-import { rmSync } from 'node:fs';
-import { createServer, type Socket } from 'node:net';
+import type { Socket } from 'node:net';
 import { createLineReader, HostError, parseJsonLine } from '@porthole/protocol';
 import { processTable } from '../../../processes/processTable';
+import { listenOnUnixSocket } from '../../../unixSocketServer';
 import { CommandChannel } from '../commandChannel';
 import type { ExtensionCommand } from '../portholeExtension';
 import { type ExtensionEvent, extensionEventSchema, helloSchema } from './extensionFrames';
@@ -15,7 +15,7 @@ const PING_TIMEOUT_MS = 11_000;
 const UNRESPONSIVE_MESSAGE =
   'OMP’s terminal isn’t responding. If it was suspended with Ctrl-Z, run “fg” there, then try again.';
 
-/** The extension in one terminal, for the one session that it introduced. */
+/** The extension in one terminal, for the session that its `hello` frame names. */
 export interface ExtensionConnection {
   terminal: TerminalProcess;
   /** Rejects when the terminal does not start `command` in time, after which it never runs. */
@@ -48,37 +48,31 @@ function sendExpiringCommand(channel: CommandChannel, command: ExtensionCommand)
 
 /** Accepts the extensions' connections on a Unix socket that only the user can reach. */
 export class ExtensionServer {
-  private readonly server = createServer(socket => this.acceptSocket(socket));
-  private readonly connections = new Map<Socket, ExtensionConnection | undefined>();
+  private readonly connections = new Map<Socket, ExtensionConnection>();
+  readonly close: () => void;
 
   constructor(
     socketPath: string,
     private readonly callbacks: ServerCallbacks,
   ) {
-    // Only one daemon runs, so an existing socket is that of a daemon that was killed.
-    rmSync(socketPath, { force: true });
-    this.server.on('error', callbacks.onError).listen(socketPath).unref();
+    const { server, close } = listenOnUnixSocket(socketPath, socket => this.acceptSocket(socket));
+    server.on('error', callbacks.onError).unref();
+    this.close = close;
   }
 
   listConnections(): ExtensionConnection[] {
-    return [...this.connections.values()].filter(connection => connection !== undefined);
-  }
-
-  close(): void {
-    this.server.close();
-    for (const socket of this.connections.keys()) socket.destroy();
+    return [...this.connections.values()];
   }
 
   private acceptSocket(socket: Socket): void {
     const channel = new CommandChannel(socket);
-    this.connections.set(socket, undefined);
 
     const readLine = (line: string) => {
       const frame = parseJsonLine(line);
       const event = extensionEventSchema.safeParse(frame).data;
-      if (event) this.connections.get(socket)?.onEvent?.(event);
-      else if (!channel.receiveResponse(frame))
-        this.receiveHello(socket, channel, frame).catch(this.callbacks.onError);
+      if (event) return this.connections.get(socket)?.onEvent?.(event);
+      if (channel.receiveResponse(frame)) return;
+      this.receiveHello(socket, channel, frame).catch(this.callbacks.onError);
     };
     const limit = { maxByteCount: MAX_LINE_BYTES, onLimitExceeded: () => socket.destroy() };
     socket.setEncoding('utf8').on('data', createLineReader(readLine, limit));

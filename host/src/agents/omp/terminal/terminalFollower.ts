@@ -64,7 +64,7 @@ export class TerminalFollower {
     return this.phase === 'following';
   }
 
-  /** Reports the lines that the transcript has gained, then lets go of the terminal. */
+  /** Reports the lines that the transcript has gained, then stops following. */
   async stop(): Promise<void> {
     await this.transcript.readPendingLines();
     this.phase = 'stopped';
@@ -142,9 +142,10 @@ export class TerminalFollower {
 
   private async syncWithRegistry(): Promise<void> {
     const isStarting = this.phase === 'starting';
-    const terminal = await this.findTerminal(
-      isStarting ? this.options.isExtensionInstalled : this.connection !== undefined,
-    );
+    const shouldWaitForExtension = isStarting
+      ? this.options.isExtensionInstalled
+      : this.connection !== undefined;
+    const terminal = await this.findTerminal(shouldWaitForExtension);
     await this.transcript.readPendingLines();
     if (!terminal) {
       if (!isStarting) this.emitUpdates([{ type: 'closed' }]);

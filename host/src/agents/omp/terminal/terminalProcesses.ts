@@ -132,12 +132,12 @@ export async function scanTerminals({
       );
     }),
   );
-  const found = breadcrumbLists.flat().filter(breadcrumb => breadcrumb !== undefined);
+  const allBreadcrumbs = breadcrumbLists.flat().filter(breadcrumb => breadcrumb !== undefined);
   return {
     terminals: dropAmbiguousTerminals(
-      found.filter(({ isCurrent }) => isCurrent).map(({ terminal }) => terminal),
+      allBreadcrumbs.filter(({ isCurrent }) => isCurrent).map(({ terminal }) => terminal),
     ),
-    unconfirmedTranscriptPaths: found
+    unconfirmedTranscriptPaths: allBreadcrumbs
       .filter(({ isCurrent }) => !isCurrent)
       .map(({ terminal }) => terminal.transcriptPath),
   };

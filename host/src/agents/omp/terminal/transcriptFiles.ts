@@ -40,6 +40,11 @@ export async function hasExitRecord(path: string): Promise<boolean> {
   return exitRecordSchema.safeParse(lastRecord).success;
 }
 
+function getRecordTitle(record: z.infer<typeof summaryRecordSchema>): string {
+  if (record.type !== 'message') return record.title ?? '';
+  return isTypedByUser(record.message) ? getContentText(record.message.content) : '';
+}
+
 /** Reads only the start of the transcript. The title is OMP's own, or else the first prompt. */
 export async function readTranscriptSummary(
   path: string,
@@ -48,10 +53,9 @@ export async function readTranscriptSummary(
   for await (const { records, endOffset } of readTranscript(path)) {
     for (const value of records) {
       const record = summaryRecordSchema.safeParse(value).data;
-      if (record?.type === 'session') summary.cwd = record.cwd;
-      if (record?.type !== 'message') summary.title ||= record?.title ?? '';
-      else if (isTypedByUser(record.message))
-        summary.title ||= getContentText(record.message.content);
+      if (!record) continue;
+      if (record.type === 'session') summary.cwd = record.cwd;
+      summary.title ||= getRecordTitle(record);
       if (summary.cwd && summary.title) return summary;
     }
     if (endOffset > MAX_SUMMARY_BYTES) break;

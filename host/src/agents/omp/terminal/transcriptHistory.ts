@@ -1,4 +1,5 @@
 import type { ExistingSessionOptions } from '@porthole/protocol/sessions';
+import { createOmittedHistoryNotice } from '../../notices';
 import { statIfExists } from '../../optionalFiles';
 import { readTranscript, type TranscriptRange } from '../../transcriptReader';
 import { TranscriptTranslator } from './transcriptTranslator';
@@ -14,8 +15,7 @@ export async function selectHistoryRange(
   const startOffset = Number(historyCursor ?? 0);
   const byteCount = (await statIfExists(path))?.size ?? 0;
   if (byteCount - startOffset > MAX_HISTORY_BYTES) {
-    const text = 'Earlier messages of this long session are only on the computer';
-    emitUpdates([{ type: 'notice', severity: 'info', text, sourceId: `omp:gap:${startOffset}` }]);
+    emitUpdates([createOmittedHistoryNotice(startOffset)]);
   }
   return { startOffset, maxTailBytes: MAX_HISTORY_BYTES };
 }
@@ -26,10 +26,8 @@ export async function readTranscriptHistory(
   options: ExistingSessionOptions,
 ): Promise<void> {
   const translator = new TranscriptTranslator(options.cwd);
-  for await (const { records, endOffset } of readTranscript(
-    path,
-    await selectHistoryRange(path, options),
-  )) {
+  const range = await selectHistoryRange(path, options);
+  for await (const { records, endOffset } of readTranscript(path, range)) {
     const updates = records.flatMap(record => translator.translateRecord(record));
     options.emitUpdates([...updates, { type: 'historyCursor', cursor: String(endOffset) }]);
   }
