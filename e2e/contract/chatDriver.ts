@@ -11,7 +11,7 @@ import {
 import { vi } from 'vitest';
 import type { ModelReply, ScriptedModel } from './modelScript';
 
-const WAIT_OPTIONS = { timeout: 90_000, interval: 50 };
+export const WAIT_OPTIONS = { timeout: 90_000, interval: 50 };
 
 type Answer = Partial<Omit<MethodParams<'answerRequest'>, 'sessionId' | 'requestSeq'>>;
 

@@ -1,16 +1,15 @@
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect } from 'vitest';
 import type { AgentHost } from './agentHost';
 import { claudeFixture } from './claudeFixture';
 import { getReceivedText, LONG_REPLY_TEXT } from './modelScript';
 import { describeRealAgentContract } from './realAgentContract';
+import { findTranscripts, writeTextFile } from './testFiles';
 
 async function createChatWithCommand(host: AgentHost) {
   const cwd = await host.sandbox.createProjectDirectory();
-  await mkdir(join(cwd, '.claude/commands'), { recursive: true });
-  await writeFile(join(cwd, '.claude/commands/ship.md'), 'Release version $ARGUMENTS');
+  await writeTextFile(join(cwd, '.claude/commands/ship.md'), 'Release version $ARGUMENTS');
   return host.createChat({ cwd, shouldTrustDirectory: true });
 }
 
@@ -80,11 +79,12 @@ describe('Claude Code', () => {
     chat,
   }) => {
     await chat.runTurn('Remember the colour ochre');
-    await chat.startTurn('Crash now', [
-      { type: 'runCommands', commands: ['sleep 1; kill -KILL $PPID'] },
-    ]);
+    await chat.startTurn('Crash now', [{ type: 'runCommands', commands: ['kill -KILL $PPID'] }]);
+    const request = await chat.waitForRequest();
+    // Claude Code writes its transcript with a delay, and loses what a kill finds unwritten.
+    await expect.poll(() => findTranscripts(host.sandbox, 'Crash now')).not.toHaveLength(0);
 
-    await chat.approveRequest(await chat.waitForRequest());
+    await chat.approveRequest(request);
     const session = await chat.waitForTurnEnd();
     await chat.runTurn('Which colour was it?');
 

@@ -1,7 +1,8 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { z } from 'zod';
 import { type AgentFixture, callTool, type ModelResponse, type ToolReply } from './agentFixture';
+import { writeTextFile } from './testFiles';
 
 const MOCK_API_KEY = 'mock-key';
 const PLAN_FILE_PATTERN = /\/[^\s"`]+\/plans\/[\w-]+\.md/;
@@ -61,9 +62,8 @@ function translateReply(reply: ToolReply): ModelResponse[] {
   }
 }
 
-async function writeJsonFile(path: string, value: object): Promise<void> {
-  await mkdir(dirname(path), { recursive: true });
-  await writeFile(path, JSON.stringify(value));
+function writeJsonFile(path: string, value: object): Promise<void> {
+  return writeTextFile(path, JSON.stringify(value));
 }
 
 export const claudeFixture: AgentFixture = {

@@ -1,20 +1,18 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { describe, expect } from 'vitest';
 import { z } from 'zod';
-import type { AgentFixture } from './agentFixture';
+import { type AgentFixture, callTool } from './agentFixture';
 import { type AgentHost, startAgentHost } from './agentHost';
 import { startFileCommand } from './cases/approvalCases';
 import { codexFixture, runCodexDaemonCommand } from './codexFixture';
 import { createContractTest } from './contractHost';
 import { createLongCommand } from './longCommand';
-import { getReceivedText } from './modelScript';
-
-const PAUSED_TEXT =
-  'The background server has a long story, and this sentence is only the start of it.';
+import { getReceivedText, LONG_REPLY_TEXT } from './modelScript';
+import { writeTextFile } from './testFiles';
 
 /** As a command of a `runCommands` reply, starts a subagent, which continues the same script. */
 const SPAWN_SUBAGENT = 'spawn a subagent';
@@ -35,11 +33,7 @@ const featureFixture: AgentFixture = {
     }
     if (reply.type !== 'askQuestions') return codexFixture.translateReply(reply);
     const questions = reply.questions.map(({ text, options }) => ({ title: text, options }));
-    return [
-      {
-        toolCalls: [{ name: 'request_user_input_async', arguments: JSON.stringify({ questions }) }],
-      },
-    ];
+    return [callTool('request_user_input_async', { questions })];
   },
 };
 
@@ -81,11 +75,9 @@ describe('asynchronous questions', () => {
 describe('skills', () => {
   async function createChatWithSkill(host: AgentHost) {
     const cwd = await host.sandbox.createProjectDirectory();
-    const directory = join(cwd, '.agents/skills/release-notes');
-    await mkdir(directory, { recursive: true });
     const skillText =
       '---\nname: release-notes\ndescription: Write release notes\n---\nGroup the changes by area.\n';
-    await writeFile(join(directory, 'SKILL.md'), skillText);
+    await writeTextFile(join(cwd, '.agents/skills/release-notes/SKILL.md'), skillText);
     return host.createChat({ cwd });
   }
 
@@ -172,14 +164,14 @@ describe('after Porthole’s daemon is killed', () => {
   });
 
   test('shows the reply of a turn that ended in the meantime', async ({ host, chat }) => {
-    await chat.startPausedTurn('Write while nobody looks', PAUSED_TEXT);
+    await chat.startPausedTurn('Write while nobody looks', LONG_REPLY_TEXT);
 
     await host.testHost.killDaemon();
     await host.model.releaseStreams();
     await host.restartDaemon();
 
     expect(await chat.waitForTurnEnd()).toMatchObject({ lastTurnOutcome: 'completed' });
-    expect(await chat.listTexts('agent')).toEqual([PAUSED_TEXT]);
+    expect(await chat.listTexts('agent')).toEqual([LONG_REPLY_TEXT]);
   });
 });
 

@@ -13,7 +13,7 @@ import {
   type ToolReply,
 } from './agentFixture';
 import { AGENT_BIN_DIRECTORY } from './agentSandbox';
-import { writeTextFile } from './textFiles';
+import { writeTextFile } from './testFiles';
 
 /** Without these, Codex checks for updates, sends analytics and downloads plugins. */
 const OFFLINE_CONFIG = `check_for_update_on_startup = false
@@ -46,7 +46,7 @@ ${isSignedIn ? 'env_key = "MOCK_API_KEY"' : 'requires_openai_auth = true'}
 `;
 }
 
-function runCommands(commands: string[]): FixtureResponse {
+function callExecCommand(commands: string[]): FixtureResponse {
   return callTool(
     'exec_command',
     ...commands.map(cmd => ({ cmd, yield_time_ms: COMMAND_YIELD_TIME_MS })),
@@ -60,9 +60,9 @@ function prefixLines(text: string, prefix: string): string {
 function translateReply(reply: ToolReply): ModelResponse[] {
   switch (reply.type) {
     case 'runCommands':
-      return [runCommands(reply.commands)];
+      return [callExecCommand(reply.commands)];
     case 'readFile':
-      return [runCommands([`cat '${reply.path}'`])];
+      return [callExecCommand([`cat '${reply.path}'`])];
     case 'editFile': {
       const hunk = `@@\n${prefixLines(reply.oldText, '-')}\n${prefixLines(reply.newText, '+')}`;
       const input = `*** Begin Patch\n*** Update File: ${reply.path}\n${hunk}\n*** End Patch`;

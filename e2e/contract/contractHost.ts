@@ -1,4 +1,4 @@
-import type { HostClient, MethodParams } from '@porthole/protocol';
+import { hasErrorCode, type HostClient, type MethodParams } from '@porthole/protocol';
 import { test, type TestAPI, type TestContext } from 'vitest';
 import type { AgentProfile } from './agentFixture';
 import type { ChatDriver } from './chatDriver';
@@ -23,7 +23,12 @@ interface ContractFixtures<Host> {
 
 async function deleteEverySession({ client }: ContractHost): Promise<void> {
   const { sessions } = await client.listSessions({});
-  await Promise.all(sessions.map(({ id }) => client.deleteSession({ sessionId: id })));
+  for (const { id } of sessions) {
+    await client.deleteSession({ sessionId: id }).catch(error => {
+      // The daemon itself removes an empty chat whose terminal has just closed.
+      if (!hasErrorCode(error, 'session_not_found')) throw error;
+    });
+  }
 }
 
 /** Returns a `test` whose cases share one `host`, and get a new `chat` if they name it. */

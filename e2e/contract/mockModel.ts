@@ -86,7 +86,7 @@ export async function startMockModel(
     return responsesByPrompt.get(findPrompt(request) ?? '') ?? [];
   }
 
-  function respond(request: ChatCompletionRequest, sent?: SentRequest): FixtureResponse {
+  function createResponse(request: ChatCompletionRequest, sent?: SentRequest): FixtureResponse {
     requests.push({
       prompt: findPrompt(request),
       model: request.model,
@@ -113,10 +113,10 @@ export async function startMockModel(
       match: {
         predicate: request => getRemainingResponses(request)[0]?.replyType === 'pausedText',
       },
-      response: respond,
+      response: createResponse,
       ...PAUSED_STREAM_OPTIONS,
     },
-    { match: { predicate: () => true }, response: respond },
+    { match: { predicate: () => true }, response: createResponse },
   ]);
 
   return {

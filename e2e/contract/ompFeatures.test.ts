@@ -8,7 +8,7 @@ import { createContractTest } from './contractHost';
 import type { ChatDriver } from './chatDriver';
 import { getReceivedText } from './modelScript';
 import { ompFixture, readOmpSetting } from './ompFixture';
-import { writeTextFile } from './textFiles';
+import { writeTextFile } from './testFiles';
 
 /** An edit without `oldText` writes the whole file, after which OMP asks a language server for diagnostics. */
 const featureFixture: AgentFixture = {

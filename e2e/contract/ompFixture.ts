@@ -13,7 +13,7 @@ import {
   type ToolReply,
 } from './agentFixture';
 import type { ScriptedQuestion } from './modelScript';
-import { writeTextFile } from './textFiles';
+import { writeTextFile } from './testFiles';
 
 /** Marks the processes of one sandbox, among them OMP's background process, which outlives its sessions. */
 const SANDBOX_VARIABLE = 'OMP_FIXTURE_HOME';

@@ -1,12 +1,10 @@
 import type { Session } from '@porthole/protocol';
 import { expect, onTestFinished, vi } from 'vitest';
 import { type AgentHost, startAgentHost } from '../contract/agentHost';
-import { ChatDriver } from '../contract/chatDriver';
+import { ChatDriver, WAIT_OPTIONS } from '../contract/chatDriver';
 import type { ModelReply } from '../contract/modelScript';
 import type { TerminalDriver } from './terminalDriver';
 import { openTmuxTerminal, type TmuxTerminal } from './tmuxTerminal';
-
-const WAIT_OPTIONS = { timeout: 90_000, interval: 50 };
 
 export async function startTerminalHost(driver: TerminalDriver): Promise<AgentHost> {
   const host = await startAgentHost(driver.fixture);
@@ -57,7 +55,6 @@ export class AgentTerminal {
     cwd: string,
     command: string[],
   ): Promise<AgentTerminal> {
-    await driver.prepareDirectory?.(host.sandbox, cwd);
     const tmux = await openTmuxTerminal(host.testHost, cwd, command);
     onTestFinished(() => tmux.close());
     await tmux.waitForScreen(driver.readyPattern);

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect } from 'vitest';
 import { startAgentHost } from '../contract/agentHost';
 import { createLongCommand } from '../contract/longCommand';
 import { getReceivedText } from '../contract/modelScript';
+import { writeTextFile } from '../contract/testFiles';
 import { AgentTerminal, waitForReply } from './agentTerminal';
 import { claudeDriver } from './claudeDriver';
 import { describeTerminalSessions } from './terminalSuite';
@@ -44,7 +44,7 @@ describe('Claude Code in a terminal', () => {
 
   test('marks a turn that Escape ends as interrupted', async ({ host }) => {
     const terminal = await AgentTerminal.start(host, claudeDriver);
-    await terminal.startCommand('Create the unwanted file', 'touch unwanted');
+    await terminal.startCommand('Create the cancelled file', 'touch cancelled');
     const chat = await terminal.waitForChat();
     await chat.waitForRequest();
 
@@ -68,8 +68,7 @@ describe('Claude Code in a terminal', () => {
   });
 
   test('shows a command that the user defines as it was typed', async ({ host }) => {
-    await mkdir(join(host.sandbox.homeDirectory, '.claude/commands'), { recursive: true });
-    await writeFile(
+    await writeTextFile(
       join(host.sandbox.homeDirectory, '.claude/commands/ship.md'),
       'Release $ARGUMENTS',
     );

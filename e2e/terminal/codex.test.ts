@@ -1,23 +1,12 @@
-import { appendFile, readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { appendFile } from 'node:fs/promises';
 import { describe, expect } from 'vitest';
-import type { AgentHost } from '../contract/agentHost';
 import { runCodexDaemonCommand } from '../contract/codexFixture';
+import { findTranscripts } from '../contract/testFiles';
 import { AgentTerminal, listConversation, waitForReply } from './agentTerminal';
 import { codexDriver } from './codexDriver';
 import { describeTerminalSessions } from './terminalSuite';
 
 const test = describeTerminalSessions(codexDriver);
-
-async function findTranscript({ sandbox }: AgentHost, text: string): Promise<string> {
-  const directory = join(sandbox.homeDirectory, '.codex/sessions');
-  const names = await readdir(directory, { recursive: true });
-  for (const name of names.filter(candidate => candidate.endsWith('.jsonl'))) {
-    const path = join(directory, name);
-    if ((await readFile(path, 'utf8')).includes(text)) return path;
-  }
-  throw new Error(`no transcript in ${directory} contains "${text}"`);
-}
 
 describe('Codex’s terminal sessions', () => {
   test('keeps an approval answerable after the daemon is killed', async ({ host }) => {
@@ -61,7 +50,8 @@ describe('Codex’s terminal sessions', () => {
       await waitForReply(chat, 'Stored.');
       await terminal.exit();
       await runCodexDaemonCommand(host.sandbox, 'stop');
-      await appendFile(await findTranscript(host, firstPrompt), text);
+      const paths = await findTranscripts(host.sandbox, firstPrompt);
+      await appendFile(paths.find(path => path.includes('/sessions/')) ?? '', text);
 
       await chat.runTurn(secondPrompt, [{ type: 'text', text: 'Resumed.' }]);
 

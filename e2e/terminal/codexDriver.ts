@@ -1,3 +1,4 @@
+import { callTool } from '../contract/agentFixture';
 import { codexFixture } from '../contract/codexFixture';
 import type { TerminalDriver } from './terminalDriver';
 
@@ -7,15 +8,12 @@ export const codexDriver: TerminalDriver = {
     // Codex's terminal asks only when the model wants to run a command outside the sandbox.
     translateReply(reply) {
       if (reply.type !== 'runCommands') return codexFixture.translateReply(reply);
-      const toolCalls = reply.commands.map(cmd => ({
-        name: 'exec_command',
-        arguments: JSON.stringify({
-          cmd,
-          sandbox_permissions: 'require_escalated',
-          justification: 'The task needs it.',
-        }),
+      const inputs = reply.commands.map(cmd => ({
+        cmd,
+        sandbox_permissions: 'require_escalated',
+        justification: 'The task needs it.',
       }));
-      return [{ toolCalls }];
+      return [callTool('exec_command', ...inputs)];
     },
   },
   launchArguments: ['--ask-for-approval', 'on-request'],

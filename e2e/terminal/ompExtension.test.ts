@@ -6,7 +6,7 @@ import type { AgentHost } from '../contract/agentHost';
 import type { ChatDriver } from '../contract/chatDriver';
 import { createContractTest } from '../contract/contractHost';
 import { getReceivedText, LONG_REPLY_TEXT } from '../contract/modelScript';
-import { writeTextFile } from '../contract/textFiles';
+import { writeTextFile } from '../contract/testFiles';
 import { AgentTerminal, listConversation, startTerminalHost, waitForReply } from './agentTerminal';
 import { ompDriver } from './ompDriver';
 

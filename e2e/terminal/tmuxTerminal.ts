@@ -39,21 +39,8 @@ export async function openTmuxTerminal(
   // `remain-on-exit` keeps the last screen readable, and `env` makes tmux run `command` without a shell.
   const panePid = await runTmux(
     ...['set-option', '-g', 'remain-on-exit', 'on', ';'],
-    ...[
-      'new-session',
-      '-d',
-      '-x',
-      '160',
-      '-y',
-      '50',
-      '-c',
-      cwd,
-      '-P',
-      '-F',
-      '#{pane_pid}',
-      'env',
-      ...command,
-    ],
+    ...['new-session', '-d', '-x', '160', '-y', '50', '-c', cwd],
+    ...['-P', '-F', '#{pane_pid}', 'env', ...command],
   );
   const program = await processTable.findProcess(Number(panePid));
 

@@ -14,7 +14,7 @@ export async function startFileCommand(chat: ChatDriver, prompt: string): Promis
   return path;
 }
 
-function isAbout(request: RequestEvent, path: string): boolean {
+function isApprovalForPath(request: RequestEvent, path: string): boolean {
   return request.kind === 'approval' && Boolean(request.approvalDetail?.includes(path));
 }
 
@@ -89,7 +89,7 @@ export function describeApprovals(test: ContractTest): void {
 
       for (let answerCount = 0; answerCount < commands.length; answerCount += 1) {
         const request = await chat.waitForRequest();
-        await (isAbout(request, approvedPath)
+        await (isApprovalForPath(request, approvedPath)
           ? chat.approveRequest(request)
           : chat.refuseRequest(request));
       }

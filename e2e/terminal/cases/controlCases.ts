@@ -4,11 +4,9 @@ import { describe, expect } from 'vitest';
 import type { AgentHost } from '../../contract/agentHost';
 import type { ContractTest } from '../../contract/contractHost';
 import { createLongCommand } from '../../contract/longCommand';
+import { LONG_REPLY_TEXT } from '../../contract/modelScript';
 import { AgentTerminal, listConversation, waitForReply } from '../agentTerminal';
 import type { TerminalDriver } from '../terminalDriver';
-
-const PAUSED_TEXT =
-  'The history of this project is long, and this sentence is only the start of it.';
 
 function describeApprovals(test: ContractTest<AgentHost>, driver: TerminalDriver): void {
   /** Resolves once both the terminal and the chat ask to approve a command that creates `path`. */
@@ -80,7 +78,9 @@ function describePrompts(test: ContractTest<AgentHost>, driver: TerminalDriver):
 
   test('stops the terminal’s turn from the phone', async ({ host }) => {
     const terminal = await AgentTerminal.start(host, driver);
-    await terminal.startTurn('Tell the whole history', [{ type: 'pausedText', text: PAUSED_TEXT }]);
+    await terminal.startTurn('Tell the whole history', [
+      { type: 'pausedText', text: LONG_REPLY_TEXT },
+    ]);
     const chat = await terminal.waitForChat();
     await expect.poll(() => host.model.listRequests('Tell the whole history')).toHaveLength(1);
     await expect.poll(() => chat.getSession()).toMatchObject({ state: 'working' });

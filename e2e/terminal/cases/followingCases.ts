@@ -1,34 +1,20 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { describe, expect } from 'vitest';
 import type { AgentHost } from '../../contract/agentHost';
 import type { ContractTest } from '../../contract/contractHost';
+import { LONG_REPLY_TEXT } from '../../contract/modelScript';
+import { findTranscripts } from '../../contract/testFiles';
 import { AgentTerminal, listConversation, waitForReply } from '../agentTerminal';
 import type { TerminalDriver } from '../terminalDriver';
 
-const PAUSED_TEXT =
-  'The deployment has several stages, and this sentence describes the first of them.';
-
-/** Lists the JSON Lines files under the home directory that contain `text`. */
-async function findTranscripts({ sandbox }: AgentHost, text: string): Promise<string[]> {
-  const args = ['-rlF', '--include=*.jsonl', text, sandbox.homeDirectory];
-  const { stdout } = await promisify(execFile)('grep', args);
-  return stdout.trim().split('\n');
-}
-
 export function describeFollowing(test: ContractTest<AgentHost>, driver: TerminalDriver): void {
   describe('following a terminal session', () => {
-    test('lists it as a working terminal session', async ({ host, annotate }) => {
+    test('lists it as a working terminal session', async ({ host }) => {
       const terminal = await AgentTerminal.start(host, driver);
       await terminal.startTurn('Describe the deployment', [
-        { type: 'pausedText', text: PAUSED_TEXT },
+        { type: 'pausedText', text: LONG_REPLY_TEXT },
       ]);
-      const promptTime = performance.now();
 
       const chat = await terminal.waitForChat();
-      await annotate(
-        `listed ${Math.round(performance.now() - promptTime)} ms after the first prompt`,
-      );
 
       await expect
         .poll(() => chat.getSession())
@@ -39,7 +25,7 @@ export function describeFollowing(test: ContractTest<AgentHost>, driver: Termina
           terminal: { acceptsPrompts: driver.acceptsPrompts, needsHooks: false },
         });
       await host.model.releaseStreams();
-      await waitForReply(chat, PAUSED_TEXT);
+      await waitForReply(chat, LONG_REPLY_TEXT);
     });
 
     test('shows each turn as it is typed', async ({ host }) => {
@@ -126,7 +112,7 @@ export function describeFollowing(test: ContractTest<AgentHost>, driver: Termina
       await host.client.deleteSession({ sessionId: chat.sessionId });
 
       expect(await terminal.tmux.isRunning()).toBe(true);
-      await expect.poll(() => findTranscripts(host, 'A tulip.')).not.toHaveLength(0);
+      await expect.poll(() => findTranscripts(host.sandbox, 'A tulip.')).not.toHaveLength(0);
     });
   });
 }
