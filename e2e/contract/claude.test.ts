@@ -51,15 +51,21 @@ describe('Claude Code', () => {
     expect(existsSync(join(chat.directory, '.claude/settings.local.json'))).toBe(false);
   });
 
-  test('lists and runs a command that the project defines', async ({ host }) => {
+  test('lists a command that the project defines', async ({ host }) => {
+    const { sessionId } = await createChatWithCommand(host);
+
+    const { commands } = await host.client.listCommands({ sessionId });
+
+    expect(commands).toContainEqual(expect.objectContaining({ name: 'ship' }));
+  });
+
+  test('runs a command that the project defines', async ({ host }) => {
     const chat = await createChatWithCommand(host);
     host.model.scriptTurn('Release version 2.0', []);
 
-    const { commands } = await host.client.listCommands({ sessionId: chat.sessionId });
     await chat.sendMessage('/ship 2.0');
     await chat.waitForTurnEnd();
 
-    expect(commands).toContainEqual(expect.objectContaining({ name: 'ship' }));
     expect(host.model.listRequests('Release version 2.0')).toHaveLength(1);
   });
 

@@ -32,16 +32,26 @@ async function createChatWithFile(
   return host.createChat({ cwd, shouldTrustDirectory });
 }
 
-test('lists and runs a skill of the project', async ({ host }) => {
+function createChatWithSkill(host: AgentHost) {
   const skillText = '---\nname: haiku\ndescription: Writes haiku\n---\nCount the syllables.\n';
-  const chat = await createChatWithFile(host, '.omp/skills/haiku/SKILL.md', skillText);
+  return createChatWithFile(host, '.omp/skills/haiku/SKILL.md', skillText);
+}
+
+test('lists a skill of the project', async ({ host }) => {
+  const { sessionId } = await createChatWithSkill(host);
+
+  const { commands } = await host.client.listCommands({ sessionId });
+
+  expect(commands).toContainEqual(expect.objectContaining({ name: 'skill:haiku' }));
+});
+
+test('runs a skill of the project', async ({ host }) => {
+  const chat = await createChatWithSkill(host);
   host.model.scriptTurn('Count the syllables.', []);
 
-  const { commands } = await host.client.listCommands({ sessionId: chat.sessionId });
   await chat.sendMessage('/skill:haiku about rain');
   await chat.waitForTurnEnd();
 
-  expect(commands).toContainEqual(expect.objectContaining({ name: 'skill:haiku' }));
   expect(getReceivedText(host.model, 'Count the syllables.')).toContain('about rain');
 });
 

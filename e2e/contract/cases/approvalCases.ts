@@ -130,6 +130,19 @@ export function describeApprovals(test: ContractTest): void {
       expect(session.skipsApprovals).toBe(true);
     });
 
+    test('shows a proposed plan for approval', async ({ host }) => {
+      const chat = await host.createChat({ permissionMode: host.profile.planMode });
+
+      await chat.startTurn('Plan the backfill', [
+        { type: 'proposePlan', plan: '# Backfill\n\n1. Copy the rows' },
+      ]);
+
+      expect(await chat.waitForRequest()).toMatchObject({
+        approvalDetailType: 'plan',
+        approvalDetail: expect.stringContaining('1. Copy the rows'),
+      });
+    });
+
     test('leaves plan mode and continues when its plan is approved', async ({ host }) => {
       const { planMode } = host.profile;
       const chat = await host.createChat({ permissionMode: planMode });
@@ -141,10 +154,6 @@ export function describeApprovals(test: ContractTest): void {
 
       await chat.approveRequest(request);
 
-      expect(request).toMatchObject({
-        approvalDetailType: 'plan',
-        approvalDetail: expect.stringContaining('1. Add the column'),
-      });
       await expect.poll(() => host.model.listRequests().length).toBeGreaterThan(requestCount);
       await expect.poll(async () => (await chat.getSession()).permissionMode).not.toBe(planMode);
     });

@@ -32,6 +32,19 @@ export function describeQueue(test: ContractTest): void {
       );
     });
 
+    test('delivers a message that is sent right after Stop', async ({ host, chat }) => {
+      await chat.startPausedTurn('Rewrite the lexer', LONG_REPLY_TEXT);
+
+      await Promise.all([
+        host.client.interruptSession({ sessionId: chat.sessionId }),
+        chat.startTurn('Rewrite the parser instead'),
+      ]);
+      const session = await chat.waitForTurnEnd();
+
+      expect(session.lastTurnOutcome).toBe('completed');
+      expect(host.model.listRequests('Rewrite the parser instead')).toHaveLength(1);
+    });
+
     test.for(['interruptSession', 'forceQuitSession'] as const)(
       'pauses a follow-up on %s until the queue is resumed',
       async (method, { host, chat }) => {
