@@ -167,6 +167,19 @@ describe('a diff', () => {
       .poll(() => getComposer(page).inputValue())
       .toBe('docs/価格 list.csv:2\n> 緑茶,300\n\n');
   });
+
+  test('quotes a path relative to a chat in a subdirectory', async ({ launchApp }) => {
+    const sandbox = await startSandbox();
+    const page = await launchApp();
+    await addHost(page, sandbox);
+    await startChat(page, 'code', 'api', 'src');
+    await selectMenuAction(page, 'Changes');
+    await pressButton(page, /^src\/auth\/session\.ts, Modified/);
+
+    await pressButton(page, /^Added line 3: /);
+
+    await expect.poll(() => getComposer(page).inputValue()).toMatch(/^auth\/session\.ts:3\n/);
+  });
 });
 
 test('the chip totals the agent’s edit and opens Changes', async ({ launchApp }) => {
