@@ -90,11 +90,14 @@ test('stops retrying an older push when a newer one replaces it', async () => {
 });
 
 test('stops retrying once the request is answered', async () => {
-  const { requestApproval, answer, getSession, listTextsAfter } = await startTurn('app', 502);
+  const { requestApproval, answerRequest, getSession, listTextsAfter } = await startTurn(
+    'app',
+    502,
+  );
   requestApproval('npm test');
   await listTextsAfter(0);
 
-  await answer(getSession().seq, [1]);
+  await answerRequest(getSession().seq, [1]);
 
   expect(await listTextsAfter(2 * MINUTE_MS)).toHaveLength(1);
 });

@@ -4,7 +4,7 @@ import type { DaemonLog } from '../server/daemonLog';
 import { type ChatPush, PushSender } from './pushSender';
 import type { RegistrationStore } from './registrationStore';
 
-const AT_DESK_DELAY_MS = 60_000;
+const TERMINAL_TURN_DELAY_MS = 60_000;
 
 const DEFAULT_TEXTS: Record<SessionAlert['reason'], string> = {
   needs_input: 'The agent needs your input.',
@@ -64,7 +64,8 @@ export function startPushNotifier({
         .sendPush(createChatPush(alert), currentAlert.abortController.signal)
         .catch(log.reportError);
     };
-    if (alert.isAtDesk) currentAlert.delayTimer = setTimeout(sendPush, AT_DESK_DELAY_MS);
+    if (alert.isTerminalTurn)
+      currentAlert.delayTimer = setTimeout(sendPush, TERMINAL_TURN_DELAY_MS);
     else sendPush();
   }
 

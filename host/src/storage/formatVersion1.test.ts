@@ -70,7 +70,9 @@ test('finds a stored message', async () => {
 test('recognizes a retried message', async () => {
   const { getChat } = await openFormatVersion1();
 
-  expect(await getChat(FINISHED_SESSION_ID).send('Retried', 'message-1')).toEqual({ seq: 1 });
+  expect(await getChat(FINISHED_SESSION_ID).sendMessage('Retried', 'message-1')).toEqual({
+    seq: 1,
+  });
 });
 
 test('recognizes a retried creation', async () => {
@@ -82,7 +84,7 @@ test('recognizes a retried creation', async () => {
 test('resumes the agent where it was, in a directory that is still trusted', async () => {
   const { getChat, agents } = await openFormatVersion1();
 
-  await getChat(FINISHED_SESSION_ID).send('Continue');
+  await getChat(FINISHED_SESSION_ID).sendMessage('Continue');
 
   await expect
     .poll(() => agents[0]?.options)

@@ -21,7 +21,7 @@ test('delivers a message once when it is sent while the agent starts', async () 
     },
   });
   const chat = await createChat();
-  await chat.send('hello');
+  await chat.sendMessage('hello');
   await expect.poll(() => finishStart).toBeDefined();
 
   const agent = finishStart?.();
@@ -33,7 +33,7 @@ test('delivers a message once when it is sent while the agent starts', async () 
 test('stores a retried messageId once', async () => {
   const chat = await startTestHost().createIdleChat();
 
-  const results = [await chat.send('yes', 'id-1'), await chat.send('yes', 'id-1')];
+  const results = [await chat.sendMessage('yes', 'id-1'), await chat.sendMessage('yes', 'id-1')];
 
   expect(results).toEqual([{ seq: 1 }, { seq: 1 }]);
   expect(getPromptTexts(chat.agent)).toEqual(['yes']);
@@ -42,15 +42,15 @@ test('stores a retried messageId once', async () => {
 test('titles the chat from its first prompt', async () => {
   const chat = await startTestHost().createIdleChat();
 
-  await chat.send('Fix the\nlogin');
-  await chat.send('And the logout');
+  await chat.sendMessage('Fix the\nlogin');
+  await chat.sendMessage('And the logout');
 
   expect(chat.getSession().title).toBe('Fix the login');
 });
 
 test('holds a follow-up until the turn ends', async () => {
   const chat = await startTestHost().createWorkingChat();
-  await chat.send('second');
+  await chat.sendMessage('second');
   expect(chat.findMessageStatus('second')).toMatchObject({ status: 'queued' });
   expect(getPromptTexts(chat.agent)).toEqual(['first']);
 
@@ -62,8 +62,8 @@ test('holds a follow-up until the turn ends', async () => {
 test('never delivers a withdrawn message', async () => {
   const { createWorkingChat, handlers } = startTestHost();
   const chat = await createWorkingChat();
-  await chat.send('second');
-  await chat.send('third');
+  await chat.sendMessage('second');
+  await chat.sendMessage('third');
 
   await handlers.withdrawMessage({ sessionId: chat.sessionId, messageId: 'second' });
   chat.agent.emit({ type: 'turnEnded', outcome: 'completed' });
@@ -85,7 +85,7 @@ test.each(['interruptSession', 'forceQuitSession'] as const)(
   async method => {
     const { createWorkingChat, handlers } = startTestHost();
     const chat = await createWorkingChat();
-    await chat.send('second');
+    await chat.sendMessage('second');
 
     await handlers[method]({ sessionId: chat.sessionId });
 
@@ -97,7 +97,7 @@ test.each(['interruptSession', 'forceQuitSession'] as const)(
 test('resumeQueue delivers a paused message', async () => {
   const { createWorkingChat, handlers } = startTestHost();
   const chat = await createWorkingChat();
-  await chat.send('second');
+  await chat.sendMessage('second');
   await handlers.interruptSession({ sessionId: chat.sessionId });
 
   await handlers.resumeQueue({ sessionId: chat.sessionId });
@@ -108,10 +108,10 @@ test('resumeQueue delivers a paused message', async () => {
 test('a new message passes the paused ones', async () => {
   const { createWorkingChat, handlers } = startTestHost();
   const chat = await createWorkingChat();
-  await chat.send('second');
+  await chat.sendMessage('second');
   await handlers.interruptSession({ sessionId: chat.sessionId });
 
-  await chat.send('third');
+  await chat.sendMessage('third');
 
   expect(getPromptTexts(chat.agent)).toEqual(['first', 'third']);
 });
@@ -122,9 +122,9 @@ describe('between Stop and the end of the turn', () => {
     const { createWorkingChat, handlers } = startTestHost();
     const chat = await createWorkingChat();
     chat.agent.interruptTurn = async () => undefined;
-    await chat.send('second');
+    await chat.sendMessage('second');
     await handlers.interruptSession({ sessionId: chat.sessionId });
-    await chat.send('correction');
+    await chat.sendMessage('correction');
     return { ...chat, handlers };
   }
 
@@ -169,8 +169,8 @@ test('an interrupt in a terminal pauses the queue, also after an earlier Stop', 
   const { createWorkingChat, handlers } = startTestHost();
   const chat = await createWorkingChat();
   await handlers.interruptSession({ sessionId: chat.sessionId });
-  await chat.send('second');
-  await chat.send('third');
+  await chat.sendMessage('second');
+  await chat.sendMessage('third');
 
   chat.agent.emit({ type: 'turnEnded', outcome: 'interrupted' });
 
@@ -182,7 +182,7 @@ describe('a full queue', () => {
     const { createWorkingChat, handlers } = startTestHost();
     const chat = await createWorkingChat();
     for (let index = 0; index < MAX_QUEUED_MESSAGE_COUNT; index++) {
-      await chat.send(`follow-up ${index}`);
+      await chat.sendMessage(`follow-up ${index}`);
     }
     return { ...chat, handlers };
   }
@@ -190,7 +190,7 @@ describe('a full queue', () => {
   test('refuses a new message and stores nothing', async () => {
     const chat = await createChatWithFullQueue();
 
-    await expect(chat.send('extra')).rejects.toMatchObject({
+    await expect(chat.sendMessage('extra')).rejects.toMatchObject({
       code: 'limit_exceeded',
       details: { limitName: QUEUE_LIMIT_NAME, limit: MAX_QUEUED_MESSAGE_COUNT },
     });
@@ -200,14 +200,14 @@ describe('a full queue', () => {
   test('acknowledges the retry of a message that it holds', async () => {
     const chat = await createChatWithFullQueue();
 
-    await expect(chat.send('follow-up 0')).resolves.toEqual({ seq: 3 });
+    await expect(chat.sendMessage('follow-up 0')).resolves.toEqual({ seq: 3 });
   });
 
   test('accepts a message after a withdrawal', async () => {
     const chat = await createChatWithFullQueue();
     await chat.handlers.withdrawMessage({ sessionId: chat.sessionId, messageId: 'follow-up 0' });
 
-    await chat.send('extra');
+    await chat.sendMessage('extra');
 
     expect(chat.findMessageStatus('extra')).toMatchObject({ status: 'queued' });
   });
@@ -215,7 +215,7 @@ describe('a full queue', () => {
 
 test('the status that delivers a queued message repeats it', async () => {
   const chat = await startTestHost().createWorkingChat();
-  const { seq } = await chat.send('second');
+  const { seq } = await chat.sendMessage('second');
 
   chat.agent.emit({ type: 'turnEnded', outcome: 'completed' });
 
@@ -234,7 +234,7 @@ test('keeps the message and shows the cause when the agent cannot start', async 
   const startSession = () => Promise.reject(new HostError('agent_signed_out', 'Sign in first.'));
   const chat = await startTestHost({ adapter: { startSession } }).createChat();
 
-  await chat.send('hello');
+  await chat.sendMessage('hello');
 
   await expect
     .poll(() => chat.findMessageStatus('hello'))
@@ -256,7 +256,7 @@ test('marks a message unconfirmed when the agent fails while receiving it', asyn
   const chat = await startTestHost().createIdleChat();
   chat.agent.sendPrompt = () => Promise.reject(new Error('broken pipe'));
 
-  await chat.send('hello');
+  await chat.sendMessage('hello');
 
   await expect.poll(() => chat.findMessageStatus('hello')).toMatchObject({ status: 'unconfirmed' });
 });
@@ -264,7 +264,9 @@ test('marks a message unconfirmed when the agent fails while receiving it', asyn
 test('refuses a message past the text limit and stores nothing', async () => {
   const chat = await startTestHost().createIdleChat();
 
-  await expect(chat.send('x'.repeat(MAX_MESSAGE_TEXT_BYTES + 1), 'id-1')).rejects.toMatchObject({
+  await expect(
+    chat.sendMessage('x'.repeat(MAX_MESSAGE_TEXT_BYTES + 1), 'id-1'),
+  ).rejects.toMatchObject({
     code: 'limit_exceeded',
   });
   expect(chat.readEvents()).toEqual([]);
@@ -273,7 +275,7 @@ test('refuses a message past the text limit and stores nothing', async () => {
 test('delivers text that starts with a path unchanged', async () => {
   const chat = await startTestHost().createIdleChat();
 
-  await chat.send('/etc/hosts is wrong');
+  await chat.sendMessage('/etc/hosts is wrong');
 
   expect(getPromptTexts(chat.agent)).toEqual(['/etc/hosts is wrong']);
 });

@@ -37,15 +37,15 @@ test('a request stays answerable when its agent outlived the restart', async () 
     },
   });
 
-  await host.getChat(sessionId).answer(requestSeq, [1]);
+  await host.getChat(sessionId).answerRequest(requestSeq, [1]);
 
   expect(agent?.answers).toMatchObject([{ requestId: 'request-1' }]);
 });
 
 test('a restart pauses the queue and starts no agent', async () => {
   const { createWorkingChat, store } = startTestHost();
-  const { sessionId, send } = await createWorkingChat();
-  await send('second');
+  const { sessionId, sendMessage } = await createWorkingChat();
+  await sendMessage('second');
 
   const host = await restartHost(store);
 
@@ -55,9 +55,9 @@ test('a restart pauses the queue and starts no agent', async () => {
 
 test('a message that was being delivered is unconfirmed after a restart', async () => {
   const { createIdleChat, store } = startTestHost();
-  const { sessionId, agent, send } = await createIdleChat();
+  const { sessionId, agent, sendMessage } = await createIdleChat();
   agent.sendPrompt = () => new Promise(() => undefined);
-  await send('hello');
+  await sendMessage('hello');
 
   const host = await restartHost(store);
 
@@ -71,7 +71,7 @@ test('a mode that skips approvals is kept on resume when the user chose it', asy
   const { sessionId } = await createIdleChat({ permissionMode: 'skip' });
   const host = await restartHost(store);
 
-  await host.getChat(sessionId).send('hello');
+  await host.getChat(sessionId).sendMessage('hello');
 
   await expect.poll(() => host.agents[0]?.options.permissionMode).toBe('skip');
 });
@@ -82,7 +82,7 @@ test('a mode that skips approvals is dropped on resume when only the agent repor
   agent.emit({ type: 'settings', permissionMode: 'skip' });
   const host = await restartHost(store);
 
-  await host.getChat(sessionId).send('hello');
+  await host.getChat(sessionId).sendMessage('hello');
 
   await expect.poll(() => host.agents[0]?.options.permissionMode).toBe('ask');
 });
@@ -93,15 +93,15 @@ test('a message that arrives while a restart closes the lost turn is delivered',
   const host = startTestHost({ store });
   const reconciliation = host.manager.reconcileSessions();
 
-  await Promise.all([host.getChat(sessionId).send('next'), reconciliation]);
+  await Promise.all([host.getChat(sessionId).sendMessage('next'), reconciliation]);
 
   await expect.poll(() => host.agents[0]?.prompts).toMatchObject([{ text: 'next' }]);
 });
 
 test('a queue that is resumed while a restart closes the lost turn is delivered', async () => {
   const { createWorkingChat, store } = startTestHost();
-  const { sessionId, send } = await createWorkingChat();
-  await send('follow-up');
+  const { sessionId, sendMessage } = await createWorkingChat();
+  await sendMessage('follow-up');
   const host = startTestHost({ store });
   const reconciliation = host.manager.reconcileSessions();
 
@@ -122,7 +122,7 @@ test('a Stop that arrives while a restart closes its turn does not stop the next
   await Promise.all([
     host.manager.reconcileSessions(),
     host.handlers.interruptSession({ sessionId }),
-    chat.send('after'),
+    chat.sendMessage('after'),
   ]);
 
   await expect.poll(() => chat.findMessageStatus('after')).toMatchObject({ status: 'delivered' });

@@ -8,7 +8,7 @@ const QUESTION: AgentRequest = { kind: 'question', text: 'Which?', choices: APPR
 test('passes the answer to the agent', async () => {
   const chat = await startTestHost().createChatWithRequest();
 
-  await chat.answer(chat.requestSeq, [2], { text: 'Use yarn' });
+  await chat.answerRequest(chat.requestSeq, [2], { text: 'Use yarn' });
 
   expect(chat.agent.answers).toEqual([
     { requestId: 'request-1', selectedChoiceNumbers: [2], text: 'Use yarn' },
@@ -19,8 +19,8 @@ test('accepts only one of two simultaneous answers', async () => {
   const chat = await startTestHost().createChatWithRequest();
 
   const results = await Promise.allSettled([
-    chat.answer(chat.requestSeq, [1]),
-    chat.answer(chat.requestSeq, [2]),
+    chat.answerRequest(chat.requestSeq, [1]),
+    chat.answerRequest(chat.requestSeq, [2]),
   ]);
 
   expect(results).toMatchObject([
@@ -32,10 +32,10 @@ test('accepts only one of two simultaneous answers', async () => {
 
 test('an answer to an old request leaves the new one pending', async () => {
   const chat = await startTestHost().createChatWithRequest();
-  await chat.answer(chat.requestSeq, [1]);
+  await chat.answerRequest(chat.requestSeq, [1]);
   chat.agent.emit({ type: 'request', requestId: 'request-2', request: APPROVAL });
 
-  await expect(chat.answer(chat.requestSeq, [1])).rejects.toMatchObject({
+  await expect(chat.answerRequest(chat.requestSeq, [1])).rejects.toMatchObject({
     code: 'request_not_pending',
   });
   expect(chat.getSession().state).toBe('needs_input');
@@ -44,7 +44,7 @@ test('an answer to an old request leaves the new one pending', async () => {
 test('a message never answers a request', async () => {
   const chat = await startTestHost().createChatWithRequest();
 
-  await chat.send('1');
+  await chat.sendMessage('1');
 
   expect(chat.agent.answers).toEqual([]);
   expect(chat.getSession().state).toBe('needs_input');
@@ -59,7 +59,7 @@ test.each([
 ])('refuses $name', async ({ request, numbers, text }) => {
   const chat = await startTestHost().createChatWithRequest(request);
 
-  await expect(chat.answer(chat.requestSeq, numbers, { text })).rejects.toMatchObject({
+  await expect(chat.answerRequest(chat.requestSeq, numbers, { text })).rejects.toMatchObject({
     code: 'invalid_request',
   });
 });
@@ -67,7 +67,7 @@ test.each([
 test('refuses to answer a request that only the terminal can', async () => {
   const chat = await startTestHost().createChatWithRequest({ ...QUESTION, isTerminalOnly: true });
 
-  await expect(chat.answer(chat.requestSeq, [1])).rejects.toMatchObject({
+  await expect(chat.answerRequest(chat.requestSeq, [1])).rejects.toMatchObject({
     code: 'terminal_owns_session',
   });
 });

@@ -7,7 +7,9 @@ test('alerts once with the command when an approval is pending', async () => {
 
   chat.agent.emit({ type: 'contextUsage', percent: 10 });
 
-  expect(alerts).toMatchObject([{ reason: 'needs_input', text: 'Run npm test?', isAtDesk: false }]);
+  expect(alerts).toMatchObject([
+    { reason: 'needs_input', text: 'Run npm test?', isTerminalTurn: false },
+  ]);
 });
 
 test('alerts with the reply in plain words when a turn completes', async () => {
@@ -46,7 +48,7 @@ test('does not alert when the user stops the turn', async () => {
 test('does not alert between a turn and its queued follow-up', async () => {
   const { createWorkingChat, alerts } = startTestHost();
   const chat = await createWorkingChat();
-  await chat.send('second');
+  await chat.sendMessage('second');
 
   chat.agent.emit({ type: 'turnEnded', outcome: 'completed' });
 
@@ -63,5 +65,5 @@ test('marks a turn that was started in a terminal', async () => {
 
   agent.emit({ type: 'turnEnded', outcome: 'completed' });
 
-  expect(alerts).toMatchObject([{ isAtDesk: true }]);
+  expect(alerts).toMatchObject([{ isTerminalTurn: true }]);
 });

@@ -9,7 +9,7 @@ export interface SessionAlert {
   /** The request, the reply or the error, in plain words. */
   text: string;
   /** True when a terminal has the session open and the turn was started there. */
-  isAtDesk: boolean;
+  isTerminalTurn: boolean;
 }
 
 function isAgentRequest(event: SessionEvent): boolean {

@@ -199,12 +199,12 @@ export class SessionLog {
 
   private publishAlert(reason: SessionAlert['reason']): void {
     const { record, isTurnFromClient } = this.session;
-    const isAtDesk = record.terminal !== undefined && !isTurnFromClient;
+    const isTerminalTurn = record.terminal !== undefined && !isTurnFromClient;
     this.dependencies.publishAlert({
       session: record,
       reason,
       text: this.findLatestAgentText(),
-      isAtDesk,
+      isTerminalTurn,
     });
   }
 

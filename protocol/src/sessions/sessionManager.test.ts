@@ -47,7 +47,7 @@ test('does not resume in a directory that has gained untrusted configuration', a
   chat.agent.emit({ type: 'closed' });
   adapter.listUntrustedConfigFiles = listUntrustedConfigFiles;
 
-  await chat.send('hello');
+  await chat.sendMessage('hello');
 
   await expect.poll(() => chat.readTexts('system')).toEqual([expect.stringContaining('.mcp.json')]);
   expect(agents).toHaveLength(1);
@@ -93,7 +93,7 @@ test('force quit also cancels a start that waits behind the hanging one', async 
   const { createChat, handlers } = startTestHost({ adapter: { startSession } });
   const chat = await createChat();
   await vi.waitUntil(() => startSession.mock.calls.length > 0);
-  await chat.send('/context');
+  await chat.sendMessage('/context');
 
   await handlers.forceQuitSession({ sessionId: chat.sessionId });
 
@@ -106,7 +106,7 @@ test('an idle agent is stopped, and the next message resumes it with its setting
   const chat = await createChat({ model: 'large', effort: 'low' });
   await vi.waitUntil(() => agents[0]?.status === 'closed');
 
-  await chat.send('hello');
+  await chat.sendMessage('hello');
 
   await expect
     .poll(() => agents[1]?.options)

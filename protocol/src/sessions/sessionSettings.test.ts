@@ -4,7 +4,7 @@ import { startTestHost } from './testing/testHost';
 async function openPicker(command: string) {
   const saveDefaultSetting = vi.fn();
   const chat = await startTestHost({ adapter: { saveDefaultSetting } }).createIdleChat();
-  await chat.send(command);
+  await chat.sendMessage(command);
   const picker = await vi.waitUntil(() => chat.readEvents().find(event => event.kind === 'picker'));
   return { chat, picker, saveDefaultSetting };
 }
@@ -30,7 +30,7 @@ test('a picker does not make the session need input', async () => {
 test('a choice for this session changes the agent and leaves its default', async () => {
   const { chat, picker, saveDefaultSetting } = await openPicker('/model');
 
-  await chat.answer(picker.seq, [2], { scope: 'session' });
+  await chat.answerRequest(picker.seq, [2], { scope: 'session' });
 
   expect(chat.agent.settings).toEqual({ model: 'small' });
   expect(chat.getSession()).toMatchObject({ model: 'small', modelLabel: 'Small', effort: '' });
@@ -40,7 +40,7 @@ test('a choice for this session changes the agent and leaves its default', async
 test('Make default also sets the agent’s own default', async () => {
   const { chat, picker, saveDefaultSetting } = await openPicker('/effort');
 
-  await chat.answer(picker.seq, [1], { scope: 'default' });
+  await chat.answerRequest(picker.seq, [1], { scope: 'default' });
 
   expect(saveDefaultSetting).toHaveBeenCalledWith('effort', 'low');
 });
@@ -51,7 +51,7 @@ test.each([
 ] as const)('a choice with the scope %s is confirmed in the chat', async (scope, notice) => {
   const { chat, picker } = await openPicker('/model');
 
-  await chat.answer(picker.seq, [2], { scope });
+  await chat.answerRequest(picker.seq, [2], { scope });
 
   expect(chat.readTexts('system')).toEqual([notice]);
 });
@@ -60,7 +60,7 @@ test('/model marks a model that the agent reports under another id', async () =>
   const chat = await startTestHost().createIdleChat();
   chat.agent.emit({ type: 'settings', model: 'small-2026-01', modelLabel: 'Small' });
 
-  await chat.send('/model');
+  await chat.sendMessage('/model');
 
   await expect
     .poll(() => chat.readEvents().at(-1))
@@ -70,7 +70,7 @@ test('/model marks a model that the agent reports under another id', async () =>
 test('a permission mode cannot become the default', async () => {
   const { chat, picker } = await openPicker('/permissions');
 
-  await expect(chat.answer(picker.seq, [2], { scope: 'default' })).rejects.toMatchObject({
+  await expect(chat.answerRequest(picker.seq, [2], { scope: 'default' })).rejects.toMatchObject({
     code: 'invalid_request',
   });
 });
@@ -78,7 +78,7 @@ test('a permission mode cannot become the default', async () => {
 test('a mode that skips approvals shows in the session record', async () => {
   const { chat, picker } = await openPicker('/permissions');
 
-  await chat.answer(picker.seq, [2]);
+  await chat.answerRequest(picker.seq, [2]);
 
   expect(chat.getSession()).toMatchObject({
     permissionModeLabel: 'Never ask',
@@ -89,7 +89,7 @@ test('a mode that skips approvals shows in the session record', async () => {
 test('an argument sets the value without a picker, whatever its case', async () => {
   const chat = await startTestHost().createIdleChat();
 
-  await chat.send('/Model SMALL ');
+  await chat.sendMessage('/Model SMALL ');
 
   await expect.poll(() => chat.getSession().model).toBe('small');
 });
@@ -102,7 +102,7 @@ test('a prompt that directly follows a setting command runs with that setting', 
     return { sourceId: messageId };
   };
 
-  await Promise.all([chat.send('/model small'), chat.send('hello')]);
+  await Promise.all([chat.sendMessage('/model small'), chat.sendMessage('hello')]);
 
   await expect.poll(() => settingsAtPrompt).toEqual([{ model: 'small' }]);
 });
@@ -110,7 +110,7 @@ test('a prompt that directly follows a setting command runs with that setting', 
 test('a prompt is delivered after a setting command that failed', async () => {
   const chat = await startTestHost().createIdleChat();
 
-  await Promise.all([chat.send('/model huge'), chat.send('hello')]);
+  await Promise.all([chat.sendMessage('/model huge'), chat.sendMessage('hello')]);
 
   await expect.poll(() => chat.agent.prompts).toMatchObject([{ text: 'hello' }]);
 });
@@ -118,7 +118,7 @@ test('a prompt is delivered after a setting command that failed', async () => {
 test('setting commands apply in the order they were sent', async () => {
   const chat = await startTestHost().createIdleChat({ model: 'small' });
 
-  await Promise.all([chat.send('/model large'), chat.send('/effort low')]);
+  await Promise.all([chat.sendMessage('/model large'), chat.sendMessage('/effort low')]);
 
   await expect.poll(() => chat.agent.settings).toEqual({ model: 'large', effort: 'low' });
 });
@@ -126,7 +126,7 @@ test('setting commands apply in the order they were sent', async () => {
 test('an unknown argument lists the choices', async () => {
   const chat = await startTestHost().createIdleChat();
 
-  await chat.send('/model huge');
+  await chat.sendMessage('/model huge');
 
   await expect
     .poll(() => chat.readTexts('system'))
@@ -136,7 +136,7 @@ test('an unknown argument lists the choices', async () => {
 test('/context reports the usage while a turn runs', async () => {
   const chat = await startTestHost().createWorkingChat();
 
-  await chat.send('/context');
+  await chat.sendMessage('/context');
 
   await expect
     .poll(() => chat.readTexts('system'))
@@ -146,7 +146,7 @@ test('/context reports the usage while a turn runs', async () => {
 test('/compact compacts instead of prompting', async () => {
   const chat = await startTestHost().createIdleChat();
 
-  await chat.send('/compact');
+  await chat.sendMessage('/compact');
 
   expect(chat.agent).toMatchObject({ compactionCount: 1, prompts: [] });
 });

@@ -54,7 +54,7 @@ test('lists a terminal session once, however often it is discovered', async () =
 test('refuses a prompt while a terminal that accepts none holds the session', async () => {
   const chat = await (await startHostWithTerminal()).openTerminal();
 
-  await expect(chat.send('hello')).rejects.toMatchObject({ code: 'terminal_owns_session' });
+  await expect(chat.sendMessage('hello')).rejects.toMatchObject({ code: 'terminal_owns_session' });
 });
 
 test('taking over ends the terminal, and the next message resumes the session', async () => {
@@ -62,7 +62,7 @@ test('taking over ends the terminal, and the next message resumes the session', 
   const chat = await openTerminal();
 
   await handlers.takeOverSession({ sessionId: chat.sessionId });
-  await chat.send('hello');
+  await chat.sendMessage('hello');
 
   expect(chat.agent.status).toBe('terminated');
   await expect.poll(() => agents[0]?.options.agentSessionId).toBe('terminal-1');
@@ -155,7 +155,7 @@ test('starts no second process while a released session is opening in a terminal
   const chat = await createIdleChat();
   await handlers.releaseSession({ sessionId: chat.sessionId });
 
-  await chat.send('hello');
+  await chat.sendMessage('hello');
 
   await expect.poll(() => chat.findMessageStatus('hello')).toMatchObject({ isPaused: true });
   expect(agents).toHaveLength(1);

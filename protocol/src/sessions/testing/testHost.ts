@@ -52,9 +52,9 @@ export function startTestHost({
       sessionId,
       readEvents,
       getSession: () => manager.getSession(sessionId),
-      send: async (text: string, messageId = text) =>
+      sendMessage: async (text: string, messageId = text) =>
         handlers.sendMessage({ sessionId, messageId, text }),
-      answer: async (
+      answerRequest: async (
         requestSeq: number,
         selectedChoiceNumbers: number[],
         fields?: Partial<MethodParams<'answerRequest'>>,
@@ -92,7 +92,7 @@ export function startTestHost({
   /** Creates a chat whose agent is working on the message "first". */
   async function createWorkingChat() {
     const chat = await createIdleChat();
-    await chat.send('first');
+    await chat.sendMessage('first');
     await vi.waitUntil(() => chat.findMessageStatus('first'));
     return chat;
   }
