@@ -102,7 +102,7 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
         onScroll={controls.handleScroll}
         onContentSizeChange={hasNewerEvents ? undefined : controls.handleContentSizeChange}
         onLayout={controls.handleLayout}
-        keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'on-drag'}
+        keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'interactive'}
         keyboardShouldPersistTaps="handled"
         scrollIndicatorInsets={{ top: topInset }}
         automaticallyAdjustsScrollIndicatorInsets={false}
