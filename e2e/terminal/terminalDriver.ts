@@ -1,4 +1,4 @@
-import type { AgentFixture, AgentHome } from '../contract/agentFixture';
+import type { AgentFixture } from '../contract/agentFixture';
 import type { TmuxTerminal } from './tmuxTerminal';
 
 /** How the terminal suite operates one agent's own terminal interface. */
@@ -6,8 +6,6 @@ export interface TerminalDriver {
   fixture: AgentFixture;
   /** The arguments of a new session. In it, a scripted `runCommands` must open an approval dialog. */
   launchArguments: string[];
-  /** Prepares `cwd` so that no onboarding or trust dialog opens there. */
-  prepareDirectory?(home: AgentHome, cwd: string): Promise<void>;
   /** On the screen once a prompt can be typed, in a new and in a resumed session. */
   readyPattern: RegExp;
   /** For a program that shows `readyPattern` while it still ignores Enter. */

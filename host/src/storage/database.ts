@@ -40,6 +40,9 @@ const MIGRATIONS = [
 
   -- The text of user and agent messages; rowid is events.id.
   CREATE VIRTUAL TABLE message_index USING fts5(text, tokenize = 'trigram', columnsize = 0);
+
+  -- The messages that message_index lacks so far. Indexing takes ten times as long as storing.
+  CREATE TABLE unindexed_events (id INTEGER PRIMARY KEY) STRICT;
   `,
 ];
 

@@ -67,6 +67,14 @@ test('finds a stored message', async () => {
   ]);
 });
 
+test('finds a message that was not indexed yet', async () => {
+  const { database } = await openFormatVersion1();
+
+  expect(await searchMessages(database, 'Then commit')).toMatchObject([
+    { sessionId: WAITING_SESSION_ID, seq: 5 },
+  ]);
+});
+
 test('recognizes a retried message', async () => {
   const { getChat } = await openFormatVersion1();
 

@@ -3,6 +3,7 @@ import { MAX_QUERY_LENGTH, MAX_SEARCH_RESULT_COUNT } from '@porthole/protocol';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createTestSession, createTextChange, openTestStore } from '../../../dev/host/testStore';
+import { updateMessageIndex } from './messageIndexing';
 import { searchMessages } from './searchMessages';
 
 async function createDatabase(texts: string[]) {
@@ -66,11 +67,23 @@ test('finds a two-character query in the oldest and the newest of thousands of m
 
 test('lets other work run during a search for two characters', async () => {
   const database = await createDatabase(Array(5000).fill('no'));
+  await updateMessageIndex(database);
 
   const search = searchMessages(database, 'ok').then(() => 'search');
 
   expect(await Promise.race([search, setImmediate('other work')])).toBe('other work');
   await search;
+});
+
+test('finds each message once when two searches share the indexing', async () => {
+  const database = await createDatabase(Array(10).fill(`match ${'long '.repeat(20_000)}`));
+
+  const resultLists = await Promise.all([
+    searchMessages(database, 'match'),
+    searchMessages(database, 'match'),
+  ]);
+
+  expect(resultLists.map(results => results.length)).toEqual([10, 10]);
 });
 
 test('lists imported history by its own date', async () => {

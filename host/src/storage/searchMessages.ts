@@ -8,6 +8,7 @@ import {
 import { createSearchExcerpt } from '@porthole/protocol/sessions';
 import type Database from 'better-sqlite3';
 import { createCandidateQuery, TRIGRAM_LENGTH } from './candidateQuery';
+import { updateMessageIndex } from './messageIndexing';
 
 const MESSAGES_PER_SCAN_STEP = 2000;
 
@@ -78,6 +79,7 @@ export async function searchMessages(
   query: string,
 ): Promise<MessageSearchResult[]> {
   assertWithinLimit('query length', query.length, MAX_QUERY_LENGTH);
+  await updateMessageIndex(database);
   // FTS5 reads its query as a C string.
   const canUseIndex = [...query].length >= TRIGRAM_LENGTH && !query.includes('\0');
   const ids = canUseIndex ? findIdsInIndex(database, query) : await findIdsByScan(database, query);

@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 import type { EventRange, SessionChange, StoredSession } from '@porthole/protocol/sessions';
 import { expect, test } from 'vitest';
 import { createTestSession, createTextChange, openTestStore } from '../../../dev/host/testStore';
+import { updateMessageIndex } from './messageIndexing';
+import { searchMessages } from './searchMessages';
 
 const ALL_EVENTS: EventRange = {
   afterSeq: 0,
@@ -107,14 +109,45 @@ test("deleting removes one session's content only", async () => {
   expect(ids.map(id => store.findDetail(id, 'step')?.output)).toEqual([undefined, 'text']);
 });
 
+test('indexes a message without waiting for a search', async () => {
+  const { database, store } = await openTestStore();
+  const selectTexts = database.prepare('SELECT text FROM message_index').pluck();
+
+  store.commitChange(createTextChange(createTestSession(), ['a message']));
+
+  await expect.poll(() => selectTexts.all(), { timeout: 10_000 }).toEqual(['a message']);
+});
+
+test('finds a message that was stored just before the database closed', async () => {
+  const { path, database, store } = await openTestStore();
+  store.commitChange(createTextChange(createTestSession(), ['a message']));
+  database.close();
+
+  const { database: reopenedDatabase } = await openTestStore(path);
+
+  expect(await searchMessages(reopenedDatabase, 'message')).toHaveLength(1);
+});
+
+test('finds only the new message after an unindexed one was deleted', async () => {
+  const { database, store } = await openTestStore();
+  const session = createTestSession();
+  store.commitChange(createTextChange(session, ['deleted message']));
+  store.deleteSessionContent(session);
+
+  store.commitChange(createTextChange(createTestSession(), ['new message']));
+
+  expect(await searchMessages(database, 'message')).toMatchObject([{ excerpt: 'new message' }]);
+});
+
 test('no trigram of a deleted message stays in the database files', async () => {
-  const { path, store } = await openTestStore();
+  const { path, database, store } = await openTestStore();
   const session = createTestSession();
   const otherTexts = Array.from({ length: 2000 }, (_value, index) =>
     `${index ** 5} ${index ** 4}`.repeat(9),
   );
   store.commitChange(createTextChange(createTestSession(), otherTexts));
   store.commitChange(createFullChange(session, '極秘情報'));
+  await updateMessageIndex(database);
   const hasTrace = () => [path, `${path}-wal`].some(file => readFileSync(file).includes('秘情'));
   expect(hasTrace()).toBe(true);
 

@@ -2,10 +2,13 @@ import type { SessionEvent } from '@porthole/protocol';
 import type { SessionChange, SessionStore, StoredSession } from '@porthole/protocol/sessions';
 import type Database from 'better-sqlite3';
 import { compactMessageIndex } from './indexCompaction';
+import { updateMessageIndex } from './messageIndexing';
 import { runWriteTransaction } from './writeTransaction';
 
 /** Each second owns this many event ids, so that ids order imported history by its own date. */
 const EVENT_IDS_PER_SECOND = 1_000_000;
+/** Messages are indexed after this long without a commit, or at the next search. */
+const INDEXING_DELAY_MS = 1000;
 
 /** A missing, invalid or future `createdAt` counts as now. */
 function getFirstEventId({ createdAt = '' }: SessionEvent): number {
@@ -47,7 +50,7 @@ function prepareStatements(database: Database.Database) {
          :sessionId, :seq, :json
        )`,
     ),
-    insertMessage: database.prepare('INSERT INTO message_index (rowid, text) VALUES (?, ?)'),
+    markUnindexed: database.prepare('INSERT INTO unindexed_events (id) VALUES (?)'),
     replaceKey: database.prepare('REPLACE INTO event_keys (session_id, key, seq) VALUES (?, ?, ?)'),
     replaceDetail: database.prepare(
       'REPLACE INTO details (session_id, key, json) VALUES (?, ?, ?)',
@@ -55,6 +58,7 @@ function prepareStatements(database: Database.Database) {
     replaceTrustedDirectory: database.prepare('REPLACE INTO trusted_directories (path) VALUES (?)'),
     deleteContent: [
       'DELETE FROM message_index WHERE rowid IN (SELECT id FROM events WHERE session_id = ?)',
+      'DELETE FROM unindexed_events WHERE id IN (SELECT id FROM events WHERE session_id = ?)',
       'DELETE FROM events WHERE session_id = ?',
       'DELETE FROM event_keys WHERE session_id = ?',
       'DELETE FROM details WHERE session_id = ?',
@@ -67,6 +71,10 @@ export function createSqliteSessionStore(
   reportError: (error: unknown) => void,
 ): SessionStore {
   const statements = prepareStatements(database);
+  const indexingTimer = setTimeout(
+    () => updateMessageIndex(database).catch(reportError),
+    INDEXING_DELAY_MS,
+  ).unref();
 
   function writeSession(session: StoredSession): void {
     statements.upsertSession.run(session.record.id, JSON.stringify(session));
@@ -80,7 +88,7 @@ export function createSqliteSessionStore(
       json: JSON.stringify(event),
     });
     if (event.kind === 'text' && event.role !== 'system') {
-      statements.insertMessage.run(lastInsertRowid, event.text);
+      statements.markUnindexed.run(lastInsertRowid);
     }
   }
 
@@ -101,6 +109,7 @@ export function createSqliteSessionStore(
 
     commitChange(change) {
       runWriteTransaction(database, () => writeChange(change));
+      indexingTimer.refresh();
     },
 
     deleteSessionContent(session) {
