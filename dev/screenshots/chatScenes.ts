@@ -138,7 +138,7 @@ export const CHAT_SCENES: Scene[] = [
     await pressButton(page, 'Image 1');
   }),
   createScene('chat-uploading', IDLE_CHAT, async page => {
-    await setFaults(page, { isDroppingResponses: true });
+    await setFaults(page, { isUploadStalled: true });
     await sendImage(page);
     await waitForText(page, 'Uploading');
   }),

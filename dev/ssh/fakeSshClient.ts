@@ -22,6 +22,7 @@ const NO_FAULTS: FakeSshFaults = {
   unreachableAddresses: [],
   isDroppingPackets: false,
   isDroppingResponses: false,
+  isUploadStalled: false,
   uploadErrorCode: undefined,
   isLauncherMissing: false,
   protocolVersion: PROTOCOL_VERSION,

@@ -99,6 +99,13 @@ export class FakeSshConnection implements SshConnection {
     await this.waitForRoundTrip();
     const { faults, homeDirectory, record } = this.options;
     onProgress(Math.floor(data.length / 2));
+    if (faults.isUploadStalled) {
+      await this.closed;
+      throw new SshError(
+        'connection_lost',
+        `the connection closed during the upload of ${relativePath}`,
+      );
+    }
     if (faults.uploadErrorCode) {
       throw new SshError(faults.uploadErrorCode, `upload of ${relativePath} failed`);
     }

@@ -25,6 +25,8 @@ export interface FakeSshFaults {
   isDroppingPackets: boolean;
   /** Like `isDroppingPackets` for live connections, but requests still reach the host. */
   isDroppingResponses: boolean;
+  /** Uploads stop halfway until the connection closes. */
+  isUploadStalled: boolean;
   /** The error code with which uploads reject. */
   uploadErrorCode: 'sftp_failed' | 'sftp_corrupted_by_shell' | undefined;
   /** The command exits with code 127, as a shell does for a missing program. */
