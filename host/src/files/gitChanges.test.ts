@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile, rm, symlink, utimes } from 'node:fs/promises';
+import { readFile, rm, symlink, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_FILE_DIFF_BYTES } from '@porthole/protocol';
 import { expect, test } from 'vitest';
@@ -244,3 +244,15 @@ test.each([
 
   expect(existsSync(markerPath)).toBe(false);
 });
+
+// The file systems of macOS refuse such a name.
+test.runIf(process.platform === 'linux')(
+  'says why a Latin-1 file name cannot be opened',
+  async () => {
+    const directory = await createChangedRepository({ 'a.txt': 'a\n' });
+    await writeFile(Buffer.from(join(directory, 'café.txt'), 'latin1'), 'b\n');
+    const { files } = await listChangedFiles(directory);
+
+    await expect(getFileDiff(directory, files[0]?.path ?? '')).rejects.toThrow('name isn’t UTF-8');
+  },
+);

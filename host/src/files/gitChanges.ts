@@ -160,6 +160,10 @@ async function readDiff(repository: Repository, file: ChangedFile): Promise<File
 
 /** `path` must be one that `listChangedFiles` returns, so no other file can be read this way. */
 export async function getFileDiff(directory: string, path: string): Promise<FileDiff> {
+  // Git's output is decoded as UTF-8, which replaces the bytes of any other encoding.
+  if (path.includes('\uFFFD')) {
+    throw new HostError('git_failed', 'This file can’t be opened, because its name isn’t UTF-8.');
+  }
   const repository = await findRepository(directory);
   const changedFile =
     repository && (await readChanges(repository)).files.find(file => file.path === path);
