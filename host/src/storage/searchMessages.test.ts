@@ -86,6 +86,16 @@ test('finds each message once when two searches share the indexing', async () =>
   expect(resultLists.map(results => results.length)).toEqual([10, 10]);
 });
 
+test.each(['match', 'ma'])('finds %s when the disk is too full to index', async query => {
+  const { database, store } = await openTestStore();
+  store.commitChange(createTextChange(createTestSession(), ['an indexed match']));
+  await updateMessageIndex(database);
+  store.commitChange(createTextChange(createTestSession(), [`match ${'long '.repeat(20_000)}`]));
+  database.pragma(`max_page_count = ${database.pragma('page_count', { simple: true })}`);
+
+  expect(await searchMessages(database, query)).toHaveLength(2);
+});
+
 test('lists imported history by its own date', async () => {
   const { database, store } = await openTestStore();
   const dates = ['2026-03-01T00:00:00.000Z', '2026-01-01T00:00:00.000Z'];

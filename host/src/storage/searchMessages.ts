@@ -1,6 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import {
   assertWithinLimit,
+  hasErrorCode,
   MAX_QUERY_LENGTH,
   MAX_SEARCH_RESULT_COUNT,
   type MessageSearchResult,
@@ -73,13 +74,24 @@ async function findIdsByScan(database: Database.Database, query: string): Promis
   return ids.slice(0, MAX_SEARCH_RESULT_COUNT);
 }
 
+/** Updates the index, and returns the ids of the messages that a full disk kept out of it. */
+async function indexPendingMessages(database: Database.Database): Promise<number[]> {
+  try {
+    await updateMessageIndex(database);
+    return [];
+  } catch (error) {
+    if (!hasErrorCode(error, 'storage_failed')) throw error;
+    return database.prepare<[], number>('SELECT id FROM unindexed_events').pluck().all();
+  }
+}
+
 /** Finds the newest messages that contain `query`, ignoring case, and lists the newest first. */
 export async function searchMessages(
   database: Database.Database,
   query: string,
 ): Promise<MessageSearchResult[]> {
   assertWithinLimit('query length', query.length, MAX_QUERY_LENGTH);
-  await updateMessageIndex(database);
+  const unindexedIds = await indexPendingMessages(database);
   // FTS5 reads its query as a C string.
   const canUseIndex = [...query].length >= TRIGRAM_LENGTH && !query.includes('\0');
   const ids = canUseIndex ? findIdsInIndex(database, query) : await findIdsByScan(database, query);
@@ -90,10 +102,11 @@ export async function searchMessages(
        FROM events WHERE id IN (SELECT value FROM json_each(?))
        ORDER BY createdAt DESC, id DESC`,
     )
-    .all(JSON.stringify(ids));
+    .all(JSON.stringify([...ids, ...unindexedIds]));
 
-  return rows.flatMap(({ sessionId, seq, text, createdAt }) => {
+  const results = rows.flatMap(({ sessionId, seq, text, createdAt }) => {
     const excerpt = createSearchExcerpt(text, query);
     return excerpt ? [{ sessionId, seq, createdAt: createdAt ?? undefined, ...excerpt }] : [];
   });
+  return results.slice(0, MAX_SEARCH_RESULT_COUNT);
 }
