@@ -4,6 +4,7 @@ import type { Chat } from '../../../chat/chat';
 import { filterCommands, type CompletionTarget } from '../../../chat/completion';
 import { splitPath } from '../../../chat/splitPath';
 import { useHostRequest } from '../../../hooks/useHostRequest';
+import { useIsConnected } from '../../../hooks/useHosts';
 
 const MAX_SUGGESTION_COUNT = 50;
 
@@ -22,9 +23,11 @@ function useMatchingPaths({ hostId, chatId: sessionId }: Chat, query: string | u
   useHostRequest(hostId, 'prefetchFiles', { sessionId });
   const params = query === undefined ? undefined : { sessionId, query };
   const { data, isLoading, retry } = useHostRequest(hostId, 'searchFiles', params);
+  const isConnected = useIsConnected(hostId);
   useEffect(() => {
-    if (data?.isPartial) retry();
-  }, [data, retry]);
+    // While the host is offline, `retry` starts a new login.
+    if (isConnected && data?.isPartial) retry();
+  }, [isConnected, data, retry]);
 
   // The previous matches stay while the next search runs, so the list does not blink at each key.
   const [paths, setPaths] = useState<string[]>();
