@@ -177,6 +177,18 @@ test('an interrupt in a terminal pauses the queue, also after an earlier Stop', 
   expect(chat.findMessageStatus('third')).toMatchObject({ isPaused: true });
 });
 
+test('an interrupt in a terminal pauses the queue after a Stop that failed', async () => {
+  const { createWorkingChat, handlers } = startTestHost();
+  const chat = await createWorkingChat();
+  chat.agent.interruptTurn = () => Promise.reject(new Error('no response'));
+  await expect(handlers.interruptSession({ sessionId: chat.sessionId })).rejects.toThrow();
+  await chat.sendMessage('second');
+
+  chat.agent.emit({ type: 'turnEnded', outcome: 'interrupted' });
+
+  expect(chat.findMessageStatus('second')).toMatchObject({ isPaused: true });
+});
+
 describe('a full queue', () => {
   async function createChatWithFullQueue() {
     const { createWorkingChat, handlers } = startTestHost();

@@ -81,6 +81,13 @@ export class MessageDelivery {
     this.log.commitOrDefer(requestStop);
   }
 
+  /** Stop did not reach the agent, so a later interrupt is not its result. The queue stays paused. */
+  cancelStopRequest(): void {
+    this.log.commitOrDefer(transaction =>
+      transaction.updateSession({ isStopRequested: undefined }),
+    );
+  }
+
   resumeQueue(): void {
     this.log.commit(transaction => setQueuePaused(transaction, false));
   }
@@ -95,6 +102,11 @@ export class MessageDelivery {
         this.deliverIfReady();
       });
     return this.lastSettingChange;
+  }
+
+  /** Resolves when the changes started so far have succeeded or failed. */
+  async waitForSettingChanges(): Promise<void> {
+    await Promise.allSettled([this.lastSettingChange]);
   }
 
   deliverIfReady(): void {

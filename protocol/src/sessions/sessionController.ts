@@ -125,8 +125,13 @@ export class SessionController {
     assertAcceptsPrompts(this.log);
     this.delivery.pauseForStop();
     if (!isTurnRunning(this.log.session)) return;
-    const agent = this.connection.agent ?? (await this.connection.synchronize());
-    await agent?.interruptTurn();
+    try {
+      const agent = this.connection.agent ?? (await this.connection.synchronize());
+      await agent?.interruptTurn();
+    } catch (error) {
+      this.delivery.cancelStopRequest();
+      throw error;
+    }
   }
 
   async forceQuitAgent(): Promise<void> {
@@ -207,7 +212,7 @@ export class SessionController {
       );
   }
 
-  private runCommand(
+  private async runCommand(
     name: ImmediateCommandName,
     argument: string,
     messageId: string,
@@ -215,7 +220,10 @@ export class SessionController {
     if (name === 'context') return reportContextUsage(this.log, this.connection);
 
     const setting = name === 'permissions' ? 'permissionMode' : name;
-    if (argument === '') return this.settings.openPicker(setting, messageId);
+    if (argument === '') {
+      await this.delivery.waitForSettingChanges();
+      return this.settings.openPicker(setting, messageId);
+    }
     return this.delivery.runSettingChange(() => this.settings.applyOptionByName(setting, argument));
   }
 

@@ -123,6 +123,16 @@ test('setting commands apply in the order they were sent', async () => {
   await expect.poll(() => chat.agent.settings).toEqual({ model: 'large', effort: 'low' });
 });
 
+test('a picker that directly follows a setting command reflects that setting', async () => {
+  const chat = await startTestHost().createIdleChat({ model: 'small' });
+
+  await Promise.all([chat.sendMessage('/model large'), chat.sendMessage('/effort')]);
+
+  await expect
+    .poll(() => chat.readEvents().find(event => event.kind === 'picker'))
+    .toMatchObject({ choices: [{ value: 'low' }, { value: 'high' }] });
+});
+
 test('an unknown argument lists the choices', async () => {
   const chat = await startTestHost().createIdleChat();
 
