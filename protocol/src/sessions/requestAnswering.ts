@@ -5,7 +5,7 @@ import type { MethodParams } from '../methods';
 import { getUtf8ByteCount } from '../utf8';
 import type { AgentConnection } from './agentConnection';
 import type { RequestAnswer } from './agentUpdate';
-import { assertAcceptsPrompts } from './messageDelivery';
+import { assertAcceptsPrompts, type MessageDelivery } from './messageDelivery';
 import { assertValidAnswer, closeRequest } from './requestRules';
 import type { SessionLog } from './sessionLog';
 import type { SessionSettings } from './sessionSettings';
@@ -22,6 +22,7 @@ export class RequestAnswering {
     private readonly log: SessionLog,
     private readonly connection: AgentConnection,
     private readonly settings: SessionSettings,
+    private readonly delivery: MessageDelivery,
   ) {}
 
   /** Resolves to the `seq` of the answer event. */
@@ -93,10 +94,9 @@ export class RequestAnswering {
       return this.log.commit(transaction => closeRequest(transaction, picker.seq));
 
     assertAcceptsPrompts(this.log);
-    await this.settings.applyOption(
-      picker.setting,
-      { value: choice.value, label: choice.label },
-      scope,
+    const option = { value: choice.value, label: choice.label };
+    await this.delivery.runSettingChange(() =>
+      this.settings.applyOption(picker.setting, option, scope),
     );
     return this.storeAnswer(picker.seq, { selectedChoiceNumbers });
   }

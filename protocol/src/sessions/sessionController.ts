@@ -55,7 +55,7 @@ export class SessionController {
     this.connection = new AgentConnection(dependencies, this.log);
     this.delivery = new MessageDelivery(this.log, this.connection);
     this.settings = new SessionSettings(this.log, this.connection);
-    this.answering = new RequestAnswering(this.log, this.connection, this.settings);
+    this.answering = new RequestAnswering(this.log, this.connection, this.settings, this.delivery);
     this.log.onChange = previous => this.handleChange(previous);
     this.connection.onConnect = () => this.restartIdleTimer();
   }

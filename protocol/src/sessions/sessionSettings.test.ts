@@ -9,6 +9,17 @@ async function openPicker(command: string) {
   return { chat, picker, saveDefaultSetting };
 }
 
+type TestChat = Awaited<ReturnType<typeof openPicker>>['chat'];
+
+function recordSettingsAtPrompts(chat: TestChat): object[] {
+  const settingsAtPrompt: object[] = [];
+  chat.agent.sendPrompt = async ({ messageId }) => {
+    settingsAtPrompt.push({ ...chat.agent.settings });
+    return { sourceId: messageId };
+  };
+  return settingsAtPrompt;
+}
+
 test('/model opens a picker that marks the current model', async () => {
   const { picker } = await openPicker('/model');
 
@@ -96,13 +107,18 @@ test('an argument sets the value without a picker, whatever its case', async () 
 
 test('a prompt that directly follows a setting command runs with that setting', async () => {
   const chat = await startTestHost().createIdleChat();
-  const settingsAtPrompt: object[] = [];
-  chat.agent.sendPrompt = async ({ messageId }) => {
-    settingsAtPrompt.push({ ...chat.agent.settings });
-    return { sourceId: messageId };
-  };
+  const settingsAtPrompt = recordSettingsAtPrompts(chat);
 
   await Promise.all([chat.sendMessage('/model small'), chat.sendMessage('hello')]);
+
+  await expect.poll(() => settingsAtPrompt).toEqual([{ model: 'small' }]);
+});
+
+test('a prompt that directly follows a picker choice runs with that setting', async () => {
+  const { chat, picker } = await openPicker('/model');
+  const settingsAtPrompt = recordSettingsAtPrompts(chat);
+
+  await Promise.all([chat.answerRequest(picker.seq, [2]), chat.sendMessage('hello')]);
 
   await expect.poll(() => settingsAtPrompt).toEqual([{ model: 'small' }]);
 });
