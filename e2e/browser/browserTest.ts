@@ -11,7 +11,7 @@ interface BrowserFixtures {
   launchApp(options?: DevicePageOptions): Promise<Page>;
 }
 
-/** A test that fails on any uncaught error in the app, and saves a screenshot of its last screen. */
+/** A test that fails on any uncaught error in the app, and saves its last screen when a step fails. */
 export const test = baseTest.extend<BrowserFixtures>({
   browser: [
     // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
@@ -31,8 +31,10 @@ export const test = baseTest.extend<BrowserFixtures>({
       return page;
     });
 
-    const fileName = `${task.fullTestName.replace(/[^\p{L}\p{N}]+/gu, '-')}.png`;
-    await pages.at(-1)?.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${fileName}` });
+    if (task.result?.state === 'fail') {
+      const fileName = `${task.fullTestName.replace(/[^\p{L}\p{N}]+/gu, '-')}.png`;
+      await pages.at(-1)?.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${fileName}` });
+    }
     const errorsByPage = await Promise.all(pages.map(page => page.pageErrors({ filter: 'all' })));
     await Promise.all(pages.map(page => page.close()));
     expect(errorsByPage.flat()).toEqual([]);
