@@ -38,6 +38,10 @@ export function createDeletedChats({ data, sessionList, reportError }: DeletedCh
     return data.messageCache.removeChats(shouldRemove);
   }
 
+  function removeChat(chatKey: string): void {
+    removeChatData(otherKey => otherKey === chatKey).catch(reportError);
+  }
+
   function findUnsentContent(hostId: string, chatKey: string): UnsentContent | undefined {
     const messages = listOutboxMessages().filter(message => getChatKey(message) === chatKey);
     const draft = data.drafts.getState()[chatKey];
@@ -58,7 +62,7 @@ export function createDeletedChats({ data, sessionList, reportError }: DeletedCh
     const needsNotice = hostId !== DEMO_HOST.id && !deletingChatKeys.has(chatKey);
     const unsentContent = needsNotice ? findUnsentContent(hostId, chatKey) : undefined;
     if (unsentContent) setEntry(unsentContents, chatKey, unsentContent);
-    else removeChatData(otherKey => otherKey === chatKey).catch(reportError);
+    else removeChat(chatKey);
   }
 
   function listStoredChatKeys(hostId: string): string[] {
@@ -98,8 +102,6 @@ export function createDeletedChats({ data, sessionList, reportError }: DeletedCh
     dismissUnsentContent(chatKey: string): void {
       updateEntry(unsentContents, chatKey, { isDismissed: true });
     },
-    discardUnsentContent(chatKey: string): void {
-      removeChatData(otherKey => otherKey === chatKey).catch(reportError);
-    },
+    discardUnsentContent: removeChat,
   };
 }

@@ -59,14 +59,14 @@ async function* readBatches(
     const chunk = buffer.subarray(0, bytesRead);
     const records: unknown[] = [];
     let lineStartIndex = 0;
-    let newlineStartIndex = chunk.indexOf(NEWLINE);
-    while (newlineStartIndex !== -1) {
-      line.appendSegment(chunk.subarray(lineStartIndex, newlineStartIndex));
+    let newlineIndex = chunk.indexOf(NEWLINE);
+    while (newlineIndex !== -1) {
+      line.appendSegment(chunk.subarray(lineStartIndex, newlineIndex));
       const record = line.parseRecord();
       if (record !== undefined) records.push(record);
       line = new LineBuffer(false);
-      lineStartIndex = newlineStartIndex + 1;
-      newlineStartIndex = chunk.indexOf(NEWLINE, lineStartIndex);
+      lineStartIndex = newlineIndex + 1;
+      newlineIndex = chunk.indexOf(NEWLINE, lineStartIndex);
     }
     line.appendSegment(chunk.subarray(lineStartIndex));
     if (lineStartIndex > 0) yield { records, endOffset: offset + lineStartIndex };

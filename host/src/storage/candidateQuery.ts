@@ -33,14 +33,12 @@ function listTrigrams(characters: string[], sample: string): Trigram[] {
   });
 }
 
-/** Overlapping trigrams mostly occur together, so a second one would exclude few messages. */
+/** Adjacent trigrams mostly occur together, so a second one would exclude few messages. */
 function selectRarestTrigrams(trigrams: Trigram[]): Trigram[] {
   const selected: Trigram[] = [];
   for (const trigram of trigrams.toSorted((left, right) => left.sampleCount - right.sampleCount)) {
-    const isOverlapping = selected.some(
-      other => Math.abs(other.offset - trigram.offset) < TRIGRAM_LENGTH - 1,
-    );
-    if (!isOverlapping) selected.push(trigram);
+    const isAdjacent = selected.some(other => Math.abs(other.offset - trigram.offset) === 1);
+    if (!isAdjacent) selected.push(trigram);
     if (selected.length === MAX_TRIGRAM_COUNT) break;
   }
   return selected;
